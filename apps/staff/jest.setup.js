@@ -1,0 +1,27 @@
+/* global jest */
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// sonner-native calls this, and reanimated's mock lacks it.
+require('react-native-reanimated/mock').useReducedMotion = () => true;
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Nothing is laid out under Jest, so FlashList is told the size of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (width, height) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(400, 900),
+    measureFirstChildLayout: box(400, 900),
+    measureItemLayout: box(400, 56),
+  };
+});
+
+jest.mock('./src/i18n/saved-language', () => ({
+  readSavedLanguage: () => null,
+  saveLanguage: () => {},
+}));

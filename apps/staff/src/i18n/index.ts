@@ -1,0 +1,2 @@
+export { LANGUAGES, i18n, setLanguage, useLanguage, type Language } from './language';
+export { LanguageProvider } from './LanguageProvider';

@@ -1,0 +1,3 @@
+export const readSavedLanguage = () => localStorage.getItem('language');
+
+export const saveLanguage = (language: string) => localStorage.setItem('language', language);
