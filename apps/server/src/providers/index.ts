@@ -1,0 +1,3 @@
+export { alipayAccountFault, type AlipayAccount, type AlipayAccountFault } from './alipay/account';
+export { ALIPAY_GATEWAY_URL, createAlipayGateway } from './alipay/gateway';
+export type { CancelOutcome, ChargeOutcome, DeclineReason, PaymentGateway } from './gateway';

@@ -1,0 +1,126 @@
+import { isPaymentCode, randomDigits, sampleKindOf } from './payment-codes';
+import { beijingTime, businessFailure, type Fields } from './wire';
+
+export const ALIPAY_MODES = ['SUCCESS', 'PENDING', 'FAIL'] as const;
+export type AlipayMode = (typeof ALIPAY_MODES)[number];
+
+export interface AlipayTrade {
+  /** Alipay's own number. */
+  tradeNo: string;
+  /** The merchant's number. */
+  outTradeNo: string;
+  /** CLOSED was cancelled unpaid, REFUNDED after being paid. Only SUCCESS holds money. */
+  status: AlipayMode | 'CLOSED' | 'REFUNDED';
+  /** In yuan: "2999.00". */
+  amount: string;
+}
+
+export interface BookedTrade extends AlipayTrade {
+  subject: string;
+  notifyUrl: string | undefined;
+}
+
+const TRADE_STATUS: Record<AlipayTrade['status'], string> = {
+  SUCCESS: 'TRADE_SUCCESS',
+  PENDING: 'WAIT_BUYER_PAY',
+  FAIL: 'TRADE_CLOSED',
+  CLOSED: 'TRADE_CLOSED',
+  REFUNDED: 'TRADE_CLOSED',
+};
+const SAMPLE_STATUS = { success: 'SUCCESS', pending: 'PENDING', fail: 'FAIL' } as const;
+const OK = { code: '10000', msg: 'Success' };
+
+const identify = (trade: BookedTrade): Fields => ({
+  trade_no: trade.tradeNo,
+  out_trade_no: trade.outTradeNo,
+  total_amount: trade.amount,
+});
+
+export const describeTrade = (trade: BookedTrade): Fields => ({
+  ...identify(trade),
+  trade_status: TRADE_STATUS[trade.status],
+});
+
+/** What Alipay remembers, and how it answers each call. */
+export class AlipayBooks {
+  mode: AlipayMode = 'SUCCESS';
+  readonly trades = new Map<string, BookedTrade>();
+  private readonly usedCodes = new Set<string>();
+  private readonly cancelledNumbers = new Set<string>();
+
+  /** `onPendingSample` is told of each trade that is meant to succeed by itself. */
+  constructor(private readonly onPendingSample: (outTradeNo: string) => void) {}
+
+  list(): AlipayTrade[] {
+    return [...this.trades.values()].map(({ tradeNo, status, amount, outTradeNo }) => ({
+      tradeNo,
+      status,
+      amount,
+      outTradeNo,
+    }));
+  }
+
+  pay(content: Fields, notifyUrl: string | undefined): Fields {
+    const { out_trade_no: outTradeNo = '', auth_code: code = '' } = content;
+    const { total_amount: amount = '', subject = '' } = content;
+    const wellFormed =
+      content.scene === 'bar_code' &&
+      /^\w{1,64}$/.test(outTradeNo) &&
+      /^[^/=&]{1,256}$/.test(subject) &&
+      /^\d{1,9}\.\d\d$/.test(amount) &&
+      Number(amount) > 0;
+    if (!wellFormed) return businessFailure('ACQ.INVALID_PARAMETER');
+
+    if (this.cancelledNumbers.has(outTradeNo)) return businessFailure('ACQ.TRADE_HAS_CLOSE');
+    const earlier = this.trades.get(outTradeNo);
+    if (earlier) return repeatReply(earlier, amount);
+
+    if (!isPaymentCode(code) || this.usedCodes.has(code)) {
+      return businessFailure('ACQ.PAYMENT_AUTH_CODE_INVALID');
+    }
+    this.usedCodes.add(code);
+
+    const kind = sampleKindOf(code);
+    const status = kind ? SAMPLE_STATUS[kind] : this.mode;
+    const tradeNo = `${beijingTime().slice(0, 10).replaceAll('-', '')}22001${randomDigits(15)}`;
+    const trade = { tradeNo, outTradeNo, status, amount, subject, notifyUrl };
+    this.trades.set(outTradeNo, trade);
+    if (kind === 'pending') this.onPendingSample(outTradeNo);
+
+    if (status === 'FAIL') return businessFailure('ACQ.BUYER_BALANCE_NOT_ENOUGH');
+    if (status === 'PENDING') return waitingReply(trade);
+    return { ...OK, ...identify(trade), receipt_amount: amount, gmt_payment: beijingTime() };
+  }
+
+  query({ out_trade_no = '' }: Fields): Fields {
+    const trade = this.trades.get(out_trade_no);
+    if (!trade) return { ...businessFailure('ACQ.TRADE_NOT_EXIST'), out_trade_no };
+    return { ...OK, ...describeTrade(trade) };
+  }
+
+  cancel({ out_trade_no = '' }: Fields): Fields {
+    this.cancelledNumbers.add(out_trade_no);
+    const done = { ...OK, out_trade_no, retry_flag: 'N' };
+    const trade = this.trades.get(out_trade_no);
+    if (!trade) return done;
+
+    if (trade.status === 'SUCCESS') trade.status = 'REFUNDED';
+    if (trade.status === 'PENDING') trade.status = 'CLOSED';
+    const action = trade.status === 'REFUNDED' ? 'refund' : 'close';
+    return { ...done, trade_no: trade.tradeNo, action };
+  }
+}
+
+const waitingReply = (trade: BookedTrade): Fields => ({
+  code: '10003',
+  msg: 'order success pay inprocess',
+  ...identify(trade),
+});
+
+function repeatReply(trade: BookedTrade, amount: string): Fields {
+  if (amount !== trade.amount) return businessFailure('ACQ.CONTEXT_INCONSISTENT');
+  if (trade.status === 'PENDING') return waitingReply(trade);
+  return businessFailure(
+    trade.status === 'SUCCESS' ? 'ACQ.TRADE_HAS_SUCCESS' : 'ACQ.TRADE_HAS_CLOSE',
+  );
+}
