@@ -1,0 +1,3 @@
+export * from './permissions';
+export * from './sessions';
+export * from './staff';

@@ -1,0 +1,59 @@
+export const PERMISSIONS = [
+  'sales.sell',
+  'sales.view',
+  /** The takings of the user's stores. Without it, only the user's own sales. */
+  'sales.takings',
+  /** Deciding requests within the role's own limit, and selling under a floor price. */
+  'discounts.approve',
+  'flags.settle',
+  'stock.view',
+  'stock.receive',
+  'products.edit',
+  'cost.view',
+  'wholesale.view',
+  'templates.edit',
+  'printers.manage',
+  /** Resetting the passwords of those with fewer rights in the user's own stores. */
+  'staff.passwords',
+  'staff.manage',
+  'roles.manage',
+  'stores.manage',
+  /** Every store, present and future, whichever the user is assigned to. */
+  'stores.all',
+  'payments.configure',
+] as const;
+
+export type Permission = (typeof PERMISSIONS)[number];
+
+export const ROLE_KEYS = ['owner', 'manager', 'assistant'] as const;
+export type RoleKey = (typeof ROLE_KEYS)[number];
+
+/** What a role lets its holders do. */
+export interface Rights {
+  permissions: readonly Permission[];
+  maxDiscountPct: number;
+}
+
+const ASSISTANT: Permission[] = ['sales.sell', 'sales.view', 'stock.view'];
+const MANAGER: Permission[] = [
+  ...ASSISTANT,
+  'sales.takings',
+  'discounts.approve',
+  'flags.settle',
+  'stock.receive',
+  'cost.view',
+  'wholesale.view',
+  'templates.edit',
+  'printers.manage',
+  'staff.passwords',
+];
+
+/** A new company's roles. The owner's is fixed; the other two can be edited. */
+export const BUILT_IN_ROLES: Record<RoleKey, Rights & { name: string }> = {
+  owner: { name: '老板', permissions: PERMISSIONS, maxDiscountPct: 100 },
+  manager: { name: '店长', permissions: MANAGER, maxDiscountPct: 20 },
+  assistant: { name: '店员', permissions: ASSISTANT, maxDiscountPct: 5 },
+};
+
+export const can = (rights: Pick<Rights, 'permissions'>, permission: Permission): boolean =>
+  rights.permissions.includes(permission);

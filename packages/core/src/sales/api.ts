@@ -1,0 +1,146 @@
+import * as z from 'zod';
+import { Code, Day, Done, Id, PageQuery, pageOf, text } from '../api/fields';
+import { route } from '../api/route';
+import { NewPayment } from '../payments/api';
+import { Flag, QueuedDraft, QueuedSale } from './offline';
+import { Order, OrderRequest, OrderStatus, ReceiptNumber } from './order';
+
+export const OrderSubmission = OrderRequest.extend({
+  storeId: Id,
+  /** Made by the till, so that a sale keeps its number if the connection drops. */
+  number: ReceiptNumber.optional(),
+  /** Parks the order (挂单), releasing whatever it holds. */
+  draft: z.boolean().optional(),
+  /** The cashier has confirmed selling accessories that the books lack. */
+  acceptShortStock: z.boolean().optional(),
+});
+export type OrderSubmission = z.output<typeof OrderSubmission>;
+
+const Takings = z.object({ orders: z.int(), total: z.int() });
+
+export const salesRoutes = {
+  createOrder: route({
+    method: 'POST',
+    path: '/api/orders',
+    summary: 'Open an order; payments are taken at once unless it needs approval',
+    access: 'sales.sell',
+    scope: 'named-store',
+    input: OrderSubmission.extend({
+      id: Id.optional(),
+      payments: z.array(NewPayment).max(10).optional(),
+    }),
+    reply: Order,
+  }),
+  saveOrder: route({
+    method: 'PUT',
+    path: '/api/orders/{orderId}',
+    summary: 'Open an order under this id, or replace one that holds no money',
+    access: 'sales.sell',
+    scope: 'named-store',
+    input: OrderSubmission,
+    reply: Order,
+  }),
+  listOrders: route({
+    method: 'GET',
+    path: '/api/orders',
+    summary: 'List orders, newest first, or find them by receipt number or IMEI',
+    access: 'sales.view',
+    scope: 'own-stores',
+    input: PageQuery.extend({
+      storeId: Id.optional(),
+      /** `open` is any order that is neither paid nor void. */
+      status: z.enum([...OrderStatus.options, 'open']).optional(),
+      q: Code.optional(),
+    }),
+    reply: pageOf(Order),
+    topics: ['orders'],
+  }),
+  getOrder: route({
+    method: 'GET',
+    path: '/api/orders/{orderId}',
+    summary: 'Read an order with its lines and payments',
+    access: 'sales.view',
+    scope: 'own-stores',
+    reply: Order,
+    topics: ['orders'],
+  }),
+  payOrder: route({
+    method: 'POST',
+    path: '/api/orders/{orderId}/payments',
+    summary: 'Take a payment toward an order',
+    access: 'sales.sell',
+    scope: 'own-stores',
+    input: NewPayment.extend({ acceptShortStock: z.boolean().optional() }),
+    reply: Order,
+  }),
+  voidOrder: route({
+    method: 'POST',
+    path: '/api/orders/{orderId}/void',
+    summary: 'Void an order that holds no money',
+    access: 'sales.sell',
+    scope: 'own-stores',
+    reply: Order,
+  }),
+  deleteDraft: route({
+    method: 'DELETE',
+    path: '/api/orders/{orderId}',
+    summary: "Delete one's own draft",
+    access: 'sales.sell',
+    scope: 'own-stores',
+    reply: Done,
+  }),
+  getTakings: route({
+    method: 'GET',
+    path: '/api/takings',
+    summary: "A store's sales on one day, today by default; without the right, the caller's own",
+    access: 'sales.view',
+    scope: 'named-store',
+    input: z.object({ storeId: Id, day: Day.optional() }),
+    reply: Takings.extend({ day: Day, wholeStore: z.boolean(), dayBefore: Takings }),
+    topics: ['orders'],
+  }),
+  uploadSale: route({
+    method: 'POST',
+    path: '/api/queue/sales',
+    summary: 'Book a sale made offline, once, flagging whatever would have been refused online',
+    access: 'device',
+    scope: 'own-stores',
+    input: QueuedSale,
+    reply: z.object({ orderId: Id }),
+  }),
+  uploadDraft: route({
+    method: 'POST',
+    path: '/api/queue/drafts',
+    summary: 'Park an order drafted offline, unless the server has a later state of it',
+    access: 'device',
+    scope: 'own-stores',
+    input: QueuedDraft,
+    reply: z.object({ orderId: Id }),
+  }),
+  listFlags: route({
+    method: 'GET',
+    path: '/api/flags',
+    summary: 'Flagged sales, newest first',
+    access: 'flags.settle',
+    scope: 'own-stores',
+    input: PageQuery.extend({
+      status: z.enum(['open', 'settled']).default('open'),
+      orderId: Id.optional(),
+    }),
+    reply: pageOf(Flag),
+    topics: ['flags'],
+  }),
+  settleFlag: route({
+    method: 'POST',
+    path: '/api/flags/{flagId}/settlement',
+    summary: 'Accept what was flagged, or rebind the line to the unit really handed over',
+    access: 'flags.settle',
+    scope: 'own-stores',
+    input: z.object({
+      action: z.enum(['accept', 'rebind']),
+      imei: Code.optional(),
+      note: text(200).optional(),
+    }),
+    reply: Flag,
+  }),
+};

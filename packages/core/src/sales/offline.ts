@@ -1,0 +1,79 @@
+import * as z from 'zod';
+import { Amount, Id, Instant, LIMITS, Price, requiredText } from '../api/fields';
+import { LineRequest, OrderRequest, ReceiptNumber } from './order';
+import { isUnitViolation, Violation } from './violations';
+
+/** Queues outlive app versions, so the server reads every format that was ever released. */
+export const QUEUE_FORMAT = 1;
+
+const QueuedOrder = OrderRequest.extend({
+  format: z.literal(QUEUE_FORMAT),
+  id: Id,
+  number: ReceiptNumber,
+  storeId: Id,
+  authorId: Id,
+  deviceTime: Instant,
+});
+
+export const QueuedDraft = QueuedOrder;
+export type QueuedDraft = z.output<typeof QueuedDraft>;
+
+/** A sale as its receipt shows it, complete enough to book even if the server has lost the product. */
+export const QueuedSale = QueuedOrder.extend({
+  lines: z
+    .array(LineRequest.extend({ name: requiredText(100), listPrice: Price }))
+    .min(1)
+    .max(LIMITS.lines),
+  /** They add up to the total. Their ids tell a resent sale from a new one. */
+  payments: z
+    .array(
+      z.object({ id: Id, method: z.enum(['cash']), amount: Amount, tendered: Amount.optional() }),
+    )
+    .min(1)
+    .max(10),
+});
+export type QueuedSale = z.output<typeof QueuedSale>;
+
+export const FlagKind = z.enum([
+  ...Violation.shape.code.options,
+  'price_differs',
+  'over_limit',
+  'below_floor',
+  'seller_not_allowed',
+  'device_time',
+  /** The order had been paid or voided elsewhere, so this cash was booked as a sale of its own. */
+  'order_conflict',
+]);
+export type FlagKind = z.output<typeof FlagKind>;
+
+/** A line without a unit has moved no stock, so it cannot merely be accepted. */
+export const actionFor = (kind: FlagKind): 'rebind' | 'accept' =>
+  isUnitViolation(kind) ? 'rebind' : 'accept';
+
+/** Something in a paid sale that a manager must look at. */
+export const Flag = z.object({
+  id: Id,
+  kind: FlagKind,
+  storeId: Id,
+  orderId: Id,
+  orderNumber: z.string(),
+  orderTotal: z.int(),
+  staffId: Id,
+  line: z
+    .object({
+      id: Id,
+      productId: Id,
+      name: z.string(),
+      imei: z.string().nullable(),
+      qty: z.int(),
+      listPrice: z.int(),
+    })
+    .nullable(),
+  /** For `price_differs`: the price list's price when the sale arrived. */
+  currentPrice: z.int().nullable(),
+  at: Instant,
+  settledBy: Id.nullable(),
+  settledAt: Instant.nullable(),
+  note: z.string(),
+});
+export type Flag = z.output<typeof Flag>;

@@ -1,0 +1,86 @@
+import * as z from 'zod';
+import { Amount, Code, Id, Instant, LIMITS, Percent, Price, Qty, text } from '../api/fields';
+import { restricted } from '../api/visibility';
+import { Payment } from '../payments/api';
+
+export const OrderStatus = z.enum([
+  'draft',
+  'awaiting_approval',
+  'awaiting_payment',
+  'paid',
+  'refunded',
+  'void',
+]);
+export type OrderStatus = z.output<typeof OrderStatus>;
+
+/** Whether an order can still be changed, paid or voided. */
+export const isOpen = (status: OrderStatus): boolean =>
+  status === 'draft' || status === 'awaiting_approval' || status === 'awaiting_payment';
+
+export const OrderLine = z.object({
+  id: Id,
+  productId: Id,
+  name: z.string(),
+  category: z.string(),
+  imei: z.string().nullable(),
+  /** Null on a paid phone whose IMEI was not free to sell, until a manager rebinds it. */
+  unitId: Id.nullable(),
+  qty: z.int(),
+  gift: z.boolean(),
+  listPrice: z.int(),
+  unitPrice: z.int(),
+  lineDiscount: z.int(),
+  orderShare: z.int(),
+  total: z.int(),
+  /** Of the whole line. An estimate until the order is paid. */
+  cost: restricted('cost.view', z.int()),
+});
+export type OrderLine = z.output<typeof OrderLine>;
+
+export const Order = z.object({
+  id: Id,
+  number: z.string(),
+  storeId: Id,
+  status: OrderStatus,
+  /** The cashier. */
+  staffId: Id,
+  salespersonId: Id,
+  note: z.string(),
+  subtotal: z.int(),
+  discount: z.int(),
+  orderDiscount: z.int(),
+  total: z.int(),
+  /** The request, pending or decided, that covers the order as it stands. */
+  approvalId: Id.nullable(),
+  /** The till's own clock, on a sale that it took offline. */
+  deviceTime: Instant.nullable(),
+  createdAt: Instant,
+  paidAt: Instant.nullable(),
+  lines: z.array(OrderLine),
+  payments: z.array(Payment),
+});
+export type Order = z.output<typeof Order>;
+
+export const LineRequest = z.object({
+  productId: Id,
+  qty: Qty,
+  /** Any of the unit's codes. */
+  imei: Code.nullish(),
+  unitPrice: Price.optional(),
+  lineDiscount: Amount.optional(),
+  discountPct: Percent.optional(),
+  gift: z.boolean().optional(),
+});
+export type LineRequest = z.output<typeof LineRequest>;
+
+export const ReceiptNumber = z.string().regex(/^[0-9A-Z-]{4,20}$/);
+
+/** What a till says about an order. The server does the pricing. */
+export const OrderRequest = z.object({
+  lines: z.array(LineRequest).min(1).max(LIMITS.lines),
+  /** A typed total, or one rounded down (抹零). */
+  finalTotal: Amount.optional(),
+  salespersonId: Id.optional(),
+  note: text(200).optional(),
+});
+export type OrderRequest = z.output<typeof OrderRequest>;

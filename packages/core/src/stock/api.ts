@@ -1,0 +1,122 @@
+import * as z from 'zod';
+import { Code, Id, Instant, LIMITS, PageQuery, pageOf, Price, Qty, text } from '../api/fields';
+import { route } from '../api/route';
+import { restricted } from '../api/visibility';
+import { Product } from '../catalog/api';
+
+export const StockLevel = z.object({
+  productId: Id,
+  storeId: Id,
+  /** Below zero when goods were sold that the books lacked. */
+  qty: z.int(),
+  /** The part of `qty` held for orders that are being paid. */
+  reserved: z.int(),
+  /** The average cost of one. */
+  cost: restricted('cost.view', z.int()),
+});
+export type StockLevel = z.output<typeof StockLevel>;
+
+/** A product's levels in every store, under the product's id. */
+export const ProductStock = z.object({ id: Id, levels: z.array(StockLevel) });
+export type ProductStock = z.output<typeof ProductStock>;
+
+export const Unit = z.object({
+  id: Id,
+  productId: Id,
+  storeId: Id,
+  status: z.enum(['in_stock', 'sold']),
+  imei: z.string().nullable(),
+  imei2: z.string().nullable(),
+  sn: z.string().nullable(),
+  /** The order that is being paid for this unit. */
+  reservedBy: Id.nullable(),
+  receivedAt: Instant,
+  cost: restricted('cost.view', z.int()),
+});
+export type Unit = z.output<typeof Unit>;
+
+export const UnitCodes = z.object({
+  imei: Code.nullish(),
+  imei2: Code.nullish(),
+  sn: Code.nullish(),
+});
+export type UnitCodes = z.output<typeof UnitCodes>;
+
+/** Any of these finds the unit. The first is the one that receipts show. */
+export const codesOf = (unit: UnitCodes): string[] =>
+  [unit.imei, unit.imei2, unit.sn].filter((code) => typeof code === 'string');
+
+export const StockReceipt = z.object({
+  id: Id,
+  storeId: Id,
+  receivedBy: Id,
+  note: z.string(),
+  createdAt: Instant,
+  lines: z.array(
+    z.object({
+      productId: Id,
+      qty: z.int(),
+      unitCost: restricted('cost.view', z.int()),
+      units: z.array(UnitCodes),
+    }),
+  ),
+});
+export type StockReceipt = z.output<typeof StockReceipt>;
+
+export const stockRoutes = {
+  listStock: route({
+    method: 'GET',
+    path: '/api/stock',
+    summary: 'Quantities in every store',
+    access: 'stock.view',
+    scope: 'company',
+    input: PageQuery.extend({ productId: Id.optional(), storeId: Id.optional() }),
+    reply: pageOf(StockLevel),
+    topics: ['stock'],
+  }),
+  listUnits: route({
+    method: 'GET',
+    path: '/api/units',
+    summary: "A product's units in stock, in every store or in one",
+    access: 'stock.view',
+    scope: 'company',
+    input: PageQuery.extend({ productId: Id, storeId: Id.optional() }),
+    reply: pageOf(Unit),
+    topics: ['stock'],
+  }),
+  lookUpCode: route({
+    method: 'GET',
+    path: '/api/scan',
+    summary: 'What a scanned IMEI, serial number, barcode or SKU stands for, if anything',
+    access: 'signed-in',
+    scope: 'company',
+    input: z.object({ code: Code }),
+    reply: z.object({ product: Product.nullable(), unit: Unit.nullable() }),
+    topics: ['products', 'stock'],
+  }),
+  receiveStock: route({
+    method: 'POST',
+    path: '/api/stock-receipts',
+    summary: 'Receive goods into a store',
+    access: 'stock.receive',
+    scope: 'named-store',
+    input: z.object({
+      id: Id.optional(),
+      storeId: Id,
+      note: text(200).optional(),
+      lines: z
+        .array(
+          z.object({
+            productId: Id,
+            qty: Qty,
+            /** Left out, it is the product's usual cost. */
+            unitCost: restricted('cost.view', Price),
+            units: z.array(UnitCodes).max(LIMITS.qty).optional(),
+          }),
+        )
+        .min(1)
+        .max(LIMITS.lines),
+    }),
+    reply: StockReceipt,
+  }),
+};
