@@ -1,0 +1,2 @@
+export { startPrivateCluster, type ClusterOptions, type PrivateCluster } from './cluster';
+export { runningClusterUrl } from './running';
