@@ -1,0 +1,56 @@
+export default /* sql */ `
+create table payment_accounts (
+  company_id uuid references companies,
+  id uuid,
+  provider text not null,
+  merchant_id text not null,
+  credentials bytea not null,
+  -- A replaced account is kept, since its attempts must be queried with its own keys.
+  active boolean not null,
+  updated_at timestamptz not null,
+  primary key (company_id, id)
+);
+create unique index payment_account_in_use on payment_accounts (company_id, provider) where active;
+call protect('payment_accounts');
+
+create table payments (
+  company_id uuid,
+  id uuid,
+  subject_type text not null,
+  subject_id uuid not null,
+  store_id uuid not null,
+  direction text not null,
+  method text not null,
+  amount bigint not null check (amount >= 0),
+  tendered bigint,
+  status text not null,
+  failure text,
+  cancelling boolean not null,
+  account_id uuid,
+  trade_no text,
+  provider_ref text,
+  taken_by uuid not null,
+  at timestamptz not null,
+  primary key (company_id, id),
+  foreign key (company_id, account_id) references payment_accounts
+);
+create index payments_of_subject on payments (company_id, subject_id);
+create unique index payments_by_trade_no on payments (company_id, trade_no)
+  where trade_no is not null;
+create index payments_pending on payments (company_id, at) where status = 'pending';
+call protect('payments', 'select, insert, update');
+
+create table money_entries (
+  company_id uuid,
+  id uuid,
+  payment_id uuid not null,
+  store_id uuid not null,
+  method text not null,
+  -- Positive when money comes in.
+  amount bigint not null,
+  happened_at timestamptz not null,
+  recorded_at timestamptz not null,
+  primary key (company_id, id)
+);
+call protect_ledger('money_entries');
+`;

@@ -1,0 +1,85 @@
+export default /* sql */ `
+create table orders (
+  company_id uuid,
+  id uuid,
+  number text not null,
+  store_id uuid not null,
+  status text not null,
+  staff_id uuid not null,
+  salesperson_id uuid not null,
+  note text not null,
+  subtotal bigint not null,
+  discount bigint not null,
+  order_discount bigint not null,
+  total bigint not null check (total >= 0 and total = subtotal - discount),
+  approval_id uuid,
+  accepts_short_stock boolean not null,
+  -- Set while the order holds its goods.
+  held_until timestamptz,
+  device_time timestamptz,
+  created_at timestamptz not null,
+  updated_at timestamptz not null,
+  paid_at timestamptz,
+  primary key (company_id, id),
+  foreign key (company_id, store_id) references stores
+);
+create index orders_by_time on orders (company_id, created_at, id);
+create index orders_of_store on orders (company_id, store_id, created_at, id);
+create index orders_unpaid on orders (company_id, store_id, created_at, id) where paid_at is null;
+create index orders_by_number on orders (company_id, number);
+call protect('orders');
+
+create table order_lines (
+  company_id uuid,
+  order_id uuid,
+  position integer,
+  id uuid not null,
+  product_id uuid not null,
+  name text not null,
+  category text not null,
+  imei text,
+  unit_id uuid,
+  qty integer not null check (qty > 0),
+  gift boolean not null,
+  list_price bigint not null,
+  unit_price bigint not null,
+  line_discount bigint not null,
+  order_share bigint not null,
+  total bigint not null check (total = unit_price * qty - line_discount - order_share),
+  cost bigint not null,
+  primary key (company_id, order_id, position),
+  foreign key (company_id, order_id) references orders on delete cascade,
+  foreign key (company_id, product_id) references products
+);
+create index order_lines_by_imei on order_lines (company_id, imei) where imei is not null;
+call protect('order_lines');
+
+create table daily_totals (
+  company_id uuid,
+  store_id uuid,
+  day date,
+  salesperson_id uuid,
+  orders bigint not null,
+  total bigint not null,
+  primary key (company_id, store_id, day, salesperson_id)
+) with (fillfactor = 80);
+call protect('daily_totals');
+
+create table flags (
+  company_id uuid,
+  id uuid,
+  kind text not null,
+  store_id uuid not null,
+  order_id uuid not null,
+  line_id uuid,
+  current_price bigint,
+  at timestamptz not null,
+  settled_by uuid,
+  settled_at timestamptz,
+  note text not null default '',
+  primary key (company_id, id),
+  foreign key (company_id, order_id) references orders deferrable initially deferred
+);
+create index flags_by_time on flags (company_id, at, id);
+call protect('flags');
+`;

@@ -1,0 +1,18 @@
+import type { Migration } from '../platform';
+import platform from './001-platform';
+import accounts from './002-accounts';
+import catalog from './003-catalog';
+import stock from './004-stock';
+import approvals from './005-approvals';
+import payments from './006-payments';
+import sales from './007-sales';
+
+export const migrations: Migration[] = [
+  { name: '001-platform', sql: platform },
+  { name: '002-accounts', sql: accounts },
+  { name: '003-catalog', sql: catalog },
+  { name: '004-stock', sql: stock },
+  { name: '005-approvals', sql: approvals },
+  { name: '006-payments', sql: payments },
+  { name: '007-sales', sql: sales },
+];

@@ -1,0 +1,96 @@
+import {
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  sql,
+  type Compilable,
+  type DeleteQueryBuilder,
+  type DeleteResult,
+  type Insertable,
+  type SelectQueryBuilder,
+  type UpdateQueryBuilder,
+  type UpdateResult,
+} from 'kysely';
+import type { PipelinedConnection } from './connection';
+import { SnakeCaseCompiler } from './naming';
+import type { Tables } from './tables';
+
+type Table = keyof Tables;
+
+// One statement takes at most 65,535 parameters.
+const ROWS_PER_INSERT = 1000;
+
+/** Hands Kysely the one connection, whose transaction `Database` begins and ends. */
+class BorrowedDriver extends DummyDriver {
+  constructor(private readonly borrowed: PipelinedConnection) {
+    super();
+  }
+
+  override acquireConnection() {
+    return Promise.resolve(this.borrowed);
+  }
+}
+
+/**
+ * Kysely inside one company's transaction. Start queries with `from`, `update` and `remove`, which
+ * filter by company; row-level security is the second wall.
+ */
+export class Db extends Kysely<Tables> {
+  constructor(
+    private readonly pipeline: PipelinedConnection,
+    readonly companyId: string,
+  ) {
+    super({
+      dialect: {
+        createAdapter: () => new PostgresAdapter(),
+        createDriver: () => new BorrowedDriver(pipeline),
+        createIntrospector: (db) => new PostgresIntrospector(db),
+        createQueryCompiler: () => new SnakeCaseCompiler(),
+      },
+    });
+  }
+
+  from<T extends Table>(table: T) {
+    const query = this.selectFrom(table as 'feeds').where(this.inCompany(table));
+    return query as unknown as SelectQueryBuilder<Tables, T, object>;
+  }
+
+  update<T extends Table>(table: T) {
+    const query = this.updateTable(table as 'feeds').where(this.inCompany(table));
+    return query as unknown as UpdateQueryBuilder<Tables, T, T, UpdateResult>;
+  }
+
+  remove<T extends Table>(table: T) {
+    const query = this.deleteFrom(table as 'feeds').where(this.inCompany(table));
+    return query as unknown as DeleteQueryBuilder<Tables, T, DeleteResult>;
+  }
+
+  /** Sends a write without waiting for it. Later statements see it, and its failure is theirs. */
+  send(query: Compilable): void {
+    const compiled = query.compile();
+    this.pipeline.send(compiled.sql, compiled.parameters);
+  }
+
+  /** Sends any number of new rows, like `send`. */
+  insert<T extends Table>(table: T, rows: readonly Insertable<Tables[T]>[]): void {
+    for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+      const batch = rows.slice(start, start + ROWS_PER_INSERT);
+      this.send(this.insertInto(table).values(batch as never));
+    }
+  }
+
+  /** Makes transactions that name the same thing wait for each other, even before it has a row. */
+  lockName(name: string): void {
+    this.pipeline.send('select pg_advisory_xact_lock(hashtextextended($1, 0))', [
+      `${this.companyId} ${name}`,
+    ]);
+  }
+
+  private inCompany(table: Table) {
+    return sql<boolean>`${sql.id(table, 'companyId')} = ${this.companyId}`;
+  }
+}
+
+/** For `where(column, '=', anyOf(values))`: unlike `in`, one statement serves lists of any length. */
+export const anyOf = <Value>(values: readonly Value[]) => sql<Value>`any(${values})`;

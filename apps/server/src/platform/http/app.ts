@@ -1,0 +1,101 @@
+import fastifySwagger from '@fastify/swagger';
+import { LIMITS, Problem } from '@phone-retail/core';
+import Fastify, { type FastifyBaseLogger, type FastifyError, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { Gatekeeper } from '../actor';
+import type { Area } from '../area';
+import { NO_COMPANY } from '../database/database';
+import type { Services } from '../services';
+import { sendProblem, toProblem } from './errors';
+import { mountRoutes } from './routes';
+import { serveWebApp } from './web-app';
+
+export interface HttpOptions {
+  trustProxy?: boolean | string | undefined;
+  tls?: { cert: Buffer | string; key: Buffer | string } | undefined;
+  /** The built staff app. */
+  webRoot?: string | undefined;
+}
+
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', (request, reply, done) => {
+    // The route's pattern, never the address, whose query can hold a token or a scanned code.
+    const line = {
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+      companyId: request.pass?.companyId,
+    };
+    request.log[reply.statusCode < 400 ? 'debug' : 'info'](line, 'request');
+    done();
+  });
+}
+
+/** Clients often send the JSON content type on calls that have no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) => {
+    void parse(request, body === '' ? '{}' : String(body), done);
+  });
+}
+
+export async function buildApp(
+  services: Services,
+  gatekeeper: Gatekeeper,
+  areas: readonly Area[],
+  options: HttpOptions,
+): Promise<FastifyInstance> {
+  const constraints = Object.fromEntries(
+    areas.flatMap((area) => Object.entries(area.constraints ?? {})),
+  );
+  const app: FastifyInstance = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 60_000,
+    trustProxy: options.trustProxy ?? false,
+    frameworkErrors: (error, _request, reply) => void sendProblem(reply, toProblem(error, {})),
+    ...(options.tls && { https: options.tls }),
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  // Replies have already been cut to their schema, by `visibleTo`.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  app.setErrorHandler((error: FastifyError, request, reply) => {
+    const problem = toProblem(error, constraints);
+    if (problem.status >= 500) request.log.error({ err: error }, 'request failed');
+    return sendProblem(reply, problem);
+  });
+  acceptEmptyJson(app);
+  logRequests(app);
+
+  await app.register(fastifySwagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Phone Retail Store Management', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  const hidden = { schema: { hide: true } };
+  app.get('/api/openapi.json', hidden, () => app.swagger());
+  app.get('/api/health', hidden, async () => {
+    await services.database
+      .transaction(NO_COMPANY, (db) => sql`select 1`.execute(db))
+      .catch(() => Promise.reject(new Problem('unavailable')));
+    return { status: 'ok' };
+  });
+
+  mountRoutes(
+    app,
+    { services, gatekeeper },
+    areas.flatMap((area) => area.handlers),
+  );
+  for (const { webhooks } of areas) {
+    if (webhooks) await app.register(async (scope) => webhooks(scope, services));
+  }
+  await serveWebApp(app, options.webRoot);
+  return app;
+}

@@ -1,0 +1,18 @@
+export * from './actor';
+export type * from './area';
+export * from './clock';
+export { Database, NO_COMPANY } from './database/database';
+export { anyOf, type Db } from './database/db';
+export { migrate, type Migration } from './database/migrate';
+export * from './database/paging';
+export type { CompanyRow, Tables } from './database/tables';
+export { buildApp, type HttpOptions } from './http/app';
+export { FollowUp } from './http/command';
+export * from './http/handlers';
+export { forgetOldKeys } from './http/idempotency';
+export * from './ids';
+export * from './jobs';
+export * from './logger';
+export type * from './services';
+export * from './vault';
+export * from './work';

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import { NO_COMPANY } from './database/database';
+import type { Services } from './services';
+
+/** Durable background work for one company. It may run twice, and is retried if it throws. */
+export interface Job<Payload> {
+  name: string;
+  run(services: Services, companyId: string, payload: Payload): Promise<void>;
+}
+
+/** Housekeeping, run every night for each company. */
+export type Chore = (services: Services, companyId: string) => Promise<void>;
+
+const CONCURRENCY = 8;
+// 19:17 UTC is the small hours in China. A server that was off then catches up when it starts.
+const CRONTAB = '17 19 * * * chores ?fill=1d';
+
+export async function listCompanyIds({ database }: Services): Promise<string[]> {
+  const { rows } = await database.transaction(NO_COMPANY, (db) =>
+    sql<{ id: string }>`select id from company_directory()`.execute(db),
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Starts the worker. Its own tables are the owner's; the jobs use the application's role. */
+export async function startJobs(
+  services: Services,
+  options: { databaseUrl: string; jobs: readonly Job<never>[]; chores: readonly Chore[] },
+) {
+  const { run, Logger } = await import('graphile-worker');
+  const tasks = options.jobs.map((job) => {
+    const task = (envelope: unknown) => {
+      const { companyId, payload } = envelope as { companyId: string; payload: never };
+      return job.run(services, companyId, payload);
+    };
+    return [job.name, task] as const;
+  });
+
+  async function chores() {
+    for (const companyId of await listCompanyIds(services)) {
+      for (const chore of options.chores) await chore(services, companyId);
+    }
+  }
+
+  return run({
+    connectionString: options.databaseUrl,
+    taskList: { ...Object.fromEntries(tasks), chores },
+    crontab: CRONTAB,
+    concurrency: CONCURRENCY,
+    maxPoolSize: CONCURRENCY,
+    pollInterval: 1000,
+    noHandleSignals: true,
+    logger: new Logger(() => (level: string, message) => {
+      services.log[level === 'error' ? 'error' : 'debug'](message);
+    }),
+  });
+}

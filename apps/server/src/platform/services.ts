@@ -1,0 +1,35 @@
+import type { DemoGuide, Topic } from '@phone-retail/core';
+import type { EventEmitter } from 'node:events';
+import type { Clock } from './clock';
+import type { Database } from './database/database';
+import type { Logger } from './logger';
+import type { Vault } from './vault';
+
+export interface Change {
+  topic: Topic;
+  id: string;
+  /** Only people of this store hear of it. */
+  storeId?: string | undefined;
+}
+
+export interface Settings {
+  /** The address at which other machines reach this server, if they do. */
+  publicUrl: string | null;
+  /** Providers are told to notify only an address that the operator has published. */
+  notifyUrl: string | null;
+  openSignup: boolean;
+  /** Asked of a caller from another machine who creates the first company. */
+  setupCode: string;
+  alipayGateway: string;
+  demo: DemoGuide | null;
+}
+
+/** What lives as long as the process. */
+export interface Services {
+  database: Database;
+  clock: Clock;
+  vault: Vault;
+  log: Logger;
+  settings: Settings;
+  events: EventEmitter<{ committed: [companyId: string, changes: Change[]] }>;
+}

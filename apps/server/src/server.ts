@@ -1,0 +1,103 @@
+import type { DemoGuide } from '@phone-retail/core';
+import { EventEmitter } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { createGatekeeper } from './accounts';
+import { areas } from './areas';
+import { migrations } from './migrations';
+import {
+  buildApp,
+  createLogger,
+  Database,
+  forgetOldKeys,
+  listCompanyIds,
+  migrate,
+  randomCode,
+  startJobs,
+  systemClock,
+  Vault,
+  type Clock,
+  type HttpOptions,
+  type Services,
+} from './platform';
+import { ALIPAY_GATEWAY_URL } from './providers';
+
+export interface ServiceOptions {
+  databaseUrl: string;
+  masterKey: Buffer;
+  logLevel: string;
+  publicUrl?: string | undefined;
+  /** Where phones on the shop's network reach this server, when there is no public address. */
+  lanUrl?: string | undefined;
+  openSignup?: boolean | undefined;
+  alipayGateway?: string | undefined;
+  clock?: Clock | undefined;
+  demo?: DemoGuide | undefined;
+}
+
+export interface ServerOptions extends ServiceOptions, HttpOptions {
+  host: string;
+  port: number;
+}
+
+export interface RunningServer {
+  url: string;
+  /** Null once there is a company, or where anyone may create one. */
+  setupCode: string | null;
+  services: Services;
+  stop(): Promise<void>;
+}
+
+/** Migrates the database and connects to it. Close it with `services.database.close()`. */
+export async function openServices(options: ServiceOptions): Promise<Services> {
+  await migrate(options.databaseUrl, migrations);
+  const log = createLogger(options.logLevel);
+  return {
+    log,
+    database: new Database(options.databaseUrl, log),
+    clock: options.clock ?? systemClock,
+    vault: new Vault(options.masterKey),
+    events: new EventEmitter(),
+    settings: {
+      publicUrl: options.publicUrl ?? options.lanUrl ?? null,
+      notifyUrl: options.publicUrl ?? null,
+      openSignup: options.openSignup ?? false,
+      setupCode: randomCode(8),
+      alipayGateway: options.alipayGateway ?? ALIPAY_GATEWAY_URL,
+      demo: options.demo ?? null,
+    },
+  };
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const services = await openServices(options);
+  const stops: (() => Promise<unknown>)[] = [() => services.database.close()];
+  async function stop() {
+    for (const step of stops.splice(0).reverse()) await step();
+  }
+
+  try {
+    const worker = await startJobs(services, {
+      databaseUrl: options.databaseUrl,
+      jobs: areas.flatMap((area) => area.jobs ?? []),
+      chores: [forgetOldKeys, ...areas.flatMap((area) => area.chores ?? [])],
+    });
+    stops.push(() => worker.stop());
+
+    const app = await buildApp(services, createGatekeeper(services), areas, options);
+    stops.push(() => app.close());
+    await app.listen({ host: options.host, port: options.port });
+
+    const { port } = app.server.address() as AddressInfo;
+    const host = ['0.0.0.0', '::'].includes(options.host) ? '127.0.0.1' : options.host;
+    const needsSetup = !options.openSignup && (await listCompanyIds(services)).length === 0;
+    return {
+      url: `${options.tls ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${port}`,
+      setupCode: needsSetup ? services.settings.setupCode : null,
+      services,
+      stop,
+    };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
