@@ -5,7 +5,7 @@ export * from './catalog';
 export * from './money';
 export * from './payments';
 export * from './sales';
-export * from './scan/codes';
+export * from './scan';
 export * from './stock';
 export * from './sync';
 export * from './time';
