@@ -4,6 +4,7 @@ const PUBLISHED_AS_ES_MODULES = [
   '@anycable',
   'nanoevents',
   'uqr',
+  '@exodus/bytes',
 ];
 
 function project(platform) {

@@ -25,3 +25,14 @@ jest.mock('./src/i18n/saved-language', () => ({
   readSavedLanguage: () => null,
   saveLanguage: () => {},
 }));
+
+// Seeing Node's Buffer, the GBK encoder would take Expo's TextDecoder for Node's. A phone has none.
+jest.mock('@exodus/bytes/multi-byte.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual('@exodus/bytes/multi-byte.js');
+  } finally {
+    globalThis.Buffer = nodeBuffer;
+  }
+});

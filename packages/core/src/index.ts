@@ -9,3 +9,4 @@ export * from './scan';
 export * from './stock';
 export * from './sync';
 export * from './time';
+export * from './printing';

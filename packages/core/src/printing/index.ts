@@ -1,0 +1,10 @@
+export { Bitmap, bitmapDots, toBitmap, type Dots } from './bitmap';
+export type { ConnectToPrinter, PrinterAddress, PrinterSocket } from './connection';
+export * from './receipt';
+export * from './sample';
+export * from './send';
+export { PAPER, PaperWidth, Slip, SLIP_LIMITS, slipToText, type SlipRow } from './slip';
+export * from './svg';
+export * from './template';
+export * from './test-page';
+export * from './typesetter';
