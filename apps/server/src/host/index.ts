@@ -1,4 +1,5 @@
 export { OperatorError, hasErrorCode } from './errors';
-export { freePort, portProblem } from './ports';
+export { tryLock } from './lock';
 export { aptInstall, installWith, type Installer } from './packages';
+export { freePort, portProblem } from './ports';
 export { findProgram, isRoot, programDirs } from './programs';

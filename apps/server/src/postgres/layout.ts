@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** The cluster's files within the data folder. */
@@ -9,4 +10,8 @@ export function clusterPaths(dataDir: string) {
     previousLogFile: join(dataDir, 'postgres.previous.log'),
     passwordFile: join(dataDir, 'postgres.password'),
   };
+}
+
+export function hasPrivateCluster(dataDir: string): boolean {
+  return existsSync(clusterPaths(dataDir).clusterDir);
 }

@@ -1,0 +1,16 @@
+export interface Command {
+  name: string;
+  /** As shown after the name in the usage line. */
+  arguments?: string;
+  summary: string;
+  /** Lazy, so that a command loads only the code it runs. */
+  load(): Promise<{ run: (args: string[]) => Promise<void> }>;
+}
+
+export const COMMANDS: Command[] = [
+  {
+    name: 'start',
+    summary: 'Run the server and the staff app until Ctrl-C.',
+    load: () => import('./start'),
+  },
+];

@@ -1,0 +1,3 @@
+import { buildServer, buildWebApp } from './targets';
+
+await Promise.all([buildServer(), buildWebApp()]);
