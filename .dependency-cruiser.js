@@ -6,8 +6,8 @@ const SERVER_LAYERS = [
   ['coupons', 'purchasing', 'payments'],
   ['stock', 'customers', 'balances'],
   ['catalog', 'approvals', 'tasks'],
-  ['accounts'],
-  ['platform', 'providers', 'migrations', 'postgres'],
+  ['accounts', 'migrations'],
+  ['platform', 'providers', 'postgres'],
   ['host'],
 ];
 const ABOVE_ALL_AREAS = ['cli', 'demo', 'testing'];
