@@ -37,7 +37,8 @@ test('starts on an odd path, keeps its data private, and leaves nothing running 
   expect(statSync(join(dataDir, 'master.key')).mode & 0o777).toBe(0o600);
   const postgres = postgresPid(dataDir);
 
-  expect((await server.pressCtrlC()).code).toBe(0);
+  const { code, output } = await server.pressCtrlC();
+  expect(code, output).toBe(0);
   expect(isRunning(postgres)).toBe(false);
   expect(existsSync(join(dataDir, 'postgres', 'postmaster.pid'))).toBe(false);
 });
