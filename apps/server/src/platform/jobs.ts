@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import pg from 'pg';
 import { NO_COMPANY } from './database/database';
 import type { Services } from './services';
 
@@ -22,6 +23,13 @@ export async function listCompanyIds({ database }: Services): Promise<string[]> 
   return rows.map((row) => row.id);
 }
 
+/** The worker's own pool would drop its error handlers before its connections have closed. */
+function workerPool({ log }: Services, connectionString: string): pg.Pool {
+  const pool = new pg.Pool({ connectionString, max: CONCURRENCY });
+  const report = (error: Error) => log.warn({ err: error }, 'job connection lost');
+  return pool.on('error', report).on('connect', (client) => client.on('error', report));
+}
+
 /** Starts the worker. Its own tables are the owner's; the jobs use the application's role. */
 export async function startJobs(
   services: Services,
@@ -42,16 +50,17 @@ export async function startJobs(
     }
   }
 
-  return run({
-    connectionString: options.databaseUrl,
+  const pgPool = workerPool(services, options.databaseUrl);
+  const worker = await run({
+    pgPool,
     taskList: { ...Object.fromEntries(tasks), chores },
     crontab: CRONTAB,
     concurrency: CONCURRENCY,
-    maxPoolSize: CONCURRENCY,
     pollInterval: 1000,
     noHandleSignals: true,
     logger: new Logger(() => (level: string, message) => {
       services.log[level === 'error' ? 'error' : 'debug'](message);
     }),
   });
+  return { stop: () => worker.stop().finally(() => pgPool.end()) };
 }

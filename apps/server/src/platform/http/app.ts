@@ -1,6 +1,6 @@
 import fastifySwagger from '@fastify/swagger';
 import { LIMITS, Problem } from '@phone-retail/core';
-import Fastify, { type FastifyBaseLogger, type FastifyError, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { Gatekeeper } from '../actor';
@@ -51,8 +51,8 @@ export async function buildApp(
     areas.flatMap((area) => Object.entries(area.constraints ?? {})),
   );
   const app: FastifyInstance = Fastify({
-    loggerInstance: services.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    loggerInstance: services.log,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 60_000,
     trustProxy: options.trustProxy ?? false,
