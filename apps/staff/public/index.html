@@ -24,7 +24,7 @@
         display: flex;
       }
       /* Stands out on both the near-black chrome and the light work surface. */
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #b07a00;
         outline-offset: -2px;
       }

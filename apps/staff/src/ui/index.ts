@@ -15,6 +15,8 @@ export { SearchField } from './fields/SearchField';
 export { MultiSelect, Select } from './fields/Select';
 export { TextField, type TextFieldProps } from './fields/TextField';
 export { useBinding } from './forms/bound-fields';
+export { ErrorWording } from './forms/ErrorWording';
+export { submitForm } from './forms/submitForm';
 export {
   FieldError,
   useAppForm,

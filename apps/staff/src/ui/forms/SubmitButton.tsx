@@ -4,6 +4,7 @@ import { Button, type ButtonProps } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
 import { Stack } from '../layout/Stack';
 import { useFormContext } from './context';
+import { submitForm } from './submitForm';
 
 /** Says above itself why the form was not saved, since the field at fault may be out of sight. */
 export function SubmitButton({ grow, ...button }: Omit<ButtonProps, 'onPress' | 'loading'>) {
@@ -23,7 +24,7 @@ export function SubmitButton({ grow, ...button }: Omit<ButtonProps, 'onPress' | 
         variant="primary"
         {...button}
         loading={isSubmitting}
-        onPress={() => void form.handleSubmit()}
+        onPress={() => submitForm(form)}
       />
     </Stack>
   );

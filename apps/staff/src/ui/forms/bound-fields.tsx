@@ -5,6 +5,7 @@ import { MoneyField, NumberField, type NumericProps } from '../fields/NumberFiel
 import { MultiSelect, Select, type SelectProps } from '../fields/Select';
 import { TextField, type TextFieldProps } from '../fields/TextField';
 import { useFieldContext } from './context';
+import { submitForm } from './submitForm';
 import { wordProblem, type Problem } from './validate';
 
 type Unbound<Props> = Omit<Props, 'value' | 'onChange' | 'error'>;
@@ -28,7 +29,7 @@ function useEnter(submitOnEnter?: boolean) {
   if (!submitOnEnter) return {};
   return {
     enterKeyHint: 'go' as const,
-    onSubmitEditing: () => void (form.state.isSubmitting || form.handleSubmit()),
+    onSubmitEditing: () => submitForm(form),
   };
 }
 

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import {
   createFormHook,
   getBy,
@@ -6,9 +5,11 @@ import {
   useStore,
   type AnyFormApi,
 } from '@tanstack/react-form';
+import { use } from 'react';
 import type { z } from 'zod';
 import { boundFields } from './bound-fields';
 import { fieldContext, formContext } from './context';
+import { ErrorWording } from './ErrorWording';
 import { SubmitButton } from './SubmitButton';
 import { useLeaveGuard } from './useLeaveGuard';
 import { fieldNameOf, parseValues, problemOf, wordProblem, type Problem } from './validate';
@@ -33,7 +34,7 @@ export class FieldError extends Error {
 interface FormOptions<Values, Schema extends z.ZodType> {
   schema: Schema;
   defaultValues: Values;
-  /** Gets the schema's output. If it throws, the form shows the error's message and keeps its values. */
+  /** Gets the schema's output. If it throws, the form says why and keeps its values. */
   onSubmit: (input: z.output<Schema>) => unknown;
   /** By field name: what to say of a wrong value, in place of the general wording. */
   messages?: Record<string, string>;
@@ -49,6 +50,8 @@ export function useAppForm<Values extends object, Schema extends z.ZodType>({
   onSubmit,
   messages,
 }: FormOptions<Values, Schema>) {
+  const wordError = use(ErrorWording);
+
   function check({ value, formApi }: { value: Values; formApi: AnyFormApi }) {
     const { error } = parseValues(schema, value);
     if (!error) return undefined;
@@ -71,8 +74,11 @@ export function useAppForm<Values extends object, Schema extends z.ZodType>({
       savedValues.add(value);
       return undefined;
     } catch (error) {
-      const problem = error instanceof Error ? error.message : t`Not saved. Please try again`;
-      return place([{ field: error instanceof FieldError ? error.field : '', problem }], formApi);
+      const refusal =
+        error instanceof FieldError
+          ? { field: error.field, problem: error.message }
+          : { field: '', problem: wordError(error) };
+      return place([refusal], formApi);
     }
   }
 

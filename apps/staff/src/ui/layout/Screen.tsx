@@ -34,7 +34,7 @@ export function Pane({
   const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   const content = [column, styles.content, padded && styles.padded];
   // A key as wide as a monitor no longer looks like a key.
-  const isFooterAtEnd = !isPhone && width === 'full' && !scroll;
+  const isFooterAtEnd = !isPhone && (width === 'full' || width === 'wide');
 
   return (
     <View style={styles.fill}>
@@ -50,7 +50,9 @@ export function Pane({
       )}
       {!!footer && (
         <View style={[styles.bar, styles.footer]}>
-          <View style={[column, styles.barContent, isFooterAtEnd && styles.atEnd]}>{footer}</View>
+          <View style={column}>
+            <View style={[styles.barContent, isFooterAtEnd && styles.atEnd]}>{footer}</View>
+          </View>
         </View>
       )}
     </View>
@@ -81,5 +83,5 @@ const useStyles = makeStyles((colors) => ({
   barContent: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
   header: { borderBottomWidth: 1 },
   footer: { borderTopWidth: 1 },
-  atEnd: { alignSelf: 'flex-end', maxWidth: MAX_WIDTHS.narrow },
+  atEnd: { width: '100%', alignSelf: 'flex-end', maxWidth: MAX_WIDTHS.narrow },
 }));

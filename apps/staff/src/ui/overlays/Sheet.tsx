@@ -65,6 +65,8 @@ function OpenSheet({
             onResponderRelease={() => onClose()}
           />
           <View
+            // Takes the first focus, or Enter would press the close button.
+            tabIndex={-1}
             style={[
               styles.panel,
               isPhone ? { paddingBottom: bottom } : styles.dialog,
@@ -95,6 +97,7 @@ const useStyles = makeStyles((colors) => ({
   centred: { justifyContent: 'center', alignItems: 'center' },
   panel: {
     maxHeight: '90%',
+    outlineWidth: 0,
     overflow: 'hidden',
     backgroundColor: colors.surface,
     borderColor: colors.line,
