@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@tanstack/react-form';
+import { useSelector } from '@tanstack/react-form';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
 import { Stack } from '../layout/Stack';
@@ -10,9 +10,9 @@ import { submitForm } from './submitForm';
 export function SubmitButton({ grow, ...button }: Omit<ButtonProps, 'onPress' | 'loading'>) {
   const { t } = useLingui();
   const form = useFormContext();
-  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
-  const hasFieldErrors = useStore(form.store, (state) => !state.isFieldsValid);
-  const failure = useStore(form.store, (state) =>
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
+  const hasFieldErrors = useSelector(form.store, (state) => !state.isFieldsValid);
+  const failure = useSelector(form.store, (state) =>
     (state.errors as unknown[]).find((error) => typeof error === 'string'),
   );
   const problem = failure ?? (hasFieldErrors ? t`Check the fields marked in red` : undefined);

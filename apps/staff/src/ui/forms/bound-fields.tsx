@@ -1,5 +1,5 @@
 import { formatMoney } from '@phone-retail/core';
-import { useStore } from '@tanstack/react-form';
+import { useSelector } from '@tanstack/react-form';
 import { SwitchRow, type ToggleProps } from '../controls/Toggles';
 import { MoneyField, NumberField, type NumericProps } from '../fields/NumberField';
 import { MultiSelect, Select, type SelectProps } from '../fields/Select';
@@ -18,8 +18,8 @@ interface Typed {
 /** The value, change handler and error of the surrounding field, for binding a control to it. */
 export function useBinding<Value>(formatLimit?: (limit: number) => string) {
   const field = useFieldContext<Value>();
-  const value = useStore(field.store, (state) => state.value);
-  const problem = useStore(field.store, (state): Problem | undefined => state.meta.errors[0]);
+  const value = useSelector(field.store, (state) => state.value);
+  const problem = useSelector(field.store, (state) => state.meta.errors[0] as Problem | undefined);
   const error = problem && wordProblem(problem, formatLimit);
   return { value, error, onChange: (next: Value) => field.handleChange(next) };
 }

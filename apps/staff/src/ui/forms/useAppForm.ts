@@ -2,7 +2,7 @@ import {
   createFormHook,
   getBy,
   revalidateLogic,
-  useStore,
+  useSelector,
   type AnyFormApi,
 } from '@tanstack/react-form';
 import { use } from 'react';
@@ -101,9 +101,10 @@ function place(problems: { field: string; problem: Problem }[], form: AnyFormApi
 }
 
 export function useHasUnsavedChanges(form: AnyFormApi): boolean {
-  return useStore(
+  return useSelector(
     form.store,
-    (state) => !state.isDefaultValue && !state.isSubmitting && !savedValues.has(state.values),
+    (state) =>
+      !state.isDefaultValue && !state.isSubmitting && !savedValues.has(state.values as object),
   );
 }
 

@@ -18,8 +18,10 @@ export const confirmDiscard = () =>
 export function useLeaveGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
   });
 
   useEffect(() => {
