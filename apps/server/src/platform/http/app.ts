@@ -1,6 +1,11 @@
 import fastifySwagger from '@fastify/swagger';
 import { LIMITS, Problem } from '@phone-retail/core';
-import Fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+} from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { Gatekeeper } from '../actor';
@@ -50,8 +55,9 @@ export async function buildApp(
   const constraints = Object.fromEntries(
     areas.flatMap((area) => Object.entries(area.constraints ?? {})),
   );
+  const loggerInstance: FastifyBaseLogger = services.log;
   const app: FastifyInstance = Fastify({
-    loggerInstance: services.log,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 60_000,
