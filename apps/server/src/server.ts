@@ -12,6 +12,7 @@ import {
   listCompanyIds,
   migrate,
   randomCode,
+  runForEachCompany,
   startJobs,
   systemClock,
   Vault,
@@ -82,6 +83,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       chores: [forgetOldKeys, ...areas.flatMap((area) => area.chores ?? [])],
     });
     stops.push(() => worker.stop());
+    await runForEachCompany(services, areas.flatMap((area) => area.recoveries ?? []));
 
     const app = await buildApp(services, createGatekeeper(services), areas, options);
     stops.push(() => app.close());

@@ -4,7 +4,7 @@ create table stock_levels (
   product_id uuid,
   store_id uuid,
   qty bigint not null,
-  reserved bigint not null check (reserved >= 0),
+  reserved bigint not null,
   -- The cost of all that is in stock.
   value bigint not null,
   primary key (company_id, product_id, store_id),

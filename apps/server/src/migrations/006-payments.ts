@@ -37,7 +37,7 @@ create table payments (
 create index payments_of_subject on payments (company_id, subject_id);
 create unique index payments_by_trade_no on payments (company_id, trade_no)
   where trade_no is not null;
-create index payments_pending on payments (company_id, at) where status = 'pending';
+create index payments_unresolved on payments (company_id, at) where status = 'pending' or cancelling;
 call protect('payments', 'select, insert, update');
 
 create table money_entries (

@@ -39,6 +39,7 @@ create table order_lines (
   category text not null,
   imei text,
   unit_id uuid,
+  moves_stock boolean not null,
   qty integer not null check (qty > 0),
   gift boolean not null,
   list_price bigint not null,

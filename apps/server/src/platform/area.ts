@@ -1,12 +1,11 @@
 import type { CollectionName, Permission, ProblemCode, RecordOf } from '@phone-retail/core';
 import type { FastifyInstance } from 'fastify';
+import type { BookCheck } from './book-check';
+import type { RecordSelection } from './database/paging';
 import type { Handler } from './http/handlers';
 import type { Chore, Job } from './jobs';
 import type { Services } from './services';
 import type { Work } from './work';
-
-/** Either the records with these ids, or the next page in order of id. */
-export type RecordSelection = { ids: string[] } | { after: string; limit: number };
 
 /** How the feed reads one of the collections that devices cache. */
 export interface Collection<Name extends CollectionName = CollectionName> {
@@ -16,15 +15,15 @@ export interface Collection<Name extends CollectionName = CollectionName> {
   read(work: Work, storeId: string, selection: RecordSelection): Promise<RecordOf<Name>[]>;
 }
 
-/** Recomputes something from the ledgers, and describes each difference in a line. */
-export type BookCheck = (work: Work) => Promise<string[]>;
-
 /** All that an area gives to the server. */
 export interface Area {
   handlers: Handler[];
   collections?: Collection[];
   jobs?: Job<never>[];
+  /** Run for each company every night. */
   chores?: Chore[];
+  /** Run for each company when the server starts, to pick up what a crash left unfinished. */
+  recoveries?: Chore[];
   checks?: BookCheck[];
   /** The problem that a breach of each of the area's unique constraints means. */
   constraints?: Record<string, ProblemCode>;

@@ -1,5 +1,6 @@
 export * from './actor';
 export type * from './area';
+export * from './book-check';
 export * from './clock';
 export { Database, NO_COMPANY } from './database/database';
 export { anyOf, type Db } from './database/db';

@@ -9,7 +9,7 @@ export interface Job<Payload> {
   run(services: Services, companyId: string, payload: Payload): Promise<void>;
 }
 
-/** Housekeeping, run every night for each company. */
+/** Housekeeping for one company. */
 export type Chore = (services: Services, companyId: string) => Promise<void>;
 
 const CONCURRENCY = 8;
@@ -30,6 +30,12 @@ function workerPool({ log }: Services, connectionString: string): pg.Pool {
   return pool.on('error', report).on('connect', (client) => client.on('error', report));
 }
 
+export async function runForEachCompany(services: Services, chores: readonly Chore[]) {
+  for (const companyId of await listCompanyIds(services)) {
+    for (const chore of chores) await chore(services, companyId);
+  }
+}
+
 /** Starts the worker. Its own tables are the owner's; the jobs use the application's role. */
 export async function startJobs(
   services: Services,
@@ -44,11 +50,7 @@ export async function startJobs(
     return [job.name, task] as const;
   });
 
-  async function chores() {
-    for (const companyId of await listCompanyIds(services)) {
-      for (const chore of options.chores) await chore(services, companyId);
-    }
-  }
+  const chores = () => runForEachCompany(services, options.chores);
 
   const pgPool = workerPool(services, options.databaseUrl);
   const worker = await run({

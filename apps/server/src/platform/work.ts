@@ -24,7 +24,7 @@ interface JobTiming {
 export async function runWork<Result>(
   services: Services,
   companyId: string,
-  task: (work: Work) => Promise<Result>,
+  task: (work: Work) => Result | Promise<Result>,
 ): Promise<Result> {
   const changes = new Map<string, Change>();
 

@@ -1,6 +1,7 @@
 import { Id, Instant, Problem, type Page } from '@phone-retail/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
+import { anyOf } from './db';
 import type { Tables } from './tables';
 
 const KEY_TYPES = { id: Id, instant: Instant };
@@ -47,4 +48,20 @@ export async function readPage<From extends keyof Tables, Row>(
     items: rows.slice(0, limit),
     nextCursor: last ? by.map(([column]) => last[column]).join('_') : null,
   };
+}
+
+/** Either the records with these ids, or the next page in order of id. */
+export type RecordSelection = { ids: string[] } | { after: string; limit: number };
+
+export function readSelection<From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  idColumn: string,
+  selection: RecordSelection,
+): Promise<Row[]> {
+  const id = sql.ref<string>(idColumn);
+  const selected =
+    'ids' in selection
+      ? query.where(id, '=', anyOf(selection.ids))
+      : query.where(id, '>', selection.after).orderBy(id).limit(selection.limit);
+  return selected.execute() as Promise<Row[]>;
 }

@@ -108,6 +108,6 @@ export async function runCommand<Caller>(
   if (!(outcome instanceof FollowUp)) return visibleTo(who.permissions, route.reply, outcome);
 
   const reply: unknown = await outcome.finish();
-  if (key) await runWork(services, companyId, async (work) => rememberReply(work, key, reply));
+  if (key) await runWork(services, companyId, (work) => rememberReply(work, key, reply));
   return visibleTo(who.permissions, route.reply, reply);
 }

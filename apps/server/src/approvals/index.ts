@@ -1,0 +1,25 @@
+import { api } from '@phone-retail/core';
+import { checkPin, loadStaffMember } from '../accounts';
+import { found, handle, handlePrepared, type Area } from '../platform';
+import { decide, readApproval } from './decisions';
+import { listApprovals } from './inbox';
+import type { ApprovalKinds } from './kinds';
+
+export type { ApprovalKind } from './kinds';
+export { findApproval, requestApproval, withdrawApproval } from './requests';
+
+export const approvalsArea = (kinds: ApprovalKinds): Area => ({
+  handlers: [
+    handle(api.listApprovals, (command, input) => listApprovals(command, kinds, input)),
+    handle(api.getApproval, (command, { approvalId }) => readApproval(command, kinds, approvalId)),
+    handle(api.decideApproval, (command, input) =>
+      decide(command, kinds, { ...command.actor, id: command.actor.userId }, input),
+    ),
+    handlePrepared(
+      api.decideApprovalByPin,
+      (preparation, { approver }) => checkPin(preparation, approver),
+      async (command, input) =>
+        decide(command, kinds, found(await loadStaffMember(command, input.approver.userId)), input),
+    ),
+  ],
+});

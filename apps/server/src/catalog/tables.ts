@@ -1,0 +1,10 @@
+import type { Product } from '@phone-retail/core';
+import type { CompanyRow } from '../platform';
+
+export type ProductRow = Product & { skuCode: string; wholesalePrice: number | null; cost: number };
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    products: CompanyRow & ProductRow;
+  }
+}

@@ -1,0 +1,135 @@
+import { MINUTE, SECOND, type NewPayment } from '@phone-retail/core';
+import { sql } from 'kysely';
+import { runWork, type Chore, type Job, type Services, type Work } from '../platform';
+import { changeAfter, type AttemptEvent } from './attempt-states';
+import { loadPayment, postMoney, providerSide, recordAttempt, type PaymentContext } from './records';
+import type { PaymentRow, SubjectType } from './tables';
+
+/** What this area is told about the things that get paid for. It knows nothing else of them. */
+export interface PaymentSubject {
+  /** Taken before a payment changes, so that settling it and editing its subject cannot cross. */
+  lock(work: Work, subjectId: string): Promise<unknown>;
+  paymentChanged(work: Work, subjectId: string): Promise<void>;
+}
+
+/** The company and attempt that a step outside any transaction is about. */
+interface AttemptRef {
+  services: Services;
+  companyId: string;
+  paymentId: string;
+}
+
+const FIRST_QUERY_AFTER = 3 * SECOND;
+const QUICK_QUERIES_FOR = 2 * MINUTE;
+// A provider cancels only on the day of the payment, and nobody waits this long at a counter.
+const GIVE_UP_AFTER = 30 * MINUTE;
+// A request still on its way to the provider can overtake its own cancel.
+const LAST_QUERY_AFTER = 2 * MINUTE;
+
+const isUnresolved = (payment: PaymentRow) => payment.status === 'pending' || payment.cancelling;
+
+/** Outside calls: stored first, made with no transaction open, and watched until they are known. */
+export class Attempts {
+  readonly watchJob: Job<string> = {
+    name: 'watch_payment',
+    run: (services, companyId, paymentId) => this.watch({ services, companyId, paymentId }),
+  };
+
+  constructor(private readonly subjects: Record<SubjectType, PaymentSubject>) {}
+
+  /** Stores an attempt. Call the `charge` that comes back once the transaction has committed. */
+  async open(work: Work, context: PaymentContext, asked: NewPayment, description: string) {
+    const payment = await recordAttempt(work, context, asked);
+    this.watchAfter(work, payment, FIRST_QUERY_AFTER);
+
+    const { services, companyId } = work;
+    const ref = { services, companyId, paymentId: payment.id };
+    const { notifyUrl } = services.settings;
+    const { gateway, tradeNo } = await providerSide(work, payment);
+    const charge = async () => {
+      const outcome = await gateway.charge({
+        tradeNo,
+        amount: payment.amount,
+        authCode: asked.authCode ?? '',
+        subject: description,
+        ...(notifyUrl && { notifyUrl: `${notifyUrl}/api/notifications/alipay/${companyId}` }),
+      });
+      await this.apply(ref, { type: 'provider_said', outcome });
+    };
+    return { payment, charge };
+  }
+
+  /** Queries first, so that a customer who has just paid is not refunded and asked to pay again. */
+  async cancel(ref: AttemptRef): Promise<PaymentRow> {
+    await this.askProvider(ref);
+    const payment = await this.apply(ref, { type: 'cancel_asked' });
+    return payment.cancelling ? this.askProvider(ref) : payment;
+  }
+
+  /** Records an event, with the money that it moves, and tells the payment's subject. */
+  apply({ services, companyId, paymentId }: AttemptRef, event: AttemptEvent): Promise<PaymentRow> {
+    return runWork(services, companyId, async (work) => {
+      const { subjectType, subjectId } = await loadPayment(work, paymentId);
+      const subject = this.subjects[subjectType];
+      await subject.lock(work, subjectId);
+
+      const before = await loadPayment(work, paymentId);
+      const change = changeAfter(before, event);
+      if (!change) return before;
+
+      const payment = { ...before, ...change };
+      work.db.send(work.db.update('payments').set(change).where('id', '=', paymentId));
+      if (change.status === 'paid' || change.status === 'refunded') {
+        postMoney(work, payment, payment.amount, work.now);
+      }
+      if (change.status === 'refunded') postMoney(work, payment, -payment.amount, work.now);
+      if (change.cancelling) this.watchAfter(work, payment, FIRST_QUERY_AFTER);
+      if (change.status === 'failed' && change.failure === 'cancelled') {
+        this.watchAfter(work, payment, LAST_QUERY_AFTER);
+      }
+      await subject.paymentChanged(work, subjectId);
+      return payment;
+    });
+  }
+
+  /** A job that was running when the server was killed stays locked for hours, so start new ones. */
+  readonly resumeWatching: Chore = (services, companyId) =>
+    runWork(services, companyId, async (work) => {
+      const unresolved = await work.db
+        .from('payments')
+        .select('id')
+        .where(sql<boolean>`(status = 'pending' or cancelling)`)
+        .execute();
+      for (const payment of unresolved) this.watchAfter(work, payment, 0);
+    });
+
+  private watchAfter(work: Work, { id }: { id: string }, delayMs: number): void {
+    work.enqueue(this.watchJob, id, { delayMs, key: id });
+  }
+
+  private async watch(ref: AttemptRef): Promise<void> {
+    const payment = await this.askProvider(ref);
+    if (!isUnresolved(payment)) return;
+
+    const age = ref.services.clock.now().getTime() - Date.parse(payment.at);
+    if (age > GIVE_UP_AFTER) await this.apply(ref, { type: 'cancel_asked' });
+    const delayMs = age < QUICK_QUERIES_FOR ? 2 * SECOND : 15 * SECOND;
+    await runWork(ref.services, ref.companyId, (work) => this.watchAfter(work, payment, delayMs));
+  }
+
+  /** Sends the cancel that is due, or else a query, unless the outcome is beyond doubt. */
+  private async askProvider(ref: AttemptRef): Promise<PaymentRow> {
+    const { payment, provider } = await runWork(ref.services, ref.companyId, async (work) => {
+      const payment = await loadPayment(work, ref.paymentId);
+      const givenUp = payment.status === 'failed' && payment.failure === 'cancelled';
+      const inDoubt = isUnresolved(payment) || givenUp;
+      return { payment, provider: inDoubt ? await providerSide(work, payment) : null };
+    });
+    if (!provider) return payment;
+
+    const { gateway, tradeNo } = provider;
+    return payment.cancelling
+      ? this.apply(ref, { type: 'cancel_answered', outcome: await gateway.cancel(tradeNo) })
+      : this.apply(ref, { type: 'provider_said', outcome: await gateway.query(tradeNo) });
+  }
+}

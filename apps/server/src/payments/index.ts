@@ -1,0 +1,41 @@
+import { api } from '@phone-retail/core';
+import { sql } from 'kysely';
+import { FollowUp, handle, noRows, type Area } from '../platform';
+import type { Attempts } from './attempts';
+import { listAccounts, saveAlipayAccount } from './merchant-accounts';
+import { serveNotifications } from './notifications';
+import { loadPayment } from './records';
+
+export { Attempts, type PaymentSubject } from './attempts';
+export { findPayments, paymentsFor, recordCash, type PaymentContext } from './records';
+export type { PaymentRow } from './tables';
+
+const moneyMatchesPayments = noRows(
+  'A payment differs from the money ledger',
+  sql`
+    select payment_id, sum(amount) as amount_over
+    from (
+      select id as payment_id, amount from payments where status = 'paid'
+      union all
+      select payment_id, -amount from money_entries
+    ) entries
+    group by payment_id
+    having sum(amount) <> 0`,
+);
+
+export const paymentsArea = (attempts: Attempts): Area => ({
+  handlers: [
+    handle(api.listPaymentAccounts, listAccounts),
+    handle(api.saveAlipayAccount, saveAlipayAccount),
+    handle(api.cancelPayment, async (command, { paymentId }) => {
+      const payment = await loadPayment(command, paymentId);
+      command.stores.require(payment.storeId);
+      const { services, companyId } = command;
+      return new FollowUp(payment, () => attempts.cancel({ services, companyId, paymentId }));
+    }),
+  ],
+  jobs: [attempts.watchJob],
+  recoveries: [attempts.resumeWatching],
+  checks: [moneyMatchesPayments],
+  webhooks: (app, services) => serveNotifications(app, services, attempts),
+});

@@ -1,0 +1,76 @@
+import { Problem, walletOf, type Fen, type NewPayment } from '@phone-retail/core';
+import { anyOf, found, newId, randomCode, type Work } from '../platform';
+import { accountIdFor, gatewayOf } from './merchant-accounts';
+import type { PaymentRow } from './tables';
+
+/** What a payment is for, who took it and when. */
+export type PaymentContext = Pick<PaymentRow, 'subjectType' | 'subjectId' | 'storeId' | 'takenBy' | 'at'>;
+
+export const paymentsFor = ({ db }: Work, subjectIds: readonly string[]): Promise<PaymentRow[]> =>
+  db
+    .from('payments')
+    .selectAll()
+    .where('subjectId', '=', anyOf(subjectIds))
+    .orderBy('at')
+    .orderBy('id')
+    .execute();
+
+export const findPayments = ({ db }: Work, ids: readonly string[]): Promise<PaymentRow[]> =>
+  db.from('payments').selectAll().where('id', '=', anyOf(ids)).execute();
+
+export const loadPayment = async (work: Work, id: string) => found((await findPayments(work, [id]))[0]);
+
+export async function providerSide(work: Work, { id, accountId, tradeNo }: PaymentRow) {
+  if (!accountId || !tradeNo) throw new Error(`Payment ${id} did not go through a provider`);
+  return { tradeNo, gateway: await gatewayOf(work, accountId) };
+}
+
+/** Appends to the money ledger. */
+export function postMoney(work: Work, payment: PaymentRow, amount: Fen, happenedAt: string): void {
+  const { id: paymentId, storeId, method } = payment;
+  work.db.insert('moneyEntries', [
+    { id: newId(), paymentId, storeId, method, amount, happenedAt, recordedAt: work.now },
+  ]);
+}
+
+function newPayment(context: PaymentContext, { id, method, amount }: NewPayment): PaymentRow {
+  return {
+    ...context,
+    id: id ?? newId(),
+    direction: 'in',
+    method,
+    amount,
+    tendered: null,
+    status: 'pending',
+    failure: null,
+    cancelling: false,
+    accountId: null,
+    tradeNo: null,
+    providerRef: null,
+  };
+}
+
+/** Records money that is already in hand. */
+export function recordCash(work: Work, context: PaymentContext, asked: NewPayment): PaymentRow {
+  const tendered = asked.tendered ?? asked.amount;
+  if (tendered < asked.amount) throw new Problem('tendered_too_little');
+
+  const payment: PaymentRow = { ...newPayment(context, asked), status: 'paid', tendered };
+  work.db.insert('payments', [payment]);
+  postMoney(work, payment, payment.amount, payment.at);
+  return payment;
+}
+
+/** Stores an attempt under a new random number. The provider is called only after the commit. */
+export async function recordAttempt(work: Work, context: PaymentContext, asked: NewPayment) {
+  const accountId = await accountIdFor(work, asked.method);
+  const wallet = walletOf(asked.authCode ?? '');
+  if (wallet !== asked.method) {
+    throw new Problem('payment_code_invalid', { subject: wallet ?? undefined });
+  }
+  if (asked.amount === 0) throw new Problem('payment_mismatch');
+
+  const payment: PaymentRow = { ...newPayment(context, asked), accountId, tradeNo: randomCode(32) };
+  work.db.insert('payments', [payment]);
+  return payment;
+}

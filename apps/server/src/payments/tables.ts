@@ -1,0 +1,30 @@
+import type { Fen, Payment, PaymentAccount, PaymentMethod } from '@phone-retail/core';
+import type { CompanyRow } from '../platform';
+
+export type SubjectType = 'order';
+
+export interface PaymentRow extends Payment {
+  subjectType: SubjectType;
+  subjectId: string;
+  storeId: string;
+  direction: 'in';
+  /** These two are set on an attempt that goes to a provider. */
+  accountId: string | null;
+  tradeNo: string | null;
+}
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    payments: CompanyRow & PaymentRow;
+    paymentAccounts: CompanyRow & PaymentAccount & { id: string; credentials: Buffer; active: boolean };
+    moneyEntries: CompanyRow & {
+      id: string;
+      paymentId: string;
+      storeId: string;
+      method: PaymentMethod;
+      amount: Fen;
+      happenedAt: string;
+      recordedAt: string;
+    };
+  }
+}

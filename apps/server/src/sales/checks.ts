@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import { noRows } from '../platform';
+
+export const salesChecks = [
+  noRows(
+    "An order's total differs from its lines",
+    sql`
+      select orders.number, orders.total, sum(order_lines.total) as lines
+      from orders left join order_lines on order_lines.order_id = orders.id
+      group by orders.id, orders.number, orders.total
+      having orders.total is distinct from sum(order_lines.total)`,
+  ),
+  noRows(
+    "An order's status differs from its payments",
+    sql`
+      select number, status, total, paid
+      from orders left join (
+        select subject_id as id, sum(amount) as paid from payments where status = 'paid' group by 1
+      ) money using (id)
+      where case status
+        when 'paid' then paid is distinct from total
+        when 'awaiting_payment' then paid >= total
+        else paid is not null
+      end`,
+  ),
+  noRows(
+    'A sale differs from its stock movements',
+    sql`
+      select order_id, product_id, sum(qty) as qty_over, sum(cost) as cost_over
+      from (
+        select order_id, product_id, qty, cost from order_lines
+        where moves_stock and order_id in (select id from orders where paid_at is not null)
+        union all
+        select ref_id, product_id, qty, value from stock_movements where reason = 'sale'
+      ) entries
+      group by order_id, product_id
+      having sum(qty) <> 0 or sum(cost) <> 0`,
+  ),
+  noRows(
+    'Reserved stock differs from the orders that hold it',
+    sql`
+      select product_id, store_id, sum(reserved) as reserved_over
+      from (
+        select product_id, store_id, reserved from stock_levels
+        union all
+        select product_id, store_id, -qty from order_lines join orders on orders.id = order_id
+        where moves_stock and held_until is not null
+      ) entries
+      group by product_id, store_id
+      having sum(reserved) <> 0`,
+  ),
+  noRows(
+    'A unit is reserved by an order that holds nothing',
+    sql`
+      select id, reserved_by from units
+      where reserved_by is not null
+        and not exists (select from orders where id = reserved_by and held_until is not null)`,
+  ),
+  noRows(
+    "A day's total differs from its orders",
+    sql`
+      select store_id, day, salesperson_id, sum(orders) as orders_over, sum(total) as total_over
+      from (
+        select store_id, day, salesperson_id, orders, total from daily_totals
+        union all
+        select store_id, (paid_at at time zone time_zone)::date, salesperson_id, -1, -total
+        from orders join companies using (company_id) where paid_at is not null
+      ) entries
+      group by store_id, day, salesperson_id
+      having sum(orders) <> 0 or sum(total) <> 0`,
+  ),
+];

@@ -1,0 +1,33 @@
+import { dayOf } from '@phone-retail/core';
+import type { Work } from '../platform';
+import { handOver } from '../stock';
+import { raiseFlags } from './flags';
+import { bindLines, lockGoods, stockItemsOf, type Goods } from './goods';
+import { releaseGoods } from './holds';
+import { storeOrder, type OpenedOrder } from './orders';
+import { addToTakings } from './takings';
+
+interface Completion {
+  paidAt: string;
+  timeZone: string;
+  /** The order's goods, if this transaction has locked them already. */
+  goods?: Goods | undefined;
+}
+
+/**
+ * Turns an order whose money is in into a sale. Every channel ends here. Nothing is refused any
+ * more, since the customer has paid: whatever is wrong with the goods is flagged.
+ */
+export async function completeSale(work: Work, order: OpenedOrder, completion: Completion) {
+  const { paidAt, timeZone } = completion;
+  releaseGoods(work, order);
+  const goods = completion.goods ?? (await lockGoods(work, order, order.lines));
+  bindLines(order, goods);
+
+  order.status = 'paid';
+  order.paidAt = paidAt;
+  storeOrder(work, order);
+  raiseFlags(work, order, goods.violations.map(({ code, line }) => ({ kind: code, line })));
+  handOver(work, { refId: order.id, happenedAt: paidAt }, stockItemsOf(order));
+  addToTakings(work, order, dayOf(paidAt, timeZone));
+}

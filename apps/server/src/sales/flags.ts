@@ -1,0 +1,103 @@
+import {
+  actionFor,
+  Problem,
+  unitViolation,
+  type Api,
+  type Fen,
+  type Flag,
+  type FlagKind,
+  type ParsedInputOf,
+} from '@phone-retail/core';
+import type { Selectable } from 'kysely';
+import { anyOf, found, newestFirst, newId, readPage, type Command, type Tables, type Work } from '../platform';
+import { handOver, lockUnits } from '../stock';
+import { bindingTo } from './goods';
+import { lockOwnOrder, storeOrder, withContents, type OpenedOrder } from './orders';
+
+type FlagRow = Selectable<Tables['flags']>;
+
+export interface Concern {
+  kind: FlagKind;
+  /** The index of the line, unless it is about the whole order. */
+  line?: number;
+  currentPrice?: Fen;
+}
+
+export function raiseFlags(work: Work, order: OpenedOrder, concerns: readonly Concern[]): void {
+  const flags = concerns.map(({ kind, line, currentPrice = null }) => ({
+    id: newId(),
+    kind,
+    storeId: order.storeId,
+    orderId: order.id,
+    lineId: line === undefined ? null : found(order.lines[line]).id,
+    currentPrice,
+    at: work.now,
+  }));
+  work.db.insert('flags', flags);
+  for (const flag of flags) work.changed('flags', flag.id, flag.storeId);
+}
+
+const describe = (flag: FlagRow, order: OpenedOrder): Flag => ({
+  ...flag,
+  orderNumber: order.number,
+  orderTotal: order.total,
+  staffId: order.staffId,
+  line: order.lines.find((line) => line.id === flag.lineId) ?? null,
+});
+
+export async function listFlags(command: Command, input: ParsedInputOf<Api['listFlags']>) {
+  const { db } = command;
+  let query = db
+    .from('flags')
+    .selectAll()
+    .where('storeId', '=', anyOf(command.stores.covering()))
+    .where('settledAt', input.status === 'open' ? 'is' : 'is not', null);
+  if (input.orderId) query = query.where('orderId', '=', input.orderId);
+  const page = await readPage(query, newestFirst('at'), input);
+
+  const orderIds = page.items.map((flag) => flag.orderId);
+  const rows = await db.from('orders').selectAll().where('id', '=', anyOf(orderIds)).execute();
+  const orders = new Map((await withContents(command, rows)).map((order) => [order.id, order]));
+  return { ...page, items: page.items.map((flag) => describe(flag, found(orders.get(flag.orderId)))) };
+}
+
+/** Gives a paid line the unit that really left, from whichever of the manager's stores has it booked. */
+async function rebind(command: Command, order: OpenedOrder, lineId: string | null, code: string) {
+  const line = found(order.lines.find(({ id }) => id === lineId));
+  const unit = (await lockUnits(command, [code]))(code);
+  if (!unit) throw new Problem('unit_unknown', { subject: code });
+  if (unit.productId !== line.productId) throw new Problem('unit_wrong_product', { subject: code });
+  const storeId = command.stores.has(unit.storeId) ? unit.storeId : order.storeId;
+  const violation = line.qty === 1 ? unitViolation(unit, { storeId, orderId: order.id }) : 'unit_required';
+  if (violation) throw new Problem(violation, { subject: code });
+
+  Object.assign(line, bindingTo(unit));
+  storeOrder(command, order);
+  handOver(command, { refId: order.id, happenedAt: order.paidAt ?? command.now }, [
+    { productId: unit.productId, storeId, unitId: unit.id, qty: 1, cost: unit.cost },
+  ]);
+}
+
+export async function settleFlag(command: Command, input: ParsedInputOf<Api['settleFlag']>) {
+  const { db } = command;
+  const { orderId } = found(
+    await db.from('flags').select('orderId').where('id', '=', input.flagId).executeTakeFirst(),
+  );
+  const order = await lockOwnOrder(command, orderId);
+  const flag = await db
+    .update('flags')
+    .set({ settledBy: command.actor.userId, settledAt: command.now, note: input.note ?? '' })
+    .where('id', '=', input.flagId)
+    .where('settledAt', 'is', null)
+    .returningAll()
+    .executeTakeFirst();
+  if (!flag) throw new Problem('flag_settled');
+  if (input.action !== actionFor(flag.kind)) throw new Problem('flag_needs_other_action');
+
+  if (input.action === 'rebind') {
+    if (!input.imei) throw new Problem('unit_required');
+    await rebind(command, order, flag.lineId, input.imei);
+  }
+  command.changed('flags', flag.id, flag.storeId);
+  return describe(flag, order);
+}

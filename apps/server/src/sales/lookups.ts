@@ -1,0 +1,40 @@
+import { codesOf, type Api, type ParsedInputOf } from '@phone-retail/core';
+import { anyOf, found, newestFirst, readPage, type Command, type Work } from '../platform';
+import { findUnit } from '../stock';
+import { findOrder, withContents } from './orders';
+
+export async function getOrder(command: Command, { orderId }: { orderId: string }) {
+  const order = found(await findOrder(command, orderId));
+  command.stores.require(order.storeId);
+  return order;
+}
+
+/** The orders that carry this receipt number, or a unit that has this code. */
+async function idsMatching(work: Work, code: string): Promise<string[]> {
+  const { db } = work;
+  const unit = await findUnit(work, code);
+  const codes = unit ? codesOf(unit) : [code];
+  const rows = await db
+    .from('orders')
+    .select('id')
+    .where('number', '=', code)
+    .union(db.from('orderLines').select('orderId as id').where('imei', '=', anyOf(codes)))
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export async function listOrders(command: Command, input: ParsedInputOf<Api['listOrders']>) {
+  const { status, q } = input;
+  const storeIds = command.stores.covering(input.storeId);
+  let query = command.db.from('orders').selectAll();
+  // Only plain equality lets the store's index return the orders already sorted.
+  query = query.where('storeId', '=', storeIds.length === 1 ? found(storeIds[0]) : anyOf(storeIds));
+
+  if (status && status !== 'paid' && status !== 'refunded') query = query.where('paidAt', 'is', null);
+  if (status === 'open') query = query.where('status', '<>', 'void');
+  else if (status) query = query.where('status', '=', status);
+  if (q) query = query.where('id', '=', anyOf(await idsMatching(command, q)));
+
+  const page = await readPage(query, newestFirst('createdAt'), input);
+  return { ...page, items: await withContents(command, page.items) };
+}

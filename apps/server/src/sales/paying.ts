@@ -1,0 +1,122 @@
+import {
+  amountDue,
+  pendingPayment,
+  Problem,
+  sum,
+  type Api,
+  type NewPayment,
+  type ParsedInputOf,
+} from '@phone-retail/core';
+import { recordCash, type Attempts, type PaymentContext, type PaymentSubject } from '../payments';
+import { FollowUp, found, newId, runWork, type Command, type Work } from '../platform';
+import { completeSale } from './complete';
+import { submitOrder } from './editing';
+import { bindLines, lockGoods, refuseViolations, type Goods } from './goods';
+import { holdGoods } from './holds';
+import { findOrder, lockOrder, lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
+
+export const paymentContextOf = (order: OpenedOrder, at: string): PaymentContext => ({
+  subjectType: 'order',
+  subjectId: order.id,
+  storeId: order.storeId,
+  takenBy: order.staffId,
+  at,
+});
+
+const isCash = (payment: NewPayment) => payment.method === 'cash';
+
+function assertPayable(order: OpenedOrder, payments: readonly NewPayment[]): void {
+  if (order.status !== 'awaiting_payment') throw new Problem('order_not_payable');
+  const attempts = payments.filter((payment) => !isCash(payment));
+  if (pendingPayment(order.payments) || attempts.length > 1) throw new Problem('payment_pending');
+
+  const due = amountDue(order);
+  const offered = sum(payments.map((payment) => payment.amount));
+  if (offered > due || (offered === 0 && due > 0)) throw new Problem('payment_mismatch');
+}
+
+/** `goods` is absent when the order holds its goods from an earlier attempt. */
+async function takePayments(
+  command: Command,
+  attempts: Attempts,
+  { order, goods }: { order: OpenedOrder; goods?: Goods },
+  payments: readonly NewPayment[],
+) {
+  const { actor, now, services, companyId } = command;
+  order.staffId = actor.userId;
+  const context = paymentContextOf(order, now);
+  for (const cash of payments.filter(isCash)) order.payments.push(recordCash(command, context, cash));
+
+  const scanned = payments.find((payment) => !isCash(payment));
+  const attempt = scanned && (await attempts.open(command, context, scanned, describe(order)));
+  if (attempt) order.payments.push(attempt.payment);
+
+  if (amountDue(order) === 0) {
+    await completeSale(command, order, { paidAt: now, timeZone: actor.timeZone, goods });
+    return order;
+  }
+  holdGoods(command, order);
+  storeOrder(command, order);
+  if (!attempt) return order;
+
+  return new FollowUp(order, async () => {
+    await attempt.charge();
+    return found(await runWork(services, companyId, (work) => findOrder(work, order.id)));
+  });
+}
+
+/** What the customer reads on their wallet's bill. */
+function describe({ lines, number }: OpenedOrder): string {
+  return `${lines[0]?.name ?? ''}${lines.length > 1 ? ' 等' : ''} ${number}`;
+}
+
+export async function createOrder(
+  command: Command,
+  attempts: Attempts,
+  { id, payments = [], ...asked }: ParsedInputOf<Api['createOrder']>,
+) {
+  if (id && (await lockOrder(command, id))) throw new Problem('already_exists');
+  const submitted = await submitOrder(command, { ...asked, id: id ?? newId() });
+  const { order } = submitted;
+  if (payments.length === 0 || order.status !== 'awaiting_payment') {
+    storeOrder(command, order);
+    return order;
+  }
+  assertPayable(order, payments);
+  return takePayments(command, attempts, submitted, payments);
+}
+
+export async function payOrder(
+  command: Command,
+  attempts: Attempts,
+  { orderId, acceptShortStock, ...payment }: ParsedInputOf<Api['payOrder']>,
+) {
+  const order = await lockOwnOrder(command, orderId);
+  if (order.payments.some(({ id }) => id === payment.id)) return order;
+  assertPayable(order, [payment]);
+  if (order.heldUntil) return takePayments(command, attempts, { order }, [payment]);
+
+  const goods = await lockGoods(command, order, order.lines);
+  order.acceptsShortStock ||= acceptShortStock ?? false;
+  refuseViolations(order, goods);
+  bindLines(order, goods);
+  return takePayments(command, attempts, { order, goods }, [payment]);
+}
+
+async function companyTimeZone({ db }: Work): Promise<string> {
+  return (await db.from('companies').select('timeZone').executeTakeFirstOrThrow()).timeZone;
+}
+
+export const orderPayments: PaymentSubject = {
+  lock: lockOrder,
+  async paymentChanged(work, orderId) {
+    const order = found(await findOrder(work, orderId));
+    if (order.status === 'awaiting_payment' && order.heldUntil) {
+      if (amountDue(order) === 0) {
+        return completeSale(work, order, { paidAt: work.now, timeZone: await companyTimeZone(work) });
+      }
+      holdGoods(work, order);
+    }
+    storeOrder(work, order);
+  },
+};

@@ -1,0 +1,35 @@
+import type { Fen, Flag, Order, OrderLine } from '@phone-retail/core';
+import type { Generated } from 'kysely';
+import type { CompanyRow } from '../platform';
+
+export interface OrderRow extends Omit<Order, 'lines' | 'payments'> {
+  acceptsShortStock: boolean;
+  /** Set while the order holds its goods. */
+  heldUntil: string | null;
+  updatedAt: string;
+}
+
+export interface LineRow extends OrderLine {
+  cost: Fen;
+  /** False for a service, and for a phone whose unit was not free to sell. */
+  movesStock: boolean;
+}
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    orders: CompanyRow & OrderRow;
+    orderLines: CompanyRow & LineRow & { orderId: string; position: number };
+    dailyTotals: CompanyRow & {
+      storeId: string;
+      day: string;
+      salespersonId: string;
+      orders: number;
+      total: Fen;
+    };
+    flags: CompanyRow &
+      Pick<Flag, 'id' | 'kind' | 'storeId' | 'orderId' | 'currentPrice' | 'at' | 'settledBy' | 'settledAt'> & {
+        lineId: string | null;
+        note: Generated<string>;
+      };
+  }
+}

@@ -1,0 +1,135 @@
+import {
+  amountDue,
+  can,
+  discountViolations,
+  holdsMoney,
+  isOpen,
+  MINUTE,
+  Problem,
+  sameTerms,
+  type QueuedDraft,
+  type QueuedSale,
+} from '@phone-retail/core';
+import { hasSignedInOn, loadStaffMember } from '../accounts';
+import { createProduct, holdProducts } from '../catalog';
+import { findPayments, recordCash } from '../payments';
+import { newId, type Command, type DeviceActor, type Work } from '../platform';
+import { completeSale } from './complete';
+import { composeOrder } from './compose';
+import { carryOverApproval, dropApproval } from './discount-approval';
+import { worksAt } from './editing';
+import { raiseFlags, type Concern } from './flags';
+import type { Goods } from './goods';
+import { lockOrder, storeOrder, type OpenedOrder } from './orders';
+import { paymentContextOf } from './paying';
+
+type Upload = Command<DeviceActor>;
+
+const CLOCK_TOLERANCE = 10 * MINUTE;
+
+/** Whom to book an upload to. A device speaks only for stores whose people have signed in on it. */
+async function identifySeller(upload: Upload, { authorId, storeId, salespersonId }: QueuedDraft) {
+  const [author, signedIn, salespersonKnown] = await Promise.all([
+    loadStaffMember(upload, authorId),
+    hasSignedInOn(upload, upload.actor.deviceId, authorId),
+    salespersonId === undefined || worksAt(upload, salespersonId, storeId),
+  ]);
+  const atStore = signedIn && author !== undefined && author.storeIds.includes(storeId);
+  if (!upload.stores.has(storeId) && !atStore) throw new Problem('forbidden');
+
+  const staffId = author?.id ?? upload.actor.registeredBy;
+  return {
+    staffId,
+    salespersonId: salespersonKnown ? salespersonId : staffId,
+    rights: author ?? { permissions: [], maxDiscountPct: 0 },
+    allowed: atStore && author.active && can(author, 'sales.sell') && salespersonKnown,
+  };
+}
+
+/** When the device says it happened, or null if that cannot be. */
+function believedTime({ actor, now }: Upload, deviceTime: string): string | null {
+  const time = Date.parse(deviceTime);
+  const possible =
+    time >= Date.parse(actor.registeredAt) - CLOCK_TOLERANCE &&
+    time <= Date.parse(now) + CLOCK_TOLERANCE;
+  return possible ? new Date(Math.min(time, Date.parse(now))).toISOString() : null;
+}
+
+/** A server restored from a backup may lack a product. It comes back archived, so its sale is flagged. */
+async function reviveMissingProducts(work: Work, lines: QueuedSale['lines']): Promise<void> {
+  const known = await holdProducts(work, lines);
+  for (const { productId: id, name, listPrice, imei } of lines) {
+    if (known.has(id)) continue;
+    const fields = { id, name, sku: id, serialTracked: Boolean(imei), retailPrice: listPrice };
+    known.set(id, await createProduct(work, { ...fields, active: false }));
+  }
+}
+
+function priceConcerns(order: OpenedOrder, goods: Goods): Concern[] {
+  return goods.lines.flatMap(({ product }, line): Concern[] =>
+    product.retailPrice === order.lines[line]?.listPrice
+      ? []
+      : [{ kind: 'price_differs', line, currentPrice: product.retailPrice }],
+  );
+}
+
+/** Whether the server's order can become this sale: it is open, and holds no one else's money. */
+function continues(order: OpenedOrder, sale: QueuedSale): boolean {
+  const others = order.payments.filter(({ id }) => !sale.payments.some((own) => own.id === id));
+  return order.storeId === sale.storeId && isOpen(order.status) && !holdsMoney(others);
+}
+
+/** Cash taken is never dropped: the sale is booked as its receipt shows it, and doubts are flagged. */
+export async function uploadSale(upload: Upload, sale: QueuedSale) {
+  const { rights, allowed, ...seller } = await identifySeller(upload, sale);
+  const onFile = await lockOrder(upload, sale.id);
+  const booked = await findPayments(upload, sale.payments.map(({ id }) => id));
+  const unbooked = sale.payments.filter(({ id }) => !booked.some((payment) => payment.id === id));
+  if (booked[0] && unbooked.length === 0) return { orderId: booked[0].subjectId };
+
+  const earlier = onFile && continues(onFile, sale) ? onFile : undefined;
+  const conflicts = onFile !== earlier;
+  await reviveMissingProducts(upload, sale.lines);
+  const asked = { ...sale, ...seller, id: conflicts ? newId() : sale.id };
+  const { order, goods, need } = await composeOrder(upload, asked, earlier);
+
+  const soldAt = believedTime(upload, sale.deviceTime);
+  const paidAt = soldAt ?? upload.now;
+  order.deviceTime = new Date(sale.deviceTime).toISOString();
+  order.createdAt = earlier?.createdAt ?? paidAt;
+  for (const cash of unbooked) order.payments.push(recordCash(upload, paymentContextOf(order, paidAt), cash));
+  if (amountDue(order) !== 0) throw new Problem('payment_mismatch');
+
+  const concerns: Concern[] = [];
+  if (!earlier || !sameTerms(earlier.lines, order.lines)) concerns.push(...priceConcerns(order, goods));
+  if ((await carryOverApproval(upload, order, earlier)) !== 'granted') {
+    dropApproval(upload, order);
+    concerns.push(...discountViolations(need, rights).map((kind) => ({ kind })));
+  }
+  if (!allowed) concerns.push({ kind: 'seller_not_allowed' });
+  if (!soldAt) concerns.push({ kind: 'device_time' });
+  if (conflicts) concerns.push({ kind: 'order_conflict' });
+
+  raiseFlags(upload, order, concerns);
+  await completeSale(upload, order, { paidAt, timeZone: upload.actor.timeZone, goods });
+  return { orderId: order.id };
+}
+
+export async function uploadDraft(upload: Upload, draft: QueuedDraft) {
+  const { staffId, salespersonId } = await identifySeller(upload, draft);
+  const earlier = await lockOrder(upload, draft.id);
+  if (earlier && earlier.storeId !== draft.storeId) throw new Problem('forbidden');
+
+  const overtaken =
+    earlier &&
+    (!isOpen(earlier.status) ||
+      holdsMoney(earlier.payments) ||
+      Date.parse(earlier.updatedAt) > Date.parse(draft.deviceTime));
+  if (!overtaken) {
+    const { order } = await composeOrder(upload, { ...draft, staffId, salespersonId }, earlier);
+    await carryOverApproval(upload, order, earlier);
+    // Dated by the device, so that its next edit of this draft does not count as overtaken.
+    storeOrder(upload, order, believedTime(upload, draft.deviceTime) ?? upload.now);
+  }
+  return { orderId: draft.id };
+}

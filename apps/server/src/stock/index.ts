@@ -1,0 +1,21 @@
+import { api } from '@phone-retail/core';
+import { handle, type Area } from '../platform';
+import { stockChecks } from './checks';
+import { listStock, listUnits, lookUpCode, stockCollection, unitCollection } from './lookups';
+import { receiveStock } from './receiving';
+
+export { handOver, lockShelf, release, reserve, type Shelf, type StockItem } from './shelf';
+export type { UnitRow } from './tables';
+export { findUnit, lockUnits } from './units';
+
+export const stockArea: Area = {
+  handlers: [
+    handle(api.listStock, listStock),
+    handle(api.listUnits, listUnits),
+    handle(api.lookUpCode, lookUpCode),
+    handle(api.receiveStock, receiveStock),
+  ],
+  collections: [unitCollection, stockCollection],
+  checks: stockChecks,
+  constraints: { unit_code: 'unit_already_in_stock' },
+};

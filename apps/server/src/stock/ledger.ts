@@ -1,0 +1,42 @@
+import { newId, type Work } from '../platform';
+import type { LevelRow, Movement, MovementCause } from './tables';
+
+type LevelChange = Pick<LevelRow, 'productId' | 'storeId'> & Partial<LevelRow>;
+
+/** Adds to levels, in the order in which everyone locks them. */
+export function incrementLevels(work: Work, changes: readonly LevelChange[]): void {
+  const byLevel = new Map<string, LevelRow>();
+  for (const { productId, storeId, qty = 0, reserved = 0, value = 0 } of changes) {
+    const key = productId + storeId;
+    const sum = byLevel.get(key) ?? { productId, storeId, qty: 0, reserved: 0, value: 0 };
+    sum.qty += qty;
+    sum.reserved += reserved;
+    sum.value += value;
+    byLevel.set(key, sum);
+    work.changed('stock', productId);
+  }
+  if (byLevel.size === 0) return;
+
+  const sorted = [...byLevel].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, level]) => level);
+  work.db.send(
+    work.db
+      .insertInto('stockLevels')
+      .values(sorted)
+      .onConflict((conflict) =>
+        conflict.columns(['companyId', 'productId', 'storeId']).doUpdateSet((eb) => ({
+          qty: eb('stockLevels.qty', '+', eb.ref('excluded.qty')),
+          reserved: eb('stockLevels.reserved', '+', eb.ref('excluded.reserved')),
+          value: eb('stockLevels.value', '+', eb.ref('excluded.value')),
+        })),
+      ),
+  );
+}
+
+/** The only way in which a quantity changes: a ledger entry, and the same increment on its level. */
+export function moveStock(work: Work, cause: MovementCause, movements: readonly Movement[]): void {
+  work.db.insert(
+    'stockMovements',
+    movements.map((movement) => ({ id: newId(), ...movement, ...cause, recordedAt: work.now })),
+  );
+  incrementLevels(work, movements);
+}

@@ -1,0 +1,76 @@
+import {
+  costOfTaking,
+  type Api,
+  type ParsedInputOf,
+  type ProductStock,
+  type StockLevel,
+} from '@phone-retail/core';
+import { sql } from 'kysely';
+import { findProduct, findProductByCode } from '../catalog';
+import { anyOf, BY_ID, readPage, readSelection, type Collection, type Work } from '../platform';
+import type { LevelRow } from './tables';
+import { findUnit } from './units';
+
+const levels = ({ db }: Work) =>
+  db
+    .from('stockLevels')
+    .select(['productId', 'storeId', 'qty', 'reserved', 'value'])
+    .select(
+      db
+        .from('products')
+        .select('cost')
+        .where('id', '=', sql.ref<string>('stockLevels.productId'))
+        .as('usualCost'),
+    );
+
+const withCost = (level: LevelRow & { usualCost: number | null }): StockLevel => ({
+  ...level,
+  cost: costOfTaking(level, 1, level.usualCost ?? 0),
+});
+
+const BY_LEVEL = { by: [['productId', 'id'], ['storeId', 'id']], direction: 'asc' } as const;
+
+export async function listStock(work: Work, input: ParsedInputOf<Api['listStock']>) {
+  let query = levels(work);
+  if (input.productId) query = query.where('productId', '=', input.productId);
+  if (input.storeId) query = query.where('storeId', '=', input.storeId);
+  const page = await readPage(query, BY_LEVEL, input);
+  return { ...page, items: page.items.map(withCost) };
+}
+
+// A literal, so that a prepared statement can use the partial indexes.
+const unitsInStock = ({ db }: Work) =>
+  db.from('units').selectAll().where('status', '=', sql.lit('in_stock'));
+
+export function listUnits(work: Work, input: ParsedInputOf<Api['listUnits']>) {
+  let query = unitsInStock(work).where('productId', '=', input.productId);
+  if (input.storeId) query = query.where('storeId', '=', input.storeId);
+  return readPage(query, BY_ID, input);
+}
+
+export async function lookUpCode(work: Work, { code }: { code: string }) {
+  const [unit, byCode] = await Promise.all([findUnit(work, code), findProductByCode(work, code)]);
+  const product = unit ? await findProduct(work, unit.productId) : byCode;
+  return { unit: unit ?? null, product: product ?? null };
+}
+
+export const unitCollection: Collection<'units'> = {
+  name: 'units',
+  permission: 'stock.view',
+  read: (work, storeId, selection) =>
+    readSelection(unitsInStock(work).where('storeId', '=', storeId), 'id', selection),
+};
+
+export const stockCollection: Collection<'stock'> = {
+  name: 'stock',
+  permission: 'stock.view',
+  async read(work, _storeId, selection) {
+    const stocked = work.db.from('stockLevels').select('productId').distinct();
+    const ids = (await readSelection(stocked, 'productId', selection)).map((row) => row.productId);
+    const records = new Map(ids.map((id): [string, ProductStock] => [id, { id, levels: [] }]));
+    for (const level of await levels(work).where('productId', '=', anyOf(ids)).execute()) {
+      records.get(level.productId)?.levels.push(withCost(level));
+    }
+    return [...records.values()];
+  },
+};

@@ -1,0 +1,38 @@
+import type { Fen, StockReceipt, Unit } from '@phone-retail/core';
+import type { CompanyRow } from '../platform';
+
+export type UnitRow = Unit & { cost: Fen };
+
+export interface LevelRow {
+  productId: string;
+  storeId: string;
+  qty: number;
+  reserved: number;
+  value: Fen;
+}
+
+/** Goods coming in (positive) or going out (negative), with their cost. */
+export interface Movement {
+  productId: string;
+  storeId: string;
+  unitId: string | null;
+  qty: number;
+  value: Fen;
+}
+
+export interface MovementCause {
+  reason: 'receipt' | 'sale';
+  /** The receipt or order. */
+  refId: string;
+  happenedAt: string;
+}
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    stockLevels: CompanyRow & LevelRow;
+    units: CompanyRow & UnitRow;
+    unitCodes: CompanyRow & { code: string; unitId: string };
+    stockMovements: CompanyRow & Movement & MovementCause & { id: string; recordedAt: string };
+    stockReceipts: CompanyRow & Omit<StockReceipt, 'lines'>;
+  }
+}
