@@ -3,21 +3,28 @@ import type { Permission } from '../accounts/permissions';
 
 const guards = new WeakMap<z.core.$ZodType, Permission | 'nobody'>();
 
-/** A field that only holders of the permission ever receive. Apply it last. */
+/** A field that only holders of the permission ever receive. */
 export function restricted<Field extends z.ZodType>(permission: Permission, field: Field) {
   const marked = field.optional().describe(`Sent only with the permission ${permission}.`);
   guards.set(marked, permission);
   return marked;
 }
 
-/** An input that is never stored or logged, such as a password or payment code. Apply it last. */
+/** An input that is never stored or logged, such as a password or payment code. */
 export function secret<Field extends z.ZodType>(field: Field): Field {
   const marked = field.describe('Never stored as sent, logged or sent back.');
   guards.set(marked, 'nobody');
   return marked;
 }
 
-export const guardOf = (field: z.core.$ZodType) => guards.get(field);
+const innerTypeOf = ({ _zod: { def } }: z.core.$ZodType) =>
+  'innerType' in def ? (def.innerType as z.core.$ZodType) : undefined;
+
+/** Looks through wrappers such as the `optional` that `partial()` adds. */
+export function guardOf(field: z.core.$ZodType): Permission | 'nobody' | undefined {
+  const inner = innerTypeOf(field);
+  return guards.get(field) ?? (inner && guardOf(inner));
+}
 
 type Filter = (value: unknown, permissions: readonly Permission[]) => unknown;
 
@@ -63,8 +70,9 @@ function buildFilter(schema: z.core.$ZodType): Filter {
     const filter = filterFor(schema.element);
     return (items, permissions) => (items as unknown[]).map((item) => filter(item, permissions));
   }
+  const inner = innerTypeOf(schema);
+  if (inner) return filterFor(inner);
   const { def } = schema._zod;
-  if ('innerType' in def) return filterFor(def.innerType as z.core.$ZodType);
   if (OPAQUE.includes(def.type)) throw new Error(`An API schema cannot hold a ${def.type}`);
   return keep;
 }

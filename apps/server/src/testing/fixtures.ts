@@ -1,0 +1,32 @@
+import { api, type Product } from '@phone-retail/core';
+import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
+import { startTestServer, type TestServer } from './server';
+import { openShop, type Person, type Shop } from './shop';
+
+/** One server for the file and a new shop for each test, whose books must agree when it ends. */
+export function useShop(ready: (shop: Shop, server: TestServer) => unknown): void {
+  let server: TestServer;
+  let shop: Shop;
+  beforeAll(async () => {
+    server = await startTestServer();
+  });
+  afterAll(() => server.stop());
+  beforeEach(async () => {
+    server.clock.set(Date.now());
+    server.alipay.setMode('SUCCESS');
+    server.alipay.clearFaults();
+    shop = await openShop(server);
+    await ready(shop, server);
+  });
+  afterEach(async () => expect(await shop.verify()).toEqual([]));
+}
+
+export const line = (product: Product, more = {}) => ({ productId: product.id, qty: 1, ...more });
+
+export const cash = (amount: number, more = {}) => ({ method: 'cash' as const, amount, ...more });
+
+export const expectRefusal = (call: Promise<unknown>, code: string) =>
+  expect(call).rejects.toMatchObject({ code });
+
+export const statusOf = async (person: Person, order: { id: string }) =>
+  (await person.call(api.getOrder, { orderId: order.id })).status;
