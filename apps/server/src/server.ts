@@ -83,7 +83,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       chores: [forgetOldKeys, ...areas.flatMap((area) => area.chores ?? [])],
     });
     stops.push(() => worker.stop());
-    await runForEachCompany(services, areas.flatMap((area) => area.recoveries ?? []));
+    await runForEachCompany(
+      services,
+      areas.flatMap((area) => area.recoveries ?? []),
+    );
 
     const app = await buildApp(services, createGatekeeper(services), areas, options);
     stops.push(() => app.close());

@@ -33,7 +33,11 @@ describe('typed yuan', () => {
 });
 
 test('money is shown grouped, with its sign first', () => {
-  expect([299900, 5, -123456789].map(formatMoney)).toEqual(['¥2,999.00', '¥0.05', '-¥1,234,567.89']);
+  expect([299900, 5, -123456789].map(formatMoney)).toEqual([
+    '¥2,999.00',
+    '¥0.05',
+    '-¥1,234,567.89',
+  ]);
 });
 
 test('a percentage is rounded down', () => {

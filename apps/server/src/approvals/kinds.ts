@@ -1,4 +1,10 @@
-import type { Approval, ApprovalDetail, ApprovalType, Permission, Rights } from '@phone-retail/core';
+import type {
+  Approval,
+  ApprovalDetail,
+  ApprovalType,
+  Permission,
+  Rights,
+} from '@phone-retail/core';
 import type { Work } from '../platform';
 
 /** What this area is told about one type of request. It knows nothing else of orders or stock. */

@@ -8,7 +8,12 @@ useShop((opened) => (shop = opened));
 const search = async (q) =>
   (await shop.assistant.call(api.listProducts, { q })).items.map((product) => product.sku);
 const add = (fields) =>
-  shop.owner.call(api.createProduct, { name: 'Case', serialTracked: false, retailPrice: 1, ...fields });
+  shop.owner.call(api.createProduct, {
+    name: 'Case',
+    serialTracked: false,
+    retailPrice: 1,
+    ...fields,
+  });
 
 test.each(['hw', 'huawei', "hua'wei", '华为mate', 'MATE70', 'ｍａｔｅ 70', 'hw-m70', '000017'])(
   'searching for %s finds the phone',
@@ -28,7 +33,10 @@ test('a SKU or barcode is used once, however it is typed', async () => {
 });
 
 test('an edit changes only what it names, and the search follows', async () => {
-  const edited = await shop.owner.call(api.updateProduct, { productId: shop.film.id, name: '水凝膜' });
+  const edited = await shop.owner.call(api.updateProduct, {
+    productId: shop.film.id,
+    name: '水凝膜',
+  });
   expect(edited).toMatchObject({ cost: 800, retailPrice: 4900 });
   expect(await search('snm')).toEqual(['FILM-1']);
 });
@@ -44,7 +52,12 @@ test('a product that has stock cannot start or stop being serial-tracked', async
 test('pages cover a list once', async () => {
   const first = await shop.owner.call(api.listProducts, { limit: 3 });
   const second = await shop.owner.call(api.listProducts, { limit: 3, cursor: first.nextCursor });
-  expect([...first.items, ...second.items].map(({ sku }) => sku)).toEqual(['HW-M70', 'CHG-66', 'FILM-1', 'CBL-1']);
+  expect([...first.items, ...second.items].map(({ sku }) => sku)).toEqual([
+    'HW-M70',
+    'CHG-66',
+    'FILM-1',
+    'CBL-1',
+  ]);
   expect(second.nextCursor).toBeNull();
   await expectRefusal(shop.owner.call(api.listProducts, { cursor: 'x' }), 'invalid_input');
 });

@@ -14,7 +14,9 @@ export type { ProductRow } from './tables';
 export const catalogArea: Area = {
   handlers: [
     handle(api.listProducts, listProducts),
-    handle(api.getProduct, async (work, { productId }) => found(await findProduct(work, productId))),
+    handle(api.getProduct, async (work, { productId }) =>
+      found(await findProduct(work, productId)),
+    ),
     handle(api.createProduct, createProduct),
     handle(api.updateProduct, updateProduct),
   ],

@@ -7,7 +7,16 @@ import {
   type ParsedInputOf,
 } from '@phone-retail/core';
 import { sql } from 'kysely';
-import { anyOf, BY_ID, found, newId, readPage, readSelection, type Collection, type Work } from '../platform';
+import {
+  anyOf,
+  BY_ID,
+  found,
+  newId,
+  readPage,
+  readSelection,
+  type Collection,
+  type Work,
+} from '../platform';
 import { searchTextOf } from './search-text';
 import type { ProductRow } from './tables';
 
@@ -28,7 +37,8 @@ const DEFAULTS = {
 const allProducts = ({ db }: Work) => db.from('products').selectAll();
 
 async function withDerivedFields(fields: Omit<ProductRow, 'skuCode' | 'searchText'>) {
-  if (fields.service && fields.serialTracked) throw new Problem('invalid_input', { field: 'service' });
+  if (fields.service && fields.serialTracked)
+    throw new Problem('invalid_input', { field: 'service' });
   return { ...fields, skuCode: normalizeCode(fields.sku), searchText: await searchTextOf(fields) };
 }
 

@@ -2,7 +2,13 @@ import { MINUTE, SECOND, type NewPayment } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { runWork, type Chore, type Job, type Services, type Work } from '../platform';
 import { changeAfter, type AttemptEvent } from './attempt-states';
-import { loadPayment, postMoney, providerSide, recordAttempt, type PaymentContext } from './records';
+import {
+  loadPayment,
+  postMoney,
+  providerSide,
+  recordAttempt,
+  type PaymentContext,
+} from './records';
 import type { PaymentRow, SubjectType } from './tables';
 
 /** What this area is told about the things that get paid for. It knows nothing else of them. */

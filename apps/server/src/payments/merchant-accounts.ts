@@ -1,4 +1,10 @@
-import { DONE, Problem, type Api, type ParsedInputOf, type PaymentMethod } from '@phone-retail/core';
+import {
+  DONE,
+  Problem,
+  type Api,
+  type ParsedInputOf,
+  type PaymentMethod,
+} from '@phone-retail/core';
 import { LRUCache } from 'lru-cache';
 import { newId, type Work } from '../platform';
 import { alipayAccountFault, createAlipayGateway, type PaymentGateway } from '../providers';
@@ -57,7 +63,11 @@ export async function gatewayOf(work: Work, accountId: string): Promise<PaymentG
   const { id, credentials } = await db
     .from('paymentAccounts')
     .select(['id', 'credentials'])
-    .where('merchantId', '=', db.from('paymentAccounts').select('merchantId').where('id', '=', accountId))
+    .where(
+      'merchantId',
+      '=',
+      db.from('paymentAccounts').select('merchantId').where('id', '=', accountId),
+    )
     .orderBy('id', 'desc')
     .executeTakeFirstOrThrow();
 

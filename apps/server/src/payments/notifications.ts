@@ -12,7 +12,11 @@ const Notification = z.object({
 });
 
 /** Alipay's word on a trade, pushed to us. It only speeds up what the watch would learn anyway. */
-export async function serveNotifications(app: FastifyInstance, services: Services, attempts: Attempts) {
+export async function serveNotifications(
+  app: FastifyInstance,
+  services: Services,
+  attempts: Attempts,
+) {
   async function accept({ params: { companyId }, body }: z.output<typeof Notification>) {
     const signed = await runWork(services, companyId, async (work) => {
       const payment = await work.db
@@ -33,9 +37,13 @@ export async function serveNotifications(app: FastifyInstance, services: Service
   }
 
   await app.register(formBody);
-  app.post('/api/notifications/alipay/:companyId', { schema: { hide: true } }, async (request, reply) => {
-    const notification = Notification.safeParse(request).data;
-    const accepted = notification !== undefined && (await accept(notification));
-    return reply.status(accepted ? 200 : 400).send(accepted ? 'success' : 'failure');
-  });
+  app.post(
+    '/api/notifications/alipay/:companyId',
+    { schema: { hide: true } },
+    async (request, reply) => {
+      const notification = Notification.safeParse(request).data;
+      const accepted = notification !== undefined && (await accept(notification));
+      return reply.status(accepted ? 200 : 400).send(accepted ? 'success' : 'failure');
+    },
+  );
 }

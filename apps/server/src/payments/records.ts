@@ -4,7 +4,10 @@ import { accountIdFor, gatewayOf } from './merchant-accounts';
 import type { PaymentRow } from './tables';
 
 /** What a payment is for, who took it and when. */
-export type PaymentContext = Pick<PaymentRow, 'subjectType' | 'subjectId' | 'storeId' | 'takenBy' | 'at'>;
+export type PaymentContext = Pick<
+  PaymentRow,
+  'subjectType' | 'subjectId' | 'storeId' | 'takenBy' | 'at'
+>;
 
 export const paymentsFor = ({ db }: Work, subjectIds: readonly string[]): Promise<PaymentRow[]> =>
   db
@@ -18,7 +21,8 @@ export const paymentsFor = ({ db }: Work, subjectIds: readonly string[]): Promis
 export const findPayments = ({ db }: Work, ids: readonly string[]): Promise<PaymentRow[]> =>
   db.from('payments').selectAll().where('id', '=', anyOf(ids)).execute();
 
-export const loadPayment = async (work: Work, id: string) => found((await findPayments(work, [id]))[0]);
+export const loadPayment = async (work: Work, id: string) =>
+  found((await findPayments(work, [id]))[0]);
 
 export async function providerSide(work: Work, { id, accountId, tradeNo }: PaymentRow) {
   if (!accountId || !tradeNo) throw new Error(`Payment ${id} did not go through a provider`);

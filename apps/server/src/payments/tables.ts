@@ -16,7 +16,8 @@ export interface PaymentRow extends Payment {
 declare module '../platform/database/tables' {
   interface Tables {
     payments: CompanyRow & PaymentRow;
-    paymentAccounts: CompanyRow & PaymentAccount & { id: string; credentials: Buffer; active: boolean };
+    paymentAccounts: CompanyRow &
+      PaymentAccount & { id: string; credentials: Buffer; active: boolean };
     moneyEntries: CompanyRow & {
       id: string;
       paymentId: string;

@@ -27,7 +27,11 @@ export async function completeSale(work: Work, order: OpenedOrder, completion: C
   order.status = 'paid';
   order.paidAt = paidAt;
   storeOrder(work, order);
-  raiseFlags(work, order, goods.violations.map(({ code, line }) => ({ kind: code, line })));
+  raiseFlags(
+    work,
+    order,
+    goods.violations.map(({ code, line }) => ({ kind: code, line })),
+  );
   handOver(work, { refId: order.id, happenedAt: paidAt }, stockItemsOf(order));
   addToTakings(work, order, dayOf(paidAt, timeZone));
 }

@@ -34,22 +34,20 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
   const price = priceOrder(terms, asked.finalTotal);
   if (price.subtotal > MAX_FEN) throw new Problem('amount_too_large');
 
-  const lines = price.lines.map(
-    (line): LineRow => ({
-      id: newId(),
-      productId: line.productId,
-      name: line.name ?? line.product.name,
-      category: line.product.category,
-      qty: line.qty,
-      gift: line.gift ?? false,
-      listPrice: line.listPrice,
-      unitPrice: line.unitPrice,
-      lineDiscount: line.lineDiscount,
-      orderShare: line.orderShare,
-      total: line.total,
-      ...line.binding,
-    }),
-  );
+  const lines = price.lines.map((line): LineRow => ({
+    id: newId(),
+    productId: line.productId,
+    name: line.name ?? line.product.name,
+    category: line.product.category,
+    qty: line.qty,
+    gift: line.gift ?? false,
+    listPrice: line.listPrice,
+    unitPrice: line.unitPrice,
+    lineDiscount: line.lineDiscount,
+    orderShare: line.orderShare,
+    total: line.total,
+    ...line.binding,
+  }));
   const order: OpenedOrder = {
     id: asked.id,
     // A device's prefix has four characters, so the server's own numbers never meet a till's.

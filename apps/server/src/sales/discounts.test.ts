@@ -17,11 +17,15 @@ const edit = ({ id }, lines, more = {}) =>
   shop.assistant.call(api.saveOrder, { orderId: id, storeId: shop.storeA, lines, ...more });
 const decide = ({ approvalId }, status = 'approved', person = shop.manager) =>
   person.call(api.decideApproval, { approvalId, status });
-const pending = async (person) => (await person.call(api.listApprovals, { status: 'pending' })).items;
+const pending = async (person) =>
+  (await person.call(api.listApprovals, { status: 'pending' })).items;
 
 describe("an assistant's 5 % limit", () => {
   test('allows 14995 off the phone and not a fen more', async () => {
-    expect(await order([phone({ lineDiscount: 14995 })])).toMatchObject({ status: 'awaiting_payment', total: 284905 });
+    expect(await order([phone({ lineDiscount: 14995 })])).toMatchObject({
+      status: 'awaiting_payment',
+      total: 284905,
+    });
     expect((await order([phone({ lineDiscount: 14996 })])).status).toBe('awaiting_approval');
   });
 
@@ -34,7 +38,11 @@ describe("an assistant's 5 % limit", () => {
   test('holds for each line, unless the line is a gift of a giftable product', async () => {
     const withFreeFilm = () => order([phone(), line(shop.film, { gift: true })]);
     expect((await withFreeFilm()).status).toBe('awaiting_approval');
-    await shop.owner.call(api.updateProduct, { productId: shop.film.id, giftable: true, floorPrice: 3000 });
+    await shop.owner.call(api.updateProduct, {
+      productId: shop.film.id,
+      giftable: true,
+      floorPrice: 3000,
+    });
     expect(await withFreeFilm()).toMatchObject({ status: 'awaiting_payment', total: 299900 });
   });
 
@@ -53,7 +61,9 @@ test('no money is taken until the manager approves', async () => {
   await expectRefusal(pay(), 'order_not_payable');
   await expectRefusal(decide(asked, 'approved', shop.assistant), 'forbidden');
 
-  expect(await pending(shop.manager)).toMatchObject([{ refId: asked.id, detail: { margin: 4910 } }]);
+  expect(await pending(shop.manager)).toMatchObject([
+    { refId: asked.id, detail: { margin: 4910 } },
+  ]);
   expect(JSON.stringify(await pending(shop.assistant))).not.toMatch(/margin|265000/);
   await decide(asked);
   expect((await pay()).status).toBe('paid');
@@ -78,7 +88,11 @@ test("a manager approves at the assistant's till with their PIN", async () => {
   await shop.manager.call(api.setPin, { currentPassword: PASSWORD, pin: '482913' });
   const { approvalId } = await order([phone({ discountPct: 10 })]);
   const byPin = (pin) =>
-    shop.assistant.call(api.decideApprovalByPin, { approvalId, status: 'approved', approver: { userId: shop.manager.id, pin } });
+    shop.assistant.call(api.decideApprovalByPin, {
+      approvalId,
+      status: 'approved',
+      approver: { userId: shop.manager.id, pin },
+    });
   await expectRefusal(byPin('000000'), 'wrong_pin');
   expect(await byPin('482913')).toMatchObject({ status: 'approved', approverId: shop.manager.id });
 });
@@ -89,8 +103,14 @@ describe('an approval', () => {
   test('is cancelled by a deeper discount, so that 209930 cannot be charged', async () => {
     const asked = await tenPercent();
     await decide(asked);
-    expect(await edit(asked, [phone({ discountPct: 30 })])).toMatchObject({ status: 'awaiting_approval', total: 209930 });
-    await expectRefusal(shop.assistant.call(api.payOrder, { orderId: asked.id, ...cash(209930) }), 'order_not_payable');
+    expect(await edit(asked, [phone({ discountPct: 30 })])).toMatchObject({
+      status: 'awaiting_approval',
+      total: 209930,
+    });
+    await expectRefusal(
+      shop.assistant.call(api.payOrder, { orderId: asked.id, ...cash(209930) }),
+      'order_not_payable',
+    );
   });
 
   test('does not stretch to an added phone or to a copy of the order', async () => {
@@ -112,6 +132,8 @@ describe('an approval', () => {
     const asked = await tenPercent();
     await edit(asked, [phone({ discountPct: 10 })], { draft: true });
     await decide(asked);
-    expect((await edit(asked, [phone({ imei: I2, lineDiscount: 29990 })])).status).toBe('awaiting_payment');
+    expect((await edit(asked, [phone({ imei: I2, lineDiscount: 29990 })])).status).toBe(
+      'awaiting_payment',
+    );
   });
 });

@@ -36,7 +36,11 @@ export async function submitOrder(
     throw new Problem('salesperson_unknown');
   }
 
-  const { order, goods, need } = await composeOrder(command, { ...asked, staffId: actor.userId }, earlier);
+  const { order, goods, need } = await composeOrder(
+    command,
+    { ...asked, staffId: actor.userId },
+    earlier,
+  );
   const approval = await carryOverApproval(command, order, earlier);
   if (asked.draft) return { order, goods };
 
@@ -85,6 +89,7 @@ export async function deleteDraft(command: Command, { orderId }: { orderId: stri
 
   abandon(command, order);
   // An order that a provider has heard of stays on file as void, to explain the provider's bill.
-  if (order.payments.length === 0) command.db.send(command.db.remove('orders').where('id', '=', orderId));
+  if (order.payments.length === 0)
+    command.db.send(command.db.remove('orders').where('id', '=', orderId));
   return DONE;
 }

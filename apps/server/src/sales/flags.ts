@@ -9,7 +9,16 @@ import {
   type ParsedInputOf,
 } from '@phone-retail/core';
 import type { Selectable } from 'kysely';
-import { anyOf, found, newestFirst, newId, readPage, type Command, type Tables, type Work } from '../platform';
+import {
+  anyOf,
+  found,
+  newestFirst,
+  newId,
+  readPage,
+  type Command,
+  type Tables,
+  type Work,
+} from '../platform';
 import { handOver, lockUnits } from '../stock';
 import { bindingTo } from './goods';
 import { lockOwnOrder, storeOrder, withContents, type OpenedOrder } from './orders';
@@ -58,7 +67,10 @@ export async function listFlags(command: Command, input: ParsedInputOf<Api['list
   const orderIds = page.items.map((flag) => flag.orderId);
   const rows = await db.from('orders').selectAll().where('id', '=', anyOf(orderIds)).execute();
   const orders = new Map((await withContents(command, rows)).map((order) => [order.id, order]));
-  return { ...page, items: page.items.map((flag) => describe(flag, found(orders.get(flag.orderId)))) };
+  return {
+    ...page,
+    items: page.items.map((flag) => describe(flag, found(orders.get(flag.orderId)))),
+  };
 }
 
 /** Gives a paid line the unit that really left, from whichever of the manager's stores has it booked. */
@@ -68,7 +80,8 @@ async function rebind(command: Command, order: OpenedOrder, lineId: string | nul
   if (!unit) throw new Problem('unit_unknown', { subject: code });
   if (unit.productId !== line.productId) throw new Problem('unit_wrong_product', { subject: code });
   const storeId = command.stores.has(unit.storeId) ? unit.storeId : order.storeId;
-  const violation = line.qty === 1 ? unitViolation(unit, { storeId, orderId: order.id }) : 'unit_required';
+  const violation =
+    line.qty === 1 ? unitViolation(unit, { storeId, orderId: order.id }) : 'unit_required';
   if (violation) throw new Problem(violation, { subject: code });
 
   Object.assign(line, bindingTo(unit));

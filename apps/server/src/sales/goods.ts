@@ -53,7 +53,9 @@ export async function lockGoods(
     return { product, qty: line.qty, imei, unit, available: shelf.available(product.id) };
   });
   const violations = goodsViolations(goods, { storeId: order.storeId, orderId: order.id });
-  const unfree = new Set(violations.filter(({ code }) => isUnitViolation(code)).map(({ line }) => line));
+  const unfree = new Set(
+    violations.filter(({ code }) => isUnitViolation(code)).map(({ line }) => line),
+  );
 
   const taken = new Map<string, number>();
   const lines = goods.map(({ product, qty, imei, unit }, index): LineFacts => {

@@ -30,7 +30,8 @@ export async function listOrders(command: Command, input: ParsedInputOf<Api['lis
   // Only plain equality lets the store's index return the orders already sorted.
   query = query.where('storeId', '=', storeIds.length === 1 ? found(storeIds[0]) : anyOf(storeIds));
 
-  if (status && status !== 'paid' && status !== 'refunded') query = query.where('paidAt', 'is', null);
+  if (status && status !== 'paid' && status !== 'refunded')
+    query = query.where('paidAt', 'is', null);
   if (status === 'open') query = query.where('status', '<>', 'void');
   else if (status) query = query.where('status', '=', status);
   if (q) query = query.where('id', '=', anyOf(await idsMatching(command, q)));

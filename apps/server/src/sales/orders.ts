@@ -11,7 +11,12 @@ export interface OpenedOrder extends OrderRow {
 }
 
 const linesOf = ({ db }: Work, orderIds: readonly string[]) =>
-  db.from('orderLines').selectAll().where('orderId', '=', anyOf(orderIds)).orderBy('position').execute();
+  db
+    .from('orderLines')
+    .selectAll()
+    .where('orderId', '=', anyOf(orderIds))
+    .orderBy('position')
+    .execute();
 
 /** Adds lines and payments to orders, in two queries however many there are. */
 export async function withContents(work: Work, rows: readonly OrderRow[]): Promise<OpenedOrder[]> {

@@ -45,7 +45,8 @@ async function takePayments(
   const { actor, now, services, companyId } = command;
   order.staffId = actor.userId;
   const context = paymentContextOf(order, now);
-  for (const cash of payments.filter(isCash)) order.payments.push(recordCash(command, context, cash));
+  for (const cash of payments.filter(isCash))
+    order.payments.push(recordCash(command, context, cash));
 
   const scanned = payments.find((payment) => !isCash(payment));
   const attempt = scanned && (await attempts.open(command, context, scanned, describe(order)));
@@ -113,7 +114,10 @@ export const orderPayments: PaymentSubject = {
     const order = found(await findOrder(work, orderId));
     if (order.status === 'awaiting_payment' && order.heldUntil) {
       if (amountDue(order) === 0) {
-        return completeSale(work, order, { paidAt: work.now, timeZone: await companyTimeZone(work) });
+        return completeSale(work, order, {
+          paidAt: work.now,
+          timeZone: await companyTimeZone(work),
+        });
       }
       holdGoods(work, order);
     }

@@ -13,10 +13,12 @@ useShop(async (opened, running) => {
 });
 
 const phone = (imei, more = {}) => line(shop.phone, { imei, ...more });
-const order = (lines, more = {}) => shop.assistant.call(api.createOrder, { storeId: shop.storeA, lines, ...more });
+const order = (lines, more = {}) =>
+  shop.assistant.call(api.createOrder, { storeId: shop.storeA, lines, ...more });
 const pay = ({ id }, payment) => shop.assistant.call(api.payOrder, { orderId: id, ...payment });
 const alipay = (amount, kind) => ({ method: 'alipay', amount, authCode: samplePaymentCode(kind) });
-const takings = (person, more = {}) => person.call(api.getTakings, { storeId: shop.storeA, ...more });
+const takings = (person, more = {}) =>
+  person.call(api.getTakings, { storeId: shop.storeA, ...more });
 
 test('stock falls when the order is paid, and change is not takings', async () => {
   const opened = await order([phone(I1), line(shop.film, { qty: 2 })]);
@@ -34,7 +36,10 @@ test('an order is paid when its parts add up, and never for more', async () => {
   expect(opened.status).toBe('awaiting_payment');
   await expectRefusal(pay(opened, cash(199901)), 'payment_mismatch');
   await expectRefusal(pay(opened, cash(199900, { tendered: 100 })), 'tendered_too_little');
-  await expectRefusal(shop.assistant.call(api.voidOrder, { orderId: opened.id }), 'order_has_payments');
+  await expectRefusal(
+    shop.assistant.call(api.voidOrder, { orderId: opened.id }),
+    'order_has_payments',
+  );
   expect((await pay(opened, alipay(199900))).status).toBe('paid');
 });
 
@@ -47,7 +52,13 @@ test('a payment repeated under its id is taken once', async () => {
 });
 
 test('a service moves no stock', async () => {
-  const fields = { name: '贴膜', sku: 'SVC', serialTracked: false, service: true, retailPrice: 1000 };
+  const fields = {
+    name: '贴膜',
+    sku: 'SVC',
+    serialTracked: false,
+    service: true,
+    retailPrice: 1000,
+  };
   const service = await shop.owner.call(api.createProduct, fields);
   const paid = await order([line(service, { unitPrice: 3000 })], { payments: [cash(3000)] });
   expect([paid.status, await shop.qty(service)]).toEqual(['paid', 0]);
@@ -58,7 +69,9 @@ test('an accessory that the books lack is sold after a confirmation, and flagged
   await expectRefusal(sale({}), 'short_stock');
   await sale({ acceptShortStock: true });
   expect(await shop.qty(shop.cable)).toBe(-1);
-  expect((await shop.manager.call(api.listFlags, {})).items).toMatchObject([{ kind: 'short_stock' }]);
+  expect((await shop.manager.call(api.listFlags, {})).items).toMatchObject([
+    { kind: 'short_stock' },
+  ]);
 });
 
 describe('a phone', () => {
@@ -84,7 +97,9 @@ describe('a phone', () => {
   });
 
   test('raced for with cash is sold once', async () => {
-    const sales = Array.from({ length: 20 }, () => order([phone(I1)], { payments: [cash(299900)] }));
+    const sales = Array.from({ length: 20 }, () =>
+      order([phone(I1)], { payments: [cash(299900)] }),
+    );
     const results = await Promise.allSettled(sales);
     expect(results.filter((result) => result.reason?.code === 'unit_sold')).toHaveLength(19);
   });
@@ -93,7 +108,12 @@ describe('a phone', () => {
 describe('goods held by a failed attempt', () => {
   const releases = {
     'going back to the cart': ({ id }) =>
-      shop.assistant.call(api.saveOrder, { orderId: id, storeId: shop.storeA, lines: [phone(I1)], draft: true }),
+      shop.assistant.call(api.saveOrder, {
+        orderId: id,
+        storeId: shop.storeA,
+        lines: [phone(I1)],
+        draft: true,
+      }),
     'a void': ({ id }) => shop.assistant.call(api.voidOrder, { orderId: id }),
     '15 idle minutes': () => {
       server.clock.advance(16 * MINUTE);
@@ -105,7 +125,9 @@ describe('goods held by a failed attempt', () => {
     const held = await order([phone(I1)], { payments: [alipay(299900, 'fail')] });
     await expectRefusal(order([phone(I1)]), 'unit_reserved');
     await releases[how](held);
-    await expect.poll(() => order([phone(I1)]), { timeout: 10_000 }).toMatchObject({ status: 'awaiting_payment' });
+    await expect
+      .poll(() => order([phone(I1)]), { timeout: 10_000 })
+      .toMatchObject({ status: 'awaiting_payment' });
   });
 });
 
@@ -122,7 +144,8 @@ test('only its author deletes a draft, and nobody a paid order', async () => {
 test('orders are found by state, number and IMEI', async () => {
   const paid = await order([phone(I1)], { payments: [cash(299900)] });
   const draft = await order([line(shop.film)], { draft: true });
-  const ids = async (query) => (await shop.assistant.call(api.listOrders, query)).items.map(({ id }) => id);
+  const ids = async (query) =>
+    (await shop.assistant.call(api.listOrders, query)).items.map(({ id }) => id);
   expect(await ids({})).toEqual([draft.id, paid.id]);
   expect(await ids({ status: 'open' })).toEqual([draft.id]);
   expect(await ids({ q: I1 })).toEqual([paid.id]);
@@ -144,5 +167,9 @@ test('a sale belongs to the China day on which it was paid', async () => {
   const overnight = await order([phone(I1)]);
   server.clock.set('2099-01-06T00:00:00+08:00');
   await pay(overnight, cash(299900));
-  expect(await takings(shop.assistant)).toMatchObject({ day: '2099-01-06', total: 299900, dayBefore: { total: 4900 } });
+  expect(await takings(shop.assistant)).toMatchObject({
+    day: '2099-01-06',
+    total: 299900,
+    dayBefore: { total: 4900 },
+  });
 });

@@ -27,7 +27,10 @@ declare module '../platform/database/tables' {
       total: Fen;
     };
     flags: CompanyRow &
-      Pick<Flag, 'id' | 'kind' | 'storeId' | 'orderId' | 'currentPrice' | 'at' | 'settledBy' | 'settledAt'> & {
+      Pick<
+        Flag,
+        'id' | 'kind' | 'storeId' | 'orderId' | 'currentPrice' | 'at' | 'settledBy' | 'settledAt'
+      > & {
         lineId: string | null;
         note: Generated<string>;
       };

@@ -17,7 +17,10 @@ export function addToTakings({ db }: Work, order: OrderRow, day: string): void {
   );
 }
 
-export async function getTakings({ db, actor, now }: Command, input: ParsedInputOf<Api['getTakings']>) {
+export async function getTakings(
+  { db, actor, now }: Command,
+  input: ParsedInputOf<Api['getTakings']>,
+) {
   const day = input.day ?? dayOf(now, actor.timeZone);
   const dayBefore = addDays(day, -1);
   const wholeStore = can(actor, 'sales.takings');
@@ -31,7 +34,10 @@ export async function getTakings({ db, actor, now }: Command, input: ParsedInput
 
   function takingsOn(wanted: string) {
     const ofDay = rows.filter((row) => row.day === wanted);
-    return { orders: sum(ofDay.map((row) => row.orders)), total: sum(ofDay.map((row) => row.total)) };
+    return {
+      orders: sum(ofDay.map((row) => row.orders)),
+      total: sum(ofDay.map((row) => row.total)),
+    };
   }
   return { day, wholeStore, ...takingsOn(day), dayBefore: takingsOn(dayBefore) };
 }

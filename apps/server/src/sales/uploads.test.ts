@@ -12,7 +12,8 @@ useShop(async (opened, running) => {
   await shop.receive(shop.film, 10);
 });
 
-const sold = (product, more = {}) => line(product, { name: product.name, listPrice: product.retailPrice, ...more });
+const sold = (product, more = {}) =>
+  line(product, { name: product.name, listPrice: product.retailPrice, ...more });
 
 function queued(lines, total, more = {}) {
   return {
@@ -29,10 +30,12 @@ function queued(lines, total, more = {}) {
 }
 
 const upload = (sale) => shop.assistant.upload(api.uploadSale, sale);
-const order = (lines, more = {}) => shop.assistant.call(api.createOrder, { storeId: shop.storeA, lines, ...more });
+const order = (lines, more = {}) =>
+  shop.assistant.call(api.createOrder, { storeId: shop.storeA, lines, ...more });
 const flags = async () => (await shop.manager.call(api.listFlags, {})).items;
 const flagKinds = async () => (await flags()).map((flag) => flag.kind).sort();
-const taken = async (day) => (await shop.manager.call(api.getTakings, { storeId: shop.storeA, day })).total;
+const taken = async (day) =>
+  (await shop.manager.call(api.getTakings, { storeId: shop.storeA, day })).total;
 
 test('a resent sale is booked once, and another with the same contents is a second order', async () => {
   const twoFilms = () => queued([sold(shop.film, { qty: 2 })], 9800);
@@ -46,7 +49,10 @@ test('a resent sale is booked once, and another with the same contents is a seco
 test('a sale whose online payment got through after all is not booked again', async () => {
   const opened = await order([line(shop.film)]);
   const sale = queued([sold(shop.film)], 4900, { id: opened.id });
-  await Promise.all([shop.assistant.call(api.payOrder, { orderId: opened.id, ...sale.payments[0] }), upload(sale)]);
+  await Promise.all([
+    shop.assistant.call(api.payOrder, { orderId: opened.id, ...sale.payments[0] }),
+    upload(sale),
+  ]);
   expect([await taken(), await flagKinds()]).toEqual([4900, []]);
 });
 
@@ -75,14 +81,17 @@ test('sales that would have been refused are paid at the prices on their receipt
   expect([await taken(), await shop.qty(shop.cable)]).toEqual([28700, -1]);
   expect(await flagKinds()).toEqual(['price_differs', 'seller_not_allowed', 'short_stock']);
 
-  for (const { id } of await flags()) await shop.manager.call(api.settleFlag, { flagId: id, action: 'accept' });
+  for (const { id } of await flags())
+    await shop.manager.call(api.settleFlag, { flagId: id, action: 'accept' });
   expect(await flags()).toEqual([]);
 });
 
 test('a discount over the limit is flagged unless it had been approved', async () => {
   const asked = await order([line(shop.phone, { imei: I1, discountPct: 10 })]);
   await shop.manager.call(api.decideApproval, { approvalId: asked.approvalId, status: 'approved' });
-  await upload(queued([sold(shop.phone, { imei: I1, lineDiscount: 29990 })], 269910, { id: asked.id }));
+  await upload(
+    queued([sold(shop.phone, { imei: I1, lineDiscount: 29990 })], 269910, { id: asked.id }),
+  );
   expect(await flagKinds()).toEqual([]);
   await upload(queued([sold(shop.phone, { imei: I2, lineDiscount: 29990 })], 269910));
   expect(await flagKinds()).toEqual(['over_limit']);
@@ -96,7 +105,10 @@ test('the sale of a user since disabled arrives under their name', async () => {
 
 test('a product that the server has lost does not lose the sale', async () => {
   await upload(queued([sold({ id: randomUUID(), name: '手机壳', retailPrice: 2990 })], 2990));
-  expect([await taken(), await flagKinds()]).toEqual([2990, ['product_unavailable', 'short_stock']]);
+  expect([await taken(), await flagKinds()]).toEqual([
+    2990,
+    ['product_unavailable', 'short_stock'],
+  ]);
 });
 
 test('cash for an order that was paid elsewhere becomes a flagged sale of its own, once', async () => {
@@ -112,7 +124,10 @@ test('a sale counts on the day it was made, unless the device time is impossible
   await upload(sale);
   expect(await taken(dayOf(sale.deviceTime, 'Asia/Shanghai'))).toBe(4900);
 
-  for (const deviceTime of ['2001-01-01T00:00:00Z', new Date(Date.now() + DAY + HOUR).toISOString()]) {
+  for (const deviceTime of [
+    '2001-01-01T00:00:00Z',
+    new Date(Date.now() + DAY + HOUR).toISOString(),
+  ]) {
     await upload(queued([sold(shop.film)], 4900, { deviceTime }));
   }
   expect([await taken(), await flagKinds()]).toEqual([9800, ['device_time', 'device_time']]);
@@ -123,7 +138,10 @@ test('a late draft does not turn a paid sale back into a draft', async () => {
   await shop.assistant.upload(api.uploadDraft, sale);
   expect(await statusOf(shop.assistant, sale)).toBe('draft');
   await upload(sale);
-  await shop.assistant.upload(api.uploadDraft, { ...sale, deviceTime: new Date(Date.now() + 5000).toISOString() });
+  await shop.assistant.upload(api.uploadDraft, {
+    ...sale,
+    deviceTime: new Date(Date.now() + 5000).toISOString(),
+  });
   expect(await statusOf(shop.assistant, sale)).toBe('paid');
 });
 

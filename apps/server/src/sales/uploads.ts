@@ -83,7 +83,10 @@ function continues(order: OpenedOrder, sale: QueuedSale): boolean {
 export async function uploadSale(upload: Upload, sale: QueuedSale) {
   const { rights, allowed, ...seller } = await identifySeller(upload, sale);
   const onFile = await lockOrder(upload, sale.id);
-  const booked = await findPayments(upload, sale.payments.map(({ id }) => id));
+  const booked = await findPayments(
+    upload,
+    sale.payments.map(({ id }) => id),
+  );
   const unbooked = sale.payments.filter(({ id }) => !booked.some((payment) => payment.id === id));
   if (booked[0] && unbooked.length === 0) return { orderId: booked[0].subjectId };
 
@@ -97,11 +100,13 @@ export async function uploadSale(upload: Upload, sale: QueuedSale) {
   const paidAt = soldAt ?? upload.now;
   order.deviceTime = new Date(sale.deviceTime).toISOString();
   order.createdAt = earlier?.createdAt ?? paidAt;
-  for (const cash of unbooked) order.payments.push(recordCash(upload, paymentContextOf(order, paidAt), cash));
+  for (const cash of unbooked)
+    order.payments.push(recordCash(upload, paymentContextOf(order, paidAt), cash));
   if (amountDue(order) !== 0) throw new Problem('payment_mismatch');
 
   const concerns: Concern[] = [];
-  if (!earlier || !sameTerms(earlier.lines, order.lines)) concerns.push(...priceConcerns(order, goods));
+  if (!earlier || !sameTerms(earlier.lines, order.lines))
+    concerns.push(...priceConcerns(order, goods));
   if ((await carryOverApproval(upload, order, earlier)) !== 'granted') {
     dropApproval(upload, order);
     concerns.push(...discountViolations(need, rights).map((kind) => ({ kind })));

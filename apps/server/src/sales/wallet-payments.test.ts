@@ -8,7 +8,10 @@ let shop, server, order;
 useShop(async (opened, running) => {
   [shop, server] = [opened, running];
   await shop.receive(shop.phone, [I1, I2, I3]);
-  order = await shop.assistant.call(api.createOrder, { storeId: shop.storeA, lines: [line(shop.phone, { imei: I1 })] });
+  order = await shop.assistant.call(api.createOrder, {
+    storeId: shop.storeA,
+    lines: [line(shop.phone, { imei: I1 })],
+  });
 });
 
 const pay = (payment) => shop.assistant.call(api.payOrder, { orderId: order.id, ...payment });
@@ -17,17 +20,23 @@ const scan = (mode, more = {}) => {
   return pay({ method: 'alipay', amount: 299900, authCode: samplePaymentCode(), ...more });
 };
 const trade = () => server.alipay.trades().at(-1);
-const payments = async () => (await shop.assistant.call(api.getOrder, { orderId: order.id })).payments;
-const cancel = async () => shop.assistant.call(api.cancelPayment, { paymentId: (await payments())[0].id });
+const payments = async () =>
+  (await shop.assistant.call(api.getOrder, { orderId: order.id })).payments;
+const cancel = async () =>
+  shop.assistant.call(api.cancelPayment, { paymentId: (await payments())[0].id });
 const notify = async (fields) => {
   const url = `${server.url}/api/notifications/alipay/${shop.company.id}`;
   return (await fetch(url, { method: 'POST', body: new URLSearchParams(fields) })).text();
 };
-const eventually = (read) => expect.poll(() => server.hurryJobs().then(read), { timeout: 15_000, interval: 100 });
+const eventually = (read) =>
+  expect.poll(() => server.hurryJobs().then(read), { timeout: 15_000, interval: 100 });
 
 test("the order is paid on Alipay's word, and stock falls from 3 to 2", async () => {
   const paid = await scan('SUCCESS');
-  expect(paid).toMatchObject({ status: 'paid', payments: [{ status: 'paid', providerRef: trade().tradeNo }] });
+  expect(paid).toMatchObject({
+    status: 'paid',
+    payments: [{ status: 'paid', providerRef: trade().tradeNo }],
+  });
   expect(trade()).toMatchObject({ status: 'SUCCESS', amount: '2999.00' });
   expect(await shop.qty(shop.phone)).toBe(2);
 });
@@ -76,7 +85,10 @@ test('a success that crosses a cancel does not pay the order, and the money goes
   await server.alipay.settle();
   await notify(server.alipay.notification(trade().outTradeNo));
   await eventually(payments).toMatchObject([{ status: 'refunded' }]);
-  expect([trade().status, await statusOf(shop.assistant, order)]).toEqual(['REFUNDED', 'awaiting_payment']);
+  expect([trade().status, await statusOf(shop.assistant, order)]).toEqual([
+    'REFUNDED',
+    'awaiting_payment',
+  ]);
 });
 
 test('an attempt that nobody finishes is cancelled in the end', async () => {
@@ -93,7 +105,9 @@ test('repeated notifications pay once, and a forged one not at all', async () =>
 
   await server.alipay.settle();
   const success = server.alipay.notification(trade().outTradeNo);
-  expect(await Promise.all([success, success, success, waiting].map(notify))).toEqual(Array(4).fill('success'));
+  expect(await Promise.all([success, success, success, waiting].map(notify))).toEqual(
+    Array(4).fill('success'),
+  );
   expect([await statusOf(shop.assistant, order), await shop.qty(shop.phone)]).toEqual(['paid', 2]);
 });
 

@@ -28,7 +28,13 @@ const withCost = (level: LevelRow & { usualCost: number | null }): StockLevel =>
   cost: costOfTaking(level, 1, level.usualCost ?? 0),
 });
 
-const BY_LEVEL = { by: [['productId', 'id'], ['storeId', 'id']], direction: 'asc' } as const;
+const BY_LEVEL = {
+  by: [
+    ['productId', 'id'],
+    ['storeId', 'id'],
+  ],
+  direction: 'asc',
+} as const;
 
 export async function listStock(work: Work, input: ParsedInputOf<Api['listStock']>) {
   let query = levels(work);

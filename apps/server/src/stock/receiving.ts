@@ -39,7 +39,8 @@ function checkCodes(units: readonly UnitCodes[]): void {
   }
 }
 
-const serialFault = (code: string) => (unitCodeFault(code) === 'serial_shape' ? 'serial_shape' : null);
+const serialFault = (code: string) =>
+  unitCodeFault(code) === 'serial_shape' ? 'serial_shape' : null;
 
 /** The unit that is coming back after a sale, or undefined if all its codes are new. */
 function returningUnit(codes: UnitCodes, productId: string, onFile: Map<string, UnitRow>) {
@@ -57,7 +58,9 @@ function returningUnit(codes: UnitCodes, productId: string, onFile: Map<string, 
 async function receiveUnits(work: Work, storeId: string, lines: readonly ReceiptLine[]) {
   const allUnits = lines.flatMap((line) => line.units);
   checkCodes(allUnits);
-  const onFile = indexByCode(await unitsWithCodes(work, allUnits.flatMap(codesOf)).forUpdate().execute());
+  const onFile = indexByCode(
+    await unitsWithCodes(work, allUnits.flatMap(codesOf)).forUpdate().execute(),
+  );
 
   const added: UnitRow[] = [];
   const movements: Movement[] = [];
@@ -71,7 +74,16 @@ async function receiveUnits(work: Work, storeId: string, lines: readonly Receipt
         unit.status = 'in_stock';
       } else {
         const { imei = null, imei2 = null, sn = null } = codes;
-        unit = { ...arrival, id: newId(), productId, imei, imei2, sn, reservedBy: null, receivedAt: work.now };
+        unit = {
+          ...arrival,
+          id: newId(),
+          productId,
+          imei,
+          imei2,
+          sn,
+          reservedBy: null,
+          receivedAt: work.now,
+        };
         added.push(unit);
         work.changed('units', unit.id, storeId);
       }
@@ -111,7 +123,13 @@ export async function receiveStock(command: Command, input: ReceiptRequest) {
   const unitMovements = await receiveUnits(command, storeId, lines);
   const bulkMovements = lines
     .filter((line) => line.units.length === 0)
-    .map(({ productId, qty, unitCost }) => ({ productId, storeId, unitId: null, qty, value: qty * unitCost }));
+    .map(({ productId, qty, unitCost }) => ({
+      productId,
+      storeId,
+      unitId: null,
+      qty,
+      value: qty * unitCost,
+    }));
   const cause = { reason: 'receipt', refId: receipt.id, happenedAt: command.now } as const;
   moveStock(command, cause, [...unitMovements, ...bulkMovements]);
   return { ...receipt, lines };

@@ -7,9 +7,14 @@ let shop;
 useShop((opened) => (shop = opened));
 
 const receive = (...lines) => shop.manager.call(api.receiveStock, { storeId: shop.storeA, lines });
-const receiveUnits = (units, more = {}) => receive(line(shop.phone, { qty: units.length, units, ...more }));
+const receiveUnits = (units, more = {}) =>
+  receive(line(shop.phone, { qty: units.length, units, ...more }));
 const sell = (sold, total) =>
-  shop.manager.call(api.createOrder, { storeId: shop.storeA, lines: [sold], payments: [cash(total)] });
+  shop.manager.call(api.createOrder, {
+    storeId: shop.storeA,
+    lines: [sold],
+    payments: [cash(total)],
+  });
 
 test('a mistyped IMEI is refused, and an MEID and a tablet serial are accepted', async () => {
   await expect(receiveUnits([{ imei: I1 }, { imei: '869999010000018' }])).rejects.toMatchObject({
@@ -30,7 +35,10 @@ test('the second IMEI finds the same unit and adds none', async () => {
 
 test('a fragment of a code matches nothing', async () => {
   await receiveUnits([{ imei: I1 }]);
-  expect(await shop.assistant.call(api.lookUpCode, { code: I1.slice(3) })).toEqual({ product: null, unit: null });
+  expect(await shop.assistant.call(api.lookUpCode, { code: I1.slice(3) })).toEqual({
+    product: null,
+    unit: null,
+  });
 });
 
 test('a receipt names exactly one unit for each phone', async () => {
@@ -65,13 +73,17 @@ test('other goods go at their moving average cost, down to the last fen', async 
 
 test("an assistant sees another store's quantity but no cost", async () => {
   await shop.receive(shop.phone, [I1], shop.storeB);
-  const ask = async (person) => (await person.call(api.listStock, { productId: shop.phone.id })).items;
+  const ask = async (person) =>
+    (await person.call(api.listStock, { productId: shop.phone.id })).items;
   const level = { productId: shop.phone.id, storeId: shop.storeB, qty: 1, reserved: 0 };
   expect(await ask(shop.assistant)).toEqual([level]);
   expect(await ask(shop.manager)).toEqual([{ ...level, cost: 265000 }]);
 });
 
 test('a receipt of thousands of units goes in whole', async () => {
-  await shop.receive(shop.phone, Array.from({ length: 8000 }, (_, index) => imei(index)));
+  await shop.receive(
+    shop.phone,
+    Array.from({ length: 8000 }, (_, index) => imei(index)),
+  );
   expect(await shop.qty(shop.phone)).toBe(8000);
 });

@@ -30,5 +30,7 @@ test('a field keeps its guard in a schema made partial', () => {
 });
 
 test('a container that cannot be filtered is refused', () => {
-  expect(() => visibleTo([], z.object({ byId: z.record(z.string(), Line) }), { byId: {} })).toThrow();
+  expect(() =>
+    visibleTo([], z.object({ byId: z.record(z.string(), Line) }), { byId: {} }),
+  ).toThrow();
 });

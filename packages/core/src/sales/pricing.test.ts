@@ -37,7 +37,9 @@ test('every amount is whole and never negative, and the parts add up to the tota
         expect(line.total).toBe(line.unitPrice * line.qty - line.lineDiscount - line.orderShare);
       }
       expect(sum(order.lines.map((line) => line.total))).toBe(order.total);
-      expect(sum(order.lines.map((line) => line.lineDiscount)) + order.orderDiscount).toBe(order.discount);
+      expect(sum(order.lines.map((line) => line.lineDiscount)) + order.orderDiscount).toBe(
+        order.discount,
+      );
       expect(order.total).toBeLessThanOrEqual(finalTotal ?? Infinity);
     }),
     seeded,
@@ -62,7 +64,9 @@ test('the limit itself is always allowed, on each line or on the total, and a fe
       const { subtotal } = priceOrder(lines);
       const lowest = subtotal - percentOf(subtotal, percent);
 
-      expect(violations(priceOrder(lines.map((line) => ({ ...line, discountPct: percent }))))).toEqual([]);
+      expect(
+        violations(priceOrder(lines.map((line) => ({ ...line, discountPct: percent })))),
+      ).toEqual([]);
       expect(violations(priceOrder(lines, lowest))).toEqual([]);
       if (lowest > 0) expect(violations(priceOrder(lines, lowest - 1))).toEqual(['over_limit']);
     }),
