@@ -1,10 +1,13 @@
 import {
+  api,
+  isProblem,
   Problem,
   toRequest,
   type InputOf,
   type ProblemBody,
   type ReplyOf,
   type Route,
+  type Session,
 } from '@phone-retail/core';
 
 export type Call = <R extends Route>(
@@ -32,3 +35,28 @@ export function createClient(serverUrl: string, token?: () => string): Call {
     throw new Problem(code, details);
   };
 }
+
+/** A client for someone signed in, which renews their token when it runs out. */
+export function clientFor(serverUrl: string, first: Session, connect = createClient) {
+  let session = first;
+  const send = connect(serverUrl, () => session.accessToken);
+  const call: Call = async (route, input, headers) => {
+    try {
+      return await send(route, input, headers);
+    } catch (error) {
+      if (!isProblem(error, 'token_expired')) throw error;
+      session = { ...session, ...(await connect(serverUrl)(api.refreshSession, session)) };
+      return send(route, input, headers);
+    }
+  };
+  return {
+    get session() {
+      return session;
+    },
+    call,
+    /** Calls with the device's credential in place of the user's token. */
+    upload: connect(serverUrl, () => first.device?.credential ?? ''),
+  };
+}
+
+export type SignedIn = ReturnType<typeof clientFor>;

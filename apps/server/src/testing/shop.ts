@@ -1,6 +1,6 @@
-import { api, imeiCheckDigit, isProblem, type Product, type Session } from '@phone-retail/core';
+import { api, imeiCheckDigit, type Product, type Session } from '@phone-retail/core';
 import { isDeepStrictEqual } from 'node:util';
-import { createClient, type Call } from '../client';
+import { clientFor, createClient, type Call } from '../client';
 import { verifyCompany } from '../verify';
 import type { TestServer } from './server';
 
@@ -29,31 +29,13 @@ export function checkedClient(url: string, token?: () => string): Call {
   };
 }
 
-/** Someone signed in on a device of their own. Their token is renewed when a test moves the clock. */
-export function personOf(server: TestServer, first: Session) {
-  let session = first;
-  const send = checkedClient(server.url, () => session.accessToken);
-  const call: Call = async (route, input, headers) => {
-    try {
-      return await send(route, input, headers);
-    } catch (error) {
-      if (!isProblem(error, 'token_expired')) throw error;
-      session = await checkedClient(server.url)(api.refreshSession, session);
-      return send(route, input, headers);
-    }
-  };
-  return {
-    id: first.user.id,
-    user: first.user,
-    device: first.device!,
-    get session() {
-      return session;
-    },
-    call,
-    /** Calls with the device's credential in place of the user's token. */
-    upload: checkedClient(server.url, () => first.device!.credential),
-  };
-}
+/** Someone signed in on a device of their own. */
+export const personOf = (server: TestServer, session: Session) =>
+  Object.assign(clientFor(server.url, session, checkedClient), {
+    id: session.user.id,
+    user: session.user,
+    device: session.device!,
+  });
 
 export type Person = ReturnType<typeof personOf>;
 

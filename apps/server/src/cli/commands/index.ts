@@ -13,4 +13,14 @@ export const COMMANDS: Command[] = [
     summary: 'Run the server and the staff app until Ctrl-C.',
     load: () => import('./start'),
   },
+  {
+    name: 'demo',
+    summary: 'Run a made-up chain of three stores, with stand-ins for providers and a printer.',
+    load: () => import('./demo'),
+  },
+  {
+    name: 'verify',
+    summary: 'Recompute stock, money and totals from the ledgers, and list what differs.',
+    load: () => import('./verify'),
+  },
 ];
