@@ -55,4 +55,43 @@ create table users (
   unique (company_id, staff_no)
 );
 call protect('users');
+
+create table devices (
+  company_id uuid references companies,
+  id uuid,
+  name text not null,
+  receipt_prefix text not null,
+  -- Everyone who has signed in on it, first to last, and all their stores.
+  user_ids uuid[] not null,
+  store_ids uuid[] not null,
+  registered_at timestamptz not null,
+  revoked_at timestamptz,
+  primary key (company_id, id),
+  unique (company_id, receipt_prefix)
+);
+call protect('devices');
+
+create table sessions (
+  company_id uuid,
+  id uuid,
+  user_id uuid not null,
+  device_id uuid,
+  -- Counts the rotations. The refresh token is a signature of it, so no token is stored.
+  generation integer not null,
+  rotated_at timestamptz not null,
+  primary key (company_id, id),
+  foreign key (company_id, user_id) references users,
+  foreign key (company_id, device_id) references devices
+);
+create index sessions_of_user on sessions (company_id, user_id);
+call protect('sessions');
+
+create table guesses (
+  company_id uuid,
+  target text,
+  count integer not null,
+  last_at timestamptz not null,
+  primary key (company_id, target)
+);
+call protect('guesses');
 `;

@@ -4,6 +4,7 @@ import type { Work } from './work';
 /** The caller as the database has them now, not as their token remembers them. */
 export interface Actor extends Rights {
   userId: string;
+  isOwner: boolean;
   sessionId: string;
   deviceId: string | null;
   /** Every store of the company, for someone with `stores.all`. */

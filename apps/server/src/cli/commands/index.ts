@@ -23,4 +23,10 @@ export const COMMANDS: Command[] = [
     summary: 'Recompute stock, money and totals from the ledgers, and list what differs.',
     load: () => import('./verify'),
   },
+  {
+    name: 'reset-password',
+    arguments: '<company code> <phone or user ID>',
+    summary: 'Give a user a new random password, and sign them out everywhere.',
+    load: () => import('./reset-password'),
+  },
 ];

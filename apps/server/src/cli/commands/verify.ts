@@ -1,17 +1,11 @@
 import { parseArgs } from 'node:util';
 import { OperatorError } from '../../host';
-import { openServices } from '../../server';
 import { verifyAll } from '../../verify';
-import { readSettings } from '../settings';
-import { withStorage } from '../storage';
+import { withServices } from '../services';
 
 export async function run(args: string[]): Promise<void> {
   parseArgs({ args, options: {} });
-  const settings = readSettings();
-  const differences = await withStorage(settings, async (storage) => {
-    const services = await openServices({ ...settings, ...storage });
-    return verifyAll(services).finally(() => services.database.close());
-  });
+  const differences = await withServices(verifyAll);
 
   for (const difference of differences) console.log(difference);
   if (differences.length > 0) throw new OperatorError(`Differences found: ${differences.length}.`);

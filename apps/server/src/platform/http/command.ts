@@ -76,7 +76,7 @@ export async function runCommand<Caller>(
   call: Call,
   companyId: string,
   admit: (work: Work) => Promise<Admitted<Caller>>,
-  handler: (command: Command<Caller>) => Promise<unknown>,
+  handler: (command: Command<Caller>) => unknown,
 ): Promise<unknown> {
   const { route, services, idempotencyKey } = call;
   const writes = route.method !== 'GET';

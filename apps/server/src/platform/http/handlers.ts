@@ -17,7 +17,7 @@ export interface Handler {
 }
 
 type UserRoute = Route & { access: Exclude<Access, 'public' | 'device'> };
-type Outcome<R extends Route> = Promise<ReplyOf<R> | FollowUp<ReplyOf<R>>>;
+type Outcome<R extends Route> = ReplyOf<R> | Promise<ReplyOf<R> | FollowUp<ReplyOf<R>>>;
 
 const inputOf = <R extends Route>(_route: R, call: Call) => call.input as ParsedInputOf<R>;
 
