@@ -2,14 +2,14 @@ import { accountsArea } from './accounts';
 import { approvalsArea } from './approvals';
 import { catalogArea } from './catalog';
 import { Attempts, paymentsArea } from './payments';
-import type { Area } from './platform';
+import { feedArea, type Area } from './platform';
 import { discountApproval, orderPayments, salesArea } from './sales';
 import { stockArea } from './stock';
 
 const attempts = new Attempts({ order: orderPayments });
 
-/** Every area, from the bottom up. Here the lower ones are handed what they need from the higher. */
-export const areas: Area[] = [
+/** From the bottom up. Here the lower ones are handed what they need from the higher. */
+const businessAreas: Area[] = [
   accountsArea,
   catalogArea,
   approvalsArea({ discount: discountApproval }),
@@ -17,3 +17,5 @@ export const areas: Area[] = [
   paymentsArea(attempts),
   salesArea(attempts),
 ];
+
+export const areas: Area[] = [...businessAreas, feedArea(businessAreas)];

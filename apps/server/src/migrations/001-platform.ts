@@ -82,5 +82,10 @@ create table changes (
   primary key (company_id, id)
 );
 create index changes_by_seq on changes (company_id, seq);
+create index changes_unnumbered on changes (company_id) where seq is null;
 call protect('changes');
+
+create function companies_with_unnumbered_changes() returns setof uuid
+language sql stable security definer set search_path = public, pg_temp
+as 'select distinct company_id from changes where seq is null';
 `;

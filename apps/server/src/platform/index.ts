@@ -7,6 +7,7 @@ export { anyOf, type Db } from './database/db';
 export { migrate, type Migration } from './database/migrate';
 export * from './database/paging';
 export type { CompanyRow, Tables } from './database/tables';
+export { feedArea } from './feed/pull';
 export { buildApp, type HttpOptions } from './http/app';
 export { FollowUp } from './http/command';
 export * from './http/handlers';

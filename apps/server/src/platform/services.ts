@@ -31,5 +31,5 @@ export interface Services {
   vault: Vault;
   log: Logger;
   settings: Settings;
-  events: EventEmitter<{ committed: [companyId: string, changes: Change[]] }>;
+  events: EventEmitter<{ committed: [companyId: string] }>;
 }

@@ -48,7 +48,7 @@ export async function runWork<Result>(
     return outcome;
   });
 
-  if (changes.size > 0) services.events.emit('committed', companyId, [...changes.values()]);
+  if (changes.size > 0) services.events.emit('committed', companyId);
   return result;
 }
 

@@ -11,6 +11,8 @@ import { sql } from 'kysely';
 import type { Gatekeeper } from '../actor';
 import type { Area } from '../area';
 import { NO_COMPANY } from '../database/database';
+import { Cable } from '../feed/cable';
+import { startNumbering } from '../feed/numbering';
 import type { Services } from '../services';
 import { sendProblem, toProblem } from './errors';
 import { mountRoutes } from './routes';
@@ -102,6 +104,14 @@ export async function buildApp(
   for (const { webhooks } of areas) {
     if (webhooks) await app.register(async (scope) => webhooks(scope, services));
   }
+
+  const cable = new Cable(services, gatekeeper);
+  await cable.mount(app);
+  const numbering = startNumbering(services, (companyId, changes) =>
+    cable.announce(companyId, changes),
+  );
+  app.addHook('onClose', () => numbering.stop());
+
   await serveWebApp(app, options.webRoot);
   return app;
 }

@@ -81,8 +81,7 @@ export function mountRoutes(
   for (const [name, route] of Object.entries<Route>(api)) {
     assertDeclared(name, route);
     const [handler, ...others] = handlers.filter((candidate) => candidate.route === route);
-    if (others.length > 0) throw new Error(`${name} needs exactly one handler`);
-    if (!handler) continue; // UNTIL-ALL-ROUTES
+    if (!handler || others.length > 0) throw new Error(`${name} needs exactly one handler`);
 
     app.route({
       method: route.method,

@@ -1,0 +1,102 @@
+import fastifyWebsocket from '@fastify/websocket';
+import { SECOND, type Topic } from '@phone-retail/core';
+import type { FastifyInstance } from 'fastify';
+import type { WebSocket } from 'ws';
+import type { Gatekeeper } from '../actor';
+import type { Change, Services } from '../services';
+import { runWork } from '../work';
+import { CableClient } from './cable-client';
+
+const PROTOCOL = 'actioncable-v1-json';
+const BEAT_EVERY = 3 * SECOND;
+const MAX_FRAME_BYTES = 4096;
+
+const ABOUT_ONE_USER: Topic[] = ['colleagues', 'sessions'];
+
+interface Listener {
+  client: CableClient;
+  token: string;
+  userId?: string;
+}
+
+/** The open sockets of every company. */
+export class Cable {
+  private readonly listeners = new Map<string, Set<Listener>>();
+
+  constructor(
+    private readonly services: Services,
+    private readonly gatekeeper: Gatekeeper,
+  ) {}
+
+  async mount(app: FastifyInstance): Promise<void> {
+    const timer = setInterval(() => this.beat(), BEAT_EVERY).unref();
+    await app.register(fastifyWebsocket, {
+      options: {
+        maxPayload: MAX_FRAME_BYTES,
+        handleProtocols: (offered) => offered.has(PROTOCOL) && PROTOCOL,
+      },
+      preClose: (done) => {
+        clearInterval(timer);
+        for (const { client } of this.everyone()) client.disconnect('server_restart', true);
+        done();
+      },
+    });
+    app.get<{ Querystring: { token?: unknown } }>(
+      '/cable',
+      { websocket: true, schema: { hide: true } },
+      (socket, { query }) => this.accept(socket, String(query.token)),
+    );
+  }
+
+  announce(companyId: string, changes: readonly Change[]): void {
+    const everyoneAffected = changes.some(({ topic }) => topic === 'stores');
+    const affected = new Set(
+      changes.filter(({ topic }) => ABOUT_ONE_USER.includes(topic)).map(({ id }) => id),
+    );
+    for (const { client, userId } of this.listeners.get(companyId) ?? []) {
+      if (everyoneAffected || !userId || affected.has(userId)) {
+        void client.checkRights().then(() => client.hear(changes));
+      } else {
+        client.hear(changes);
+      }
+    }
+  }
+
+  private accept(socket: WebSocket, token: string): Promise<void> {
+    const client = new CableClient(socket, async () => {
+      const pass = await this.gatekeeper.readAccessToken(token);
+      if (socket.readyState === socket.OPEN) this.enlist(pass.companyId, listener, socket);
+      const actor = await runWork(this.services, pass.companyId, (work) =>
+        this.gatekeeper.loadActor(work, pass),
+      );
+      listener.userId = actor.userId;
+      return actor.storeIds;
+    });
+    const listener: Listener = { client, token };
+    return client.open();
+  }
+
+  private enlist(companyId: string, listener: Listener, socket: WebSocket): void {
+    const ofCompany = this.listeners.get(companyId) ?? new Set();
+    if (ofCompany.has(listener)) return;
+    this.listeners.set(companyId, ofCompany.add(listener));
+    socket.on('close', () => {
+      ofCompany.delete(listener);
+      if (ofCompany.size === 0) this.listeners.delete(companyId);
+    });
+  }
+
+  private everyone(): Listener[] {
+    return [...this.listeners.values()].flatMap((ofCompany) => [...ofCompany]);
+  }
+
+  /** A socket lives no longer than its token, which also clears away peers that have vanished. */
+  private beat(): void {
+    for (const { client, token } of this.everyone()) {
+      this.gatekeeper.readAccessToken(token).then(
+        () => client.beat(),
+        (error: unknown) => client.refuse(error),
+      );
+    }
+  }
+}
