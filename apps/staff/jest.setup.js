@@ -36,3 +36,10 @@ jest.mock('@exodus/bytes/multi-byte.js', () => {
     globalThis.Buffer = nodeBuffer;
   }
 });
+
+// A test scans with fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data }).
+jest.mock('expo-camera', () => ({
+  CameraView: require('react-native').View,
+  Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+}));
+jest.mock('./src/device/feedback/output', () => ({ playSound: jest.fn(), vibrate: jest.fn() }));

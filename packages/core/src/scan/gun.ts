@@ -3,7 +3,7 @@ import { characterOf, isModifier, isSuffix, type Keystroke } from './keys';
 /** Guns type under 10 ms a key, or some 30 over Bluetooth. No person keeps up this pace. */
 const MAX_MEAN_GAP_MS = 40;
 /** A longer pause ends a run of keys that may yet be a person's. */
-const MAX_GAP_MS = 80;
+export const GUN_KEY_GAP_MS = 80;
 /** A longer pause ends a run that is surely a gun's, for guns that send no suffix. */
 export const GUN_IDLE_MS = 250;
 
@@ -16,10 +16,10 @@ const MAX_SCAN_LENGTH = 8192;
 
 export interface GunStep {
   /**
-   * `first` and `unsure` keys may be a person's, and go on to the page. A `gun` key must not,
-   * and shows that all since the `first` were the gun's too.
+   * `first` and `unsure` keys may be a person's. A `gun` key must not reach the page, and
+   * shows that all since the `first` were the gun's too.
    */
-  role: 'first' | 'unsure' | 'gun' | 'other';
+  role: 'first' | 'unsure' | 'gun' | 'modifier' | 'other';
   /** A code that this key ended, or showed to have ended. */
   scanned: string | null;
 }
@@ -50,10 +50,10 @@ export function createGunDetector(): GunDetector {
 
   function press(stroke: Keystroke): GunStep {
     const at = stroke.timeStamp;
-    const isStale = run && at - run.lastAt > (run.isSure ? GUN_IDLE_MS : MAX_GAP_MS);
+    const isStale = run && at - run.lastAt > (run.isSure ? GUN_IDLE_MS : GUN_KEY_GAP_MS);
     const earlier = isStale ? flush() : null;
 
-    if (isModifier(stroke)) return { role: 'other', scanned: earlier };
+    if (isModifier(stroke)) return { role: 'modifier', scanned: earlier };
     if (isSuffix(stroke)) return endRun(at) ?? { role: 'other', scanned: earlier };
 
     const character = characterOf(stroke);
@@ -71,7 +71,7 @@ export function createGunDetector(): GunDetector {
 
   function endRun(at: number): GunStep | null {
     // A gun set to end with CR and LF presses Enter twice.
-    if (!run) return at - lastSuffixAt <= MAX_GAP_MS ? { role: 'gun', scanned: null } : null;
+    if (!run) return at - lastSuffixAt <= GUN_KEY_GAP_MS ? { role: 'gun', scanned: null } : null;
 
     run.isSure ||= run.text.length >= MIN_SCAN_LENGTH && keepsPace(run, at);
     const scanned = flush();

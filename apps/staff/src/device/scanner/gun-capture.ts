@@ -1,9 +1,10 @@
 import { createGunDetector, GUN_IDLE_MS } from '@phone-retail/core';
 import { rememberFocusedField, type FieldMemory } from './field-memory';
+import { createKeyHold } from './held-keys';
+import { createIdleTimer } from './idle-timer';
 
 /** An input method writes its text a little after the key, and cannot be told not to. */
 const INPUT_METHOD_LAG_MS = 100;
-const QUEUED_INPUT_MS = 30;
 
 let listener: ((code: string) => void) | null = null;
 let isCapturing = false;
@@ -24,6 +25,7 @@ export function listenForGun(onCode: (code: string) => void): () => void {
 function captureKeys(refuseText: () => void) {
   const detector = createGunDetector();
   const restartIdleTimer = createIdleTimer(GUN_IDLE_MS, () => deliver(detector.flush()));
+  const heldKeys = createKeyHold();
   let fieldBeforeScan: FieldMemory | null = null;
   let isWanted = false;
   let viaInputMethod = false;
@@ -34,7 +36,7 @@ function captureKeys(refuseText: () => void) {
 
   function onKeyDown(event: KeyboardEvent) {
     // Autofill sends keydown events that have no key.
-    if (!event.key) return;
+    if (!event.key || heldKeys.isReleased(event)) return;
     const { role, scanned } = detector.press(event);
 
     if (role === 'gun' && isWanted) {
@@ -42,7 +44,9 @@ function captureKeys(refuseText: () => void) {
       event.stopImmediatePropagation();
       fieldBeforeScan?.restoreAndAnnounce();
       fieldBeforeScan = null;
+      heldKeys.drop();
     }
+    if (role === 'first' || role === 'other') heldKeys.release();
     deliver(scanned);
 
     if (role === 'first') {
@@ -50,6 +54,9 @@ function captureKeys(refuseText: () => void) {
       fieldBeforeScan = isWanted ? rememberFocusedField() : null;
       viaInputMethod = false;
     }
+    const mayBeTyped = role === 'first' || role === 'unsure';
+    if (mayBeTyped && isWanted && !fieldBeforeScan) heldKeys.hold(event);
+
     viaInputMethod ||= event.isComposing || event.key === 'Process' || event.keyCode === 229;
     if (role === 'gun' && isWanted && viaInputMethod) refuseText();
 
@@ -81,14 +88,5 @@ function guardFields(): () => void {
   return () => {
     isRefusing = true;
     restartLagTimer();
-  };
-}
-
-/** Waits in two steps, since after a busy spell an overdue timer can run ahead of queued keys. */
-function createIdleTimer(delayMs: number, onIdle: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  return () => {
-    clearTimeout(timer);
-    timer = setTimeout(() => (timer = setTimeout(onIdle, QUEUED_INPUT_MS)), delayMs);
   };
 }

@@ -1,0 +1,3 @@
+export { SampleCodes, type SampleCode } from './SampleCodes';
+export { ScanField, type ScanFieldProps } from './ScanField';
+export { ScanSheet, type ScanSheetProps } from './ScanSheet';
