@@ -22,7 +22,7 @@ export async function saveAlipayAccount(work: Work, account: AlipayAccount) {
   const fault = alipayAccountFault(account);
   if (fault) {
     const field = fault === 'private_key' ? 'privateKey' : 'alipayPublicKey';
-    throw new Problem('provider_key_invalid', { field, subject: fault });
+    throw new Problem('provider_key_invalid', { field, detail: fault });
   }
 
   const { db } = work;
@@ -50,7 +50,7 @@ export async function saveAlipayAccount(work: Work, account: AlipayAccount) {
 export async function accountIdFor(work: Work, method: PaymentMethod): Promise<string> {
   const accounts = await accountsInUse(work).select(['id', 'provider']).execute();
   const account = accounts.find(({ provider }) => provider === method);
-  if (!account) throw new Problem('provider_not_set_up', { subject: method });
+  if (!account) throw new Problem('provider_not_set_up');
   return account.id;
 }
 

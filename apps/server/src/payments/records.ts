@@ -70,7 +70,7 @@ export async function recordAttempt(work: Work, context: PaymentContext, asked: 
   const accountId = await accountIdFor(work, asked.method);
   const wallet = walletOf(asked.authCode ?? '');
   if (wallet !== asked.method) {
-    throw new Problem('payment_code_invalid', { subject: wallet ?? undefined });
+    throw new Problem('payment_code_invalid');
   }
   if (asked.amount === 0) throw new Problem('payment_mismatch');
 

@@ -1,0 +1,63 @@
+import { api, type InputOf, type Page, type ReplyOf, type Route } from '@phone-retail/core';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Call } from '../api/client';
+import { till } from '../instance';
+
+const keyOf = (route: Route, input: unknown) => [route.path, input];
+
+/** A route's reply, kept fresh by the feed. With null for input it asks nothing. */
+export function useApi<R extends Route>(route: R, input: InputOf<R> | null) {
+  return useQuery<ReplyOf<R>>(
+    {
+      queryKey: keyOf(route, input),
+      queryFn: () => till.account.call(route, input as InputOf<R>),
+      enabled: input !== null,
+      meta: { route },
+    },
+    till.queries,
+  );
+}
+
+type ItemOf<R extends Route> = ReplyOf<R> extends Page<infer Item> ? Item : never;
+
+/** A list, page by page. */
+export function useApiPages<R extends Route>(route: R, input: InputOf<R>) {
+  const query = useInfiniteQuery(
+    {
+      queryKey: [...keyOf(route, input), 'pages'],
+      queryFn: ({ pageParam: cursor }) => till.account.call(route, { ...input, cursor }) as Promise<Page<ItemOf<R>>>,
+      initialPageParam: undefined as string | undefined,
+      getNextPageParam: (page) => page.nextCursor ?? undefined,
+      meta: { route },
+    },
+    till.queries,
+  );
+  const { data, error, isPending, isFetchingNextPage, hasNextPage } = query;
+  return {
+    items: useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]),
+    error,
+    loading: isPending || isFetchingNextPage,
+    loadMore: () => void (hasNextPage && !isFetchingNextPage && query.fetchNextPage()),
+    retry: () => void till.account.connection.check().then(() => query.refetch()),
+  };
+}
+
+/** Makes a write, then pulls its effects, so that every list and the cache show it. */
+export const command: Call = async (route, input, options) => {
+  const reply = await till.account.call(route, input, options);
+  void till.catchUp();
+  return reply;
+};
+
+/** Puts what a write has answered where the screens that read that record will find it. */
+export function remember<R extends Route>(route: R, input: InputOf<R>, reply: ReplyOf<R>): void {
+  const queryKey = keyOf(route, input);
+  till.queries.setQueryDefaults([route.path], { meta: { route } });
+  till.queries.setQueryData<unknown>(queryKey, () => reply);
+  // An answer still on its way may be older than this one, and this one older than the feed.
+  void till.queries.cancelQueries({ queryKey }, { revert: false }).then(() => till.queries.invalidateQueries({ queryKey }));
+}
+
+/** Null outside the demo. */
+export const useDemo = () => useApi(api.getServerInfo, {}).data?.demo ?? null;

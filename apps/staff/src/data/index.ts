@@ -1,0 +1,10 @@
+export { isInDoubt } from './api/client';
+export type { Match, StockView } from './cache/stock-view';
+export { StorageFailure, Unreachable } from './failures';
+export * from './hooks/account';
+export * from './hooks/cache';
+export * from './hooks/saved-work';
+export * from './hooks/server';
+export { newId, till } from './instance';
+export type { Entry } from './outbox/entries';
+export { describeError, describeProblem } from './wording';

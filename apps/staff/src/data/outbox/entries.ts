@@ -1,0 +1,28 @@
+import { api, toRequest, type ProblemCode, type QueuedDraft, type QueuedSale } from '@phone-retail/core';
+
+export type Item = { kind: 'sale'; payload: QueuedSale } | { kind: 'draft'; payload: QueuedDraft };
+
+/** An item as it is stored. Its payload carries the format version, the author and the ids. */
+export type Entry = Item & {
+  companyCode: string;
+  /** Tells this save from a later one of the same draft. */
+  revision: string;
+  /** While the till is trying the sale online, no uploader touches it. */
+  heldUntil?: number;
+  /** Why the server last turned it down. It is tried again all the same. */
+  refusal?: ProblemCode;
+  /** The server has it, and the cache has yet to show its effect. */
+  deliveredAt?: number;
+};
+
+export const QUEUE_PREFIX = 'outbox/queue/';
+export const sentPrefix = (companyCode: string) => `outbox/sent/${companyCode}/`;
+
+export const draftName = (orderId: string) => `draft/${orderId}`;
+
+/** A sale goes by its payment, so that no two sums of cash can ever share a key. */
+export const nameOf = (item: Item) =>
+  item.kind === 'sale' ? `sale/${item.payload.payments[0]?.id}` : draftName(item.payload.id);
+
+export const requestFor = (item: Item) =>
+  item.kind === 'sale' ? toRequest(api.uploadSale, item.payload) : toRequest(api.uploadDraft, item.payload);

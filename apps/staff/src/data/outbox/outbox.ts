@@ -1,0 +1,183 @@
+import {
+  DAY,
+  isProblem,
+  Problem,
+  SECOND,
+  type Order,
+  type QueuedDraft,
+  type QueuedSale,
+} from '@phone-retail/core';
+import { createStore } from 'zustand/vanilla';
+import type { Edit } from '@/device/storage/contract';
+import { isInDoubt } from '../api/client';
+import type { Connection } from '../api/connection';
+import { StorageFailure } from '../failures';
+import type { Host } from '../host';
+import { Repeater } from '../repeater';
+import { readRegistration } from '../session/devices';
+import { draftName, nameOf, QUEUE_PREFIX, requestFor, sentPrefix, type Entry } from './entries';
+
+const HOLD_FOR = 15 * SECOND;
+const RETRY_EVERY = 15 * SECOND;
+const SENT_KEPT_FOR = 30 * DAY;
+
+const keyOf = (entry: Entry) => QUEUE_PREFIX + nameOf(entry);
+
+export const isUnsent = (entry: Entry) => entry.deliveredAt === undefined;
+
+/** What the device has done and the server must still hear of. It discards nothing unasked. */
+export class Outbox {
+  readonly state = createStore<{ entries: Entry[] }>(() => ({ entries: [] }));
+  private readonly uploader: Repeater;
+
+  constructor(
+    private readonly host: Host,
+    private readonly connection: Connection,
+    private readonly onDelivered: () => void,
+  ) {
+    this.uploader = new Repeater(() => this.uploadAll(), host.pace);
+  }
+
+  get entries(): Entry[] {
+    return this.state.getState().entries;
+  }
+
+  async load(): Promise<void> {
+    const entries = (await this.host.storage.list<Entry>(QUEUE_PREFIX)).map(([, entry]) => entry);
+    entries.sort((a, b) => a.payload.deviceTime.localeCompare(b.payload.deviceTime));
+    this.state.setState({ entries });
+  }
+
+  send(): Promise<void> {
+    return this.uploader.runNow();
+  }
+
+  stop(): void {
+    this.uploader.stop();
+  }
+
+  /** Proves by a real write that a sale could be stored now. */
+  async canStore(): Promise<boolean> {
+    const probe = { put: 'outbox/probe', value: this.host.newId().repeat(200) };
+    return this.host.storage.write([probe]).then(() => true, () => false);
+  }
+
+  /**
+   * The one way to take cash. The sale is on disk first. Then `payOnline` may confirm it (its order
+   * is returned) or refuse it (thrown, and nothing is kept). With no verdict it stays queued: null.
+   */
+  async takeCash(companyCode: string, sale: QueuedSale, payOnline?: () => Promise<Order>): Promise<Order | null> {
+    const entry: Entry = { kind: 'sale', payload: sale, companyCode, revision: this.host.newId() };
+    await this.put(payOnline ? { ...entry, heldUntil: this.host.now() + HOLD_FOR } : entry, [
+      { remove: QUEUE_PREFIX + draftName(sale.id) },
+    ]);
+
+    let order: Order | null = null;
+    try {
+      order = (await payOnline?.()) ?? null;
+    } catch (error) {
+      if (!isInDoubt(error)) {
+        await this.change(entry, () => null);
+        throw error;
+      }
+    }
+    // The sale is safe already, so the customer does not wait for this note.
+    const deliveredAt = order ? this.host.now() : undefined;
+    void this.change(entry, () => ({ ...entry, deliveredAt }))
+      .catch(() => undefined)
+      .then(() => (order ? this.onDelivered() : this.send()));
+    return order;
+  }
+
+  async queueDraft(companyCode: string, draft: QueuedDraft): Promise<void> {
+    await this.put({ kind: 'draft', payload: draft, companyCode, revision: this.host.newId() });
+    void this.send();
+  }
+
+  async dropDraft(orderId: string): Promise<void> {
+    await this.host.storage.write([{ remove: QUEUE_PREFIX + draftName(orderId) }]);
+    await this.announce();
+  }
+
+  /** Sets aside delivered sales that the cache now shows. They are kept in case of a restore. */
+  async archive(entries: readonly Entry[]): Promise<void> {
+    if (entries.length === 0) return;
+    await this.host.storage.write(
+      entries.flatMap((entry) => [
+        { remove: keyOf(entry) },
+        { put: sentPrefix(entry.companyCode) + nameOf(entry), value: entry },
+      ]),
+    );
+    await this.announce();
+  }
+
+  /** A new epoch means a server restored from a backup, which may lack sales that it once had. */
+  async noteEpoch(companyCode: string, epoch: string): Promise<void> {
+    const { storage } = this.host;
+    const key = `outbox/epoch/${companyCode}`;
+    const known = await storage.get<string>(key);
+    if (known === epoch) return;
+
+    const stored = [...(await storage.list<Entry>(sentPrefix(companyCode))), ...(await storage.list<Entry>(QUEUE_PREFIX))];
+    const again = stored
+      .filter(([, entry]) => entry.companyCode === companyCode && !isUnsent(entry))
+      .map(([, entry]) => ({ put: keyOf(entry), value: { ...entry, deliveredAt: undefined } }));
+    await storage.write([...again, { put: key, value: epoch }]);
+    await this.announce();
+    void this.send();
+  }
+
+  async forgetOldSales(companyCode: string, now: number): Promise<void> {
+    const sent = await this.host.storage.list<Entry>(sentPrefix(companyCode));
+    const old = sent.filter(([, { payload }]) => now - Date.parse(payload.deviceTime) > SENT_KEPT_FOR);
+    await this.host.storage.write(old.map(([key]) => ({ remove: key })));
+  }
+
+  private async put(entry: Entry, others: Edit[] = []): Promise<void> {
+    await this.host.storage.write([...others, { put: keyOf(entry), value: entry }]).catch((cause: unknown) => {
+      throw new StorageFailure('The device could not store this', { cause });
+    });
+    await this.announce();
+  }
+
+  /** Edits an entry, or removes it for null, unless it has been replaced or removed meanwhile. */
+  private async change(entry: Entry, edit: (stored: Entry) => Entry | null): Promise<void> {
+    const key = keyOf(entry);
+    await this.host.storage.update<Entry>(key, (stored) => {
+      if (stored?.revision !== entry.revision) return [];
+      const value = edit(stored);
+      return [value ? { put: key, value } : { remove: key }];
+    });
+    await this.announce();
+  }
+
+  private async announce(): Promise<void> {
+    this.host.peers.tell('outbox');
+    await this.load().catch(() => undefined);
+  }
+
+  /** Two tabs may both send an entry. The server books it once. */
+  private async uploadAll(): Promise<number | null> {
+    await this.load();
+    const now = this.host.now();
+    const isHeld = ({ heldUntil = 0 }: Entry) => now < heldUntil && heldUntil - now <= HOLD_FOR;
+    for (const entry of this.entries.filter((each) => isUnsent(each) && !isHeld(each))) await this.upload(entry);
+    return this.entries.some(isUnsent) ? RETRY_EVERY : null;
+  }
+
+  /** Never throws for the entry's own sake, so that one bad item holds up no other. */
+  private async upload(entry: Entry): Promise<void> {
+    try {
+      const device = await readRegistration(this.host, entry.companyCode);
+      if (!device) throw new Problem('device_revoked');
+      const headers = { authorization: `Bearer ${device.credential}` };
+      await this.connection.send({ ...requestFor(entry), headers, deadlineMs: 10 * SECOND }, { serverUrl: device.serverUrl });
+    } catch (error) {
+      if (isProblem(error)) await this.change(entry, (stored) => ({ ...stored, refusal: error.code }));
+      return;
+    }
+    const delivered = { ...entry, refusal: undefined, deliveredAt: this.host.now() };
+    await this.change(entry, () => (entry.kind === 'sale' ? delivered : null));
+    this.onDelivered();
+  }
+}
