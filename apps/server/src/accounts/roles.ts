@@ -1,26 +1,13 @@
 import {
   DONE,
   Problem,
+  withNeeded,
   type Api,
   type ParsedInputOf,
-  type Permission,
   type Role,
 } from '@phone-retail/core';
 import { BY_ID, found, newId, readPage, type Command, type Work } from '../platform';
 import { assertWithin, withLiveRights } from './members';
-
-/** A permission that is of no use without another brings it along. */
-const NEEDS: Partial<Record<Permission, Permission[]>> = {
-  'sales.sell': ['sales.view', 'stock.view'],
-  'sales.takings': ['sales.view'],
-  'flags.settle': ['sales.view', 'stock.view'],
-  'stock.receive': ['stock.view'],
-  'staff.manage': ['staff.passwords'],
-};
-
-const completed = (permissions: readonly Permission[]): Permission[] => [
-  ...new Set(permissions.flatMap((permission) => [permission, ...(NEEDS[permission] ?? [])])),
-];
 
 export async function loadRole({ db }: Work, id: string): Promise<Role> {
   return withLiveRights(
@@ -41,7 +28,7 @@ export function createRole(command: Command, input: ParsedInputOf<Api['createRol
     ...input,
     id: input.id ?? newId(),
     key: null,
-    permissions: completed(input.permissions),
+    permissions: withNeeded(input.permissions),
   };
   assertWithin(command.actor, role);
   command.db.insert('roles', [role]);
@@ -58,7 +45,7 @@ export async function updateRole(
   const role = {
     ...before,
     ...edits,
-    permissions: completed(edits.permissions ?? before.permissions),
+    permissions: withNeeded(edits.permissions ?? before.permissions),
   };
   assertWithin(command.actor, before);
   assertWithin(command.actor, role);

@@ -8,3 +8,4 @@ export * from './hooks/server';
 export { newId, till } from './instance';
 export type { Entry } from './outbox/entries';
 export { describeError, describeProblem } from './wording';
+export { besideFields } from './refusals';

@@ -50,7 +50,9 @@ export class Till {
   async start(): Promise<void> {
     const { account, host, outbox } = this;
     account.state.subscribe(() => this.arrangeDesk());
-    account.connection.state.subscribe(({ online }, before) => online && !before.online && this.resume());
+    account.connection.state.subscribe(
+      ({ online }, before) => online && !before.online && this.resume(),
+    );
     host.peers.listen((news) => void (news === 'session' ? account.load() : outbox.load()));
 
     this.clockOffset = (await host.storage.get<number>(CLOCK_KEY).catch(() => 0)) ?? 0;
@@ -87,7 +89,9 @@ export class Till {
   }
 
   stockView({ cache, storeId }: Desk): StockView {
-    const sales = this.outbox.entries.flatMap((entry) => (entry.kind === 'sale' ? entry.payload : []));
+    const sales = this.outbox.entries.flatMap((entry) =>
+      entry.kind === 'sale' ? entry.payload : [],
+    );
     return new StockView(cache, storeId, sales);
   }
 
@@ -96,11 +100,15 @@ export class Till {
     const cached = this.stockView(desk).match(code);
     if (cached) return cached;
     try {
-      const { product, unit } = await this.account.call(api.lookUpCode, { code: code.slice(0, 64) });
+      const { product, unit } = await this.account.call(api.lookUpCode, {
+        code: code.slice(0, 64),
+      });
       return product ? this.stockView(desk).withOwnSales({ product, unit }) : 'unknown';
     } catch (error) {
       if (!(error instanceof Unreachable)) throw error;
-      return desk.cache.state.getState().complete.includes('units') ? 'unknown' : 'catalogue_incomplete';
+      return desk.cache.state.getState().complete.includes('units')
+        ? 'unknown'
+        : 'catalogue_incomplete';
     }
   }
 
@@ -133,7 +141,9 @@ export class Till {
   private async erasePrivateData(profile: Profile | null): Promise<void> {
     const { storage } = this.host;
     const own = `${PRIVATE_WORK_PREFIX}${profile?.user.id}/`;
-    const others = (await storage.list(PRIVATE_WORK_PREFIX)).filter(([key]) => !key.startsWith(own));
+    const others = (await storage.list(PRIVATE_WORK_PREFIX)).filter(
+      ([key]) => !key.startsWith(own),
+    );
     const cache = profile && this.account.current.storeId ? [] : [{ removePrefix: CACHE_PREFIX }];
     const edits = [...cache, ...others.map(([key]) => ({ remove: key }))];
     if (edits.length > 0) await storage.write(edits);
@@ -144,14 +154,20 @@ export class Till {
     const { companyCode } = account.current;
     this.sync = new Sync(this.host, account, desk.cache, desk.storeId, {
       beforePull() {
-        const delivered = outbox.entries.filter((entry) => entry.companyCode === companyCode && !isUnsent(entry));
+        const delivered = outbox.entries.filter(
+          (entry) => entry.companyCode === companyCode && !isUnsent(entry),
+        );
         return () => void outbox.archive(delivered).catch(() => undefined);
       },
       onPulled: (changes) => this.learnFrom(changes, companyCode),
       onTopics: (topics) => this.invalidate(topics),
     });
     this.desk.setState({ desk });
-    void this.sync.catchUp().then(() => outbox.forgetOldSales(companyCode, Date.parse(this.now())).catch(() => undefined));
+    void this.sync
+      .catchUp()
+      .then(() =>
+        outbox.forgetOldSales(companyCode, Date.parse(this.now())).catch(() => undefined),
+      );
     void outbox.send();
   }
 
@@ -169,7 +185,9 @@ export class Till {
   private invalidate(topics: readonly Topic[]): void {
     if (topics.length === 0) return;
     void this.queries.invalidateQueries({
-      predicate: ({ meta }) => (meta?.route as Route | undefined)?.topics?.some((topic) => topics.includes(topic)) ?? false,
+      predicate: ({ meta }) =>
+        (meta?.route as Route | undefined)?.topics?.some((topic) => topics.includes(topic)) ??
+        false,
     });
   }
 }

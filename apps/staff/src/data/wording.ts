@@ -81,7 +81,8 @@ export function describeProblem(code: ProblemCode, subject?: string): string {
 /** Any failure in the user's words, with what to do next. */
 export function describeError(error: unknown): string {
   if (isProblem(error)) return describeProblem(error.code, error.details.subject);
-  if (error instanceof Unreachable) return i18n._(msg`No connection. Check the network and try again.`);
+  if (error instanceof Unreachable)
+    return i18n._(msg`No connection. Check the network and try again.`);
   if (error instanceof StorageFailure) {
     return i18n._(msg`This device cannot store sales. Free some space, or use another till.`);
   }

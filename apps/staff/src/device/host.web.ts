@@ -3,7 +3,8 @@ export const deviceName = /\(([^;)]{1,40})/.exec(navigator.userAgent)?.[1] ?? 'B
 export const ownServerUrl: string | null = location.origin;
 
 // `crypto.randomUUID` is missing on a plain http address; this is not.
-export const randomBytes = (count: number): Uint8Array => crypto.getRandomValues(new Uint8Array(count));
+export const randomBytes = (count: number): Uint8Array =>
+  crypto.getRandomValues(new Uint8Array(count));
 
 export function onWake(wake: () => void): void {
   addEventListener('online', wake);
@@ -17,5 +18,8 @@ export const startsOffline = isSecureContext;
 /** Keeps the app's files, and asks the browser not to clear unsent sales when the disk runs low. */
 export function installForOffline(): void {
   if (!startsOffline || __DEV__) return;
-  void Promise.allSettled([navigator.serviceWorker.register('/sw.js'), navigator.storage.persist()]);
+  void Promise.allSettled([
+    navigator.serviceWorker.register('/sw.js'),
+    navigator.storage.persist(),
+  ]);
 }

@@ -1,11 +1,49 @@
-import { useLingui } from '@lingui/react/macro';
+import { Redirect } from 'expo-router';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { StorePickerScreen } from '@/areas/accounts';
+import { useMenu } from '@/areas/home';
+import { SyncBadge } from '@/areas/sync';
+import { till, useAccount, WorkplaceContext } from '@/data';
+import { LoadingState, Stack } from '@/ui';
+import { DemoBanner, StoreBlock, UserBlock } from './FrameSlots';
 import { NavigationFrame } from './navigation/NavigationFrame';
 import { ScreenStack } from './navigation/navigators';
 
+/** Lets nobody past until there is a user, a store, and a cache that is theirs. */
 export function MainLayout() {
-  const { t } = useLingui();
+  const { ready, profile, storeId } = useAccount();
+  const desk = useStore(till.desk, (state) => state.desk);
+  const workplace = useMemo(() => {
+    const store = profile?.stores.find(({ id }) => id === desk?.storeId);
+    return profile && desk && store ? { ...profile, ...desk, store } : null;
+  }, [profile, desk]);
+
+  if (ready && !profile) return <Redirect href="/sign-in" />;
+  if (ready && !storeId) return <StorePickerScreen />;
+  if (!workplace) {
+    return (
+      <Stack grow background="page">
+        <LoadingState />
+      </Stack>
+    );
+  }
   return (
-    <NavigationFrame entries={[{ label: t`Home`, icon: 'house', href: '/', tab: true }]}>
+    <WorkplaceContext value={workplace}>
+      <Frame />
+    </WorkplaceContext>
+  );
+}
+
+function Frame() {
+  return (
+    <NavigationFrame
+      entries={useMenu()}
+      store={<StoreBlock />}
+      user={<UserBlock />}
+      status={<SyncBadge />}
+      banner={<DemoBanner />}
+    >
       <ScreenStack />
     </NavigationFrame>
   );

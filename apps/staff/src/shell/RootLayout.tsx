@@ -1,10 +1,21 @@
+import { useEffect } from 'react';
+import { describeError, till } from '@/data';
+import { installForOffline, onWake } from '@/device/host';
+import { ErrorWording } from '@/ui';
 import { AppProviders } from './AppProviders';
 import { ScreenStack } from './navigation/navigators';
 
+// Before the first render, so that reading the cache and drawing the app overlap.
+void till.start();
+onWake(() => till.wake());
+
 export function RootLayout() {
+  useEffect(installForOffline, []);
   return (
     <AppProviders>
-      <ScreenStack />
+      <ErrorWording value={describeError}>
+        <ScreenStack />
+      </ErrorWording>
     </AppProviders>
   );
 }

@@ -49,3 +49,7 @@ export { Text, type TextProps } from './text/Text';
 export { makeStyles, useColors } from './theme/styles';
 export { sizes, space, type ColorName, type Tone } from './theme/theme';
 export { useLayout, type Layout } from './theme/useLayout';
+export { Failure, Loaded } from './feedback/Loaded';
+export { useAction } from './feedback/useAction';
+export { PagedList } from './lists/PagedList';
+export { FormSheet } from './forms/FormSheet';

@@ -57,3 +57,22 @@ export const BUILT_IN_ROLES: Record<RoleKey, Rights & { name: string }> = {
 
 export const can = (rights: Pick<Rights, 'permissions'>, permission: Permission): boolean =>
   rights.permissions.includes(permission);
+
+/** A permission that is of no use without another brings it along. */
+const NEEDS: Partial<Record<Permission, Permission[]>> = {
+  'sales.sell': ['sales.view', 'stock.view'],
+  'sales.takings': ['sales.view'],
+  'flags.settle': ['sales.view', 'stock.view'],
+  'stock.receive': ['stock.view'],
+  'staff.manage': ['staff.passwords'],
+};
+
+export const withNeeded = (permissions: readonly Permission[]): Permission[] => [
+  ...new Set(permissions.flatMap((permission) => [permission, ...(NEEDS[permission] ?? [])])),
+];
+
+/** Takes a permission away, and with it those that need it. */
+export const without = (permissions: readonly Permission[], dropped: Permission): Permission[] =>
+  permissions.filter(
+    (permission) => permission !== dropped && !NEEDS[permission]?.includes(dropped),
+  );

@@ -1,4 +1,6 @@
 export * from './api';
+export * from './cart';
+export * from './checkout';
 export * from './discounts';
 export * from './offline';
 export * from './order';

@@ -1,2 +1,3 @@
 export * from './api';
 export * from './cost';
+export * from './receipt-draft';

@@ -18,7 +18,11 @@ export interface CallOptions {
   deadlineMs?: number;
 }
 
-export type Call = <R extends Route>(route: R, input: InputOf<R>, options?: CallOptions) => Promise<ReplyOf<R>>;
+export type Call = <R extends Route>(
+  route: R,
+  input: InputOf<R>,
+  options?: CallOptions,
+) => Promise<ReplyOf<R>>;
 
 /** Calls any route of the route table as the signed-in user. */
 export function createCall(host: Host, connection: Connection, tokens: Tokens): Call {
@@ -28,7 +32,10 @@ export function createCall(host: Host, connection: Connection, tokens: Tokens): 
   async function send(route: Route, request: Request): Promise<unknown> {
     if (route.access === 'public') return connection.send(request, { evenIfOffline: true });
     const sendWith = (token: string) =>
-      connection.send({ ...request, headers: { ...request.headers, authorization: `Bearer ${token}` } });
+      connection.send({
+        ...request,
+        headers: { ...request.headers, authorization: `Bearer ${token}` },
+      });
     return tokens.use(sendWith);
   }
 
@@ -41,7 +48,11 @@ export function createCall(host: Host, connection: Connection, tokens: Tokens): 
     unanswered = undefined;
     try {
       const headers = { 'idempotency-key': key };
-      return (await send(route, { ...request, headers, deadlineMs: deadlineMs ?? WRITE_DEADLINE })) as never;
+      return (await send(route, {
+        ...request,
+        headers,
+        deadlineMs: deadlineMs ?? WRITE_DEADLINE,
+      })) as never;
     } catch (error) {
       if (isInDoubt(error)) unanswered = { write, key };
       throw error;
@@ -50,4 +61,5 @@ export function createCall(host: Host, connection: Connection, tokens: Tokens): 
 }
 
 /** Whether a failed call gave no verdict, as opposed to a refusal. */
-export const isInDoubt = (error: unknown): boolean => error instanceof Unreachable || isProblem(error, 'internal');
+export const isInDoubt = (error: unknown): boolean =>
+  error instanceof Unreachable || isProblem(error, 'internal');

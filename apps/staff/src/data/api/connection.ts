@@ -59,7 +59,11 @@ export class Connection {
   private async probe(): Promise<number | null> {
     if (!this.serverUrl()) return null;
     try {
-      await this.exchange(this.serverUrl(), { method: 'GET', url: '/api/health', deadlineMs: PROBE_DEADLINE });
+      await this.exchange(this.serverUrl(), {
+        method: 'GET',
+        url: '/api/health',
+        deadlineMs: PROBE_DEADLINE,
+      });
       return null;
     } catch {
       this.state.setState({ online: false });

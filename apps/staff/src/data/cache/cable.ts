@@ -21,7 +21,11 @@ export class ChangeSignal {
   ) {}
 
   keepOpen(serverUrl: string, token: string, storeId: string): void {
-    if (this.cable && (this.connected || Math.abs(this.host.now() - this.openedAt) < CONNECT_WITHIN)) return;
+    if (
+      this.cable &&
+      (this.connected || Math.abs(this.host.now() - this.openedAt) < CONNECT_WITHIN)
+    )
+      return;
     this.close();
 
     const cable = createCable(`${serverUrl.replace(/^http/, 'ws')}/cable?token=${token}`, {

@@ -20,7 +20,10 @@ const CACHE_FORMAT = 1;
 const ABANDONED_AFTER = 2 * MINUTE;
 
 const INDEX_KEYS: { [Name in CollectionName]?: (record: RecordOf<Name>) => string[] } = {
-  products: ({ barcode, sku }) => [`sku ${normalizeCode(sku)}`, ...(barcode ? [`barcode ${barcode}`] : [])],
+  products: ({ barcode, sku }) => [
+    `sku ${normalizeCode(sku)}`,
+    ...(barcode ? [`barcode ${barcode}`] : []),
+  ],
   units: (unit) => [`product ${unit.productId}`, ...codesOf(unit)],
 };
 
@@ -85,7 +88,9 @@ export class Cache {
     for (const set of this.sets.values()) set.takeBundles('unsaved');
     this.onDisk = label;
     const { cursor, complete, syncedAt } = label;
-    const toLoad = COLLECTION_NAMES.filter((name) => label.toLoad.includes(name) || !complete.includes(name));
+    const toLoad = COLLECTION_NAMES.filter(
+      (name) => label.toLoad.includes(name) || !complete.includes(name),
+    );
     this.advance({ cursor, complete, syncedAt, toLoad });
   }
 
@@ -94,9 +99,11 @@ export class Cache {
   }
 
   put(records: Records, removed: Changes['removed'] = []): void {
-    for (const name of COLLECTION_NAMES) for (const record of records[name] ?? []) this.of(name).put(record);
+    for (const name of COLLECTION_NAMES)
+      for (const record of records[name] ?? []) this.of(name).put(record);
     for (const { collection, id } of removed) this.of(collection).remove(id);
-    if (Object.keys(records).length > 0) this.state.setState(({ version }) => ({ version: version + 1 }));
+    if (Object.keys(records).length > 0)
+      this.state.setState(({ version }) => ({ version: version + 1 }));
   }
 
   advance(progress: Partial<Progress>): void {
@@ -112,10 +119,14 @@ export class Cache {
 
   private editsOver(found: Label | undefined): Edit[] {
     const now = this.host.now();
-    const untouched = found?.writer === this.onDisk?.writer && found?.writtenAt === this.onDisk?.writtenAt;
+    const untouched =
+      found?.writer === this.onDisk?.writer && found?.writtenAt === this.onDisk?.writtenAt;
     // Two tabs writing bundles from different moments would leave changes missing under one cursor.
     const keptByAnother =
-      found !== undefined && !untouched && found.writer !== this.writer && Math.abs(now - found.writtenAt) < ABANDONED_AFTER;
+      found !== undefined &&
+      !untouched &&
+      found.writer !== this.writer &&
+      Math.abs(now - found.writtenAt) < ABANDONED_AFTER;
     if (this.closed || keptByAnother) return [];
 
     const { version: _version, ...progress } = this.state.getState();
@@ -125,7 +136,17 @@ export class Cache {
         .takeBundles(continues ? 'unsaved' : 'all')
         .map(([bundle, value]) => ({ put: `${CACHE_PREFIX}${name}/${bundle}`, value })),
     );
-    this.onDisk = { ...progress, format: CACHE_FORMAT, owner: this.owner, writer: this.writer, writtenAt: now };
-    return [...(continues ? [] : [{ removePrefix: CACHE_PREFIX }]), ...bundles, { put: LABEL_KEY, value: this.onDisk }];
+    this.onDisk = {
+      ...progress,
+      format: CACHE_FORMAT,
+      owner: this.owner,
+      writer: this.writer,
+      writtenAt: now,
+    };
+    return [
+      ...(continues ? [] : [{ removePrefix: CACHE_PREFIX }]),
+      ...bundles,
+      { put: LABEL_KEY, value: this.onDisk },
+    ];
   }
 }

@@ -37,7 +37,8 @@ export class RecordSet<Item extends Keyed> {
     this.remove(item.id);
     const name = bundleOf(item.id);
     this.bundles.set(name, (this.bundles.get(name) ?? new Map<string, Item>()).set(item.id, item));
-    for (const key of this.keysOf(item)) this.index.set(key, (this.index.get(key) ?? new Set<Item>()).add(item));
+    for (const key of this.keysOf(item))
+      this.index.set(key, (this.index.get(key) ?? new Set<Item>()).add(item));
     this.touch(name);
   }
 

@@ -15,7 +15,8 @@ export function searchProducts(products: readonly Product[], query: string): rea
   const whole = foldForSearch(query.trim());
   const ranks: Product[][] = [[], [], []];
   for (const product of products) {
-    if (matchesSearch(product.searchText, words)) ranks[rankOf(product, whole, firstWord)]?.push(product);
+    if (matchesSearch(product.searchText, words))
+      ranks[rankOf(product, whole, firstWord)]?.push(product);
   }
   return ranks.flat();
 }

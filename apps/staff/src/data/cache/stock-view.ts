@@ -1,4 +1,11 @@
-import { codeSpellings, codesOf, type Product, type QueuedSale, type StockLevel, type Unit } from '@phone-retail/core';
+import {
+  codeSpellings,
+  codesOf,
+  type Product,
+  type QueuedSale,
+  type StockLevel,
+  type Unit,
+} from '@phone-retail/core';
 import type { Cache } from './cache';
 
 export interface Match {
@@ -52,7 +59,9 @@ export class StockView {
     const [unit] = codes.flatMap((code) => this.cache.of('units').withKey(code));
     const [product] = unit
       ? [products.get(unit.productId)]
-      : ['barcode', 'sku'].flatMap((kind) => codes.flatMap((code) => products.withKey(`${kind} ${code}`)));
+      : ['barcode', 'sku'].flatMap((kind) =>
+          codes.flatMap((code) => products.withKey(`${kind} ${code}`)),
+        );
     return product ? this.withOwnSales({ product, unit: unit ?? null }) : null;
   }
 

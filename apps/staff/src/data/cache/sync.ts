@@ -67,7 +67,8 @@ export class Sync {
     }
 
     const { tokens, current } = this.account;
-    if (!this.stopped && tokens.accessToken) this.signal.keepOpen(current.serverUrl, tokens.accessToken, this.storeId);
+    if (!this.stopped && tokens.accessToken)
+      this.signal.keepOpen(current.serverUrl, tokens.accessToken, this.storeId);
     return this.signal.connected ? POLL_WITH_CABLE : POLL_WITHOUT_CABLE;
   }
 
@@ -80,10 +81,15 @@ export class Sync {
       return true;
     }
 
-    const changes = await this.account.call(api.pullChanges, { storeId, cursor }, { deadlineMs: 10 * SECOND });
+    const changes = await this.account.call(
+      api.pullChanges,
+      { storeId, cursor },
+      { deadlineMs: 10 * SECOND },
+    );
     await this.listeners.onPulled(changes);
     const topics = changes.reset ? Topic.options : changes.topics;
-    if (api.getProfile.topics.some((topic) => topics.includes(topic))) await this.account.refreshProfile();
+    if (api.getProfile.topics.some((topic) => topics.includes(topic)))
+      await this.account.refreshProfile();
 
     const more = changes.reset || changes.more;
     cache.put(changes.records, changes.removed);
@@ -100,17 +106,29 @@ export class Sync {
   /** The old records stay in use until the new are all there, in case the network goes meanwhile. */
   private async load(collection: CollectionName): Promise<void> {
     const { cache, storeId } = this;
-    const unseen = new Set(cache.of(collection).all().map(({ id }) => id));
+    const unseen = new Set(
+      cache
+        .of(collection)
+        .all()
+        .map(({ id }) => id),
+    );
     let cursor: string | undefined;
     do {
-      const page = await this.account.call(api.loadCollection, { storeId, collection, cursor }, { deadlineMs: PAGE_DEADLINE });
+      const page = await this.account.call(
+        api.loadCollection,
+        { storeId, collection, cursor },
+        { deadlineMs: PAGE_DEADLINE },
+      );
       for (const { id } of page.records[collection] ?? []) unseen.delete(id);
       cache.put(page.records);
       cursor = page.nextCursor ?? undefined;
       if (this.stopped) return;
     } while (cursor);
 
-    cache.put({ [collection]: [] }, [...unseen].map((id) => ({ collection, id })));
+    cache.put(
+      { [collection]: [] },
+      [...unseen].map((id) => ({ collection, id })),
+    );
     const { toLoad, complete } = cache.state.getState();
     cache.advance({
       toLoad: toLoad.filter((name) => name !== collection),

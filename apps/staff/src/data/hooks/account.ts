@@ -27,4 +27,5 @@ export function useDateTime(): (instant: string) => string {
   return (instant) => formatDateTime(instant, timeZone);
 }
 
-export const useOnline = (): boolean => useStore(till.account.connection.state, (state) => state.online);
+export const useOnline = (): boolean =>
+  useStore(till.account.connection.state, (state) => state.online);

@@ -25,7 +25,10 @@ export const useIsLoaded = (name: CollectionName): boolean =>
 /** Names a colleague or a store by id. */
 export function useNames(name: 'colleagues' | 'stores'): (id: string | null) => string {
   const records = useCollection(name);
-  const names = useMemo(() => new Map(records.map((record) => [record.id, record.name])), [records]);
+  const names = useMemo(
+    () => new Map(records.map((record) => [record.id, record.name])),
+    [records],
+  );
   return (id) => names.get(id ?? '') ?? '—';
 }
 
@@ -44,7 +47,10 @@ export function useProductSearch(query: string, { archived = false } = {}): read
   const isLoaded = useIsLoaded('products');
   const fromServer = useApi(api.listProducts, !isLoaded && q ? { q } : null).data?.items;
   const products = fromServer ?? all;
-  const offered = useMemo(() => products.filter((product) => archived || product.active), [products, archived]);
+  const offered = useMemo(
+    () => products.filter((product) => archived || product.active),
+    [products, archived],
+  );
   return useMemo(() => searchProducts(offered, q), [offered, q]);
 }
 
@@ -53,9 +59,11 @@ export function useUnsent() {
   const entries = useStore(till.outbox.state, (state) => state.entries);
   const online = useOnline();
   return useMemo(
-    () => entries.filter((entry) => isUnsent(entry) && !(online && entry.heldUntil && !entry.refusal)),
+    () =>
+      entries.filter((entry) => isUnsent(entry) && !(online && entry.heldUntil && !entry.refusal)),
     [entries, online],
   );
 }
 
-export const useSyncedAt = (): string | null => useStore(useWorkplace().cache.state, (state) => state.syncedAt);
+export const useSyncedAt = (): string | null =>
+  useStore(useWorkplace().cache.state, (state) => state.syncedAt);

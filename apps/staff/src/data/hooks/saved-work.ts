@@ -25,15 +25,24 @@ export function useSavedWork<Value>(work: SavedWork<Value>) {
     function update(change: (value: Value) => Value): Promise<boolean> {
       const value = change(read());
       state.setState({ value });
-      return till.host.storage.write([{ put: key, value }]).then(() => true, () => false);
+      return till.host.storage.write([{ put: key, value }]).then(
+        () => true,
+        () => false,
+      );
     }
     return { state, read, update };
   }, [key, initial]);
 
   useEffect(() => {
     const stored = till.host.storage.get<Value>(key).catch(() => undefined);
-    void stored.then((found) => saved.state.setState(({ value }) => ({ value: value ?? found ?? initial })));
+    void stored.then((found) =>
+      saved.state.setState(({ value }) => ({ value: value ?? found ?? initial })),
+    );
   }, [key, initial, saved]);
 
-  return { value: useStore(saved.state, (state) => state.value), read: saved.read, update: saved.update };
+  return {
+    value: useStore(saved.state, (state) => state.value),
+    read: saved.read,
+    update: saved.update,
+  };
 }

@@ -6,13 +6,19 @@ import { till } from '../instance';
 
 const keyOf = (route: Route, input: unknown) => [route.path, input];
 
-/** A route's reply, kept fresh by the feed. With null for input it asks nothing. */
-export function useApi<R extends Route>(route: R, input: InputOf<R> | null) {
+/** A route's reply, kept fresh by the feed. With null for input it asks nothing. With `fresh` it asks
+ * again when the screen opens, even if the feed has not yet outdated an earlier reply. */
+export function useApi<R extends Route>(
+  route: R,
+  input: InputOf<R> | null,
+  { fresh = false } = {},
+) {
   return useQuery<ReplyOf<R>>(
     {
       queryKey: keyOf(route, input),
       queryFn: () => till.account.call(route, input as InputOf<R>),
       enabled: input !== null,
+      ...(fresh && { staleTime: 0 }),
       meta: { route },
     },
     till.queries,
@@ -26,7 +32,8 @@ export function useApiPages<R extends Route>(route: R, input: InputOf<R>) {
   const query = useInfiniteQuery(
     {
       queryKey: [...keyOf(route, input), 'pages'],
-      queryFn: ({ pageParam: cursor }) => till.account.call(route, { ...input, cursor }) as Promise<Page<ItemOf<R>>>,
+      queryFn: ({ pageParam: cursor }) =>
+        till.account.call(route, { ...input, cursor }) as Promise<Page<ItemOf<R>>>,
       initialPageParam: undefined as string | undefined,
       getNextPageParam: (page) => page.nextCursor ?? undefined,
       meta: { route },
@@ -49,15 +56,6 @@ export const command: Call = async (route, input, options) => {
   void till.catchUp();
   return reply;
 };
-
-/** Puts what a write has answered where the screens that read that record will find it. */
-export function remember<R extends Route>(route: R, input: InputOf<R>, reply: ReplyOf<R>): void {
-  const queryKey = keyOf(route, input);
-  till.queries.setQueryDefaults([route.path], { meta: { route } });
-  till.queries.setQueryData<unknown>(queryKey, () => reply);
-  // An answer still on its way may be older than this one, and this one older than the feed.
-  void till.queries.cancelQueries({ queryKey }, { revert: false }).then(() => till.queries.invalidateQueries({ queryKey }));
-}
 
 /** Null outside the demo. */
 export const useDemo = () => useApi(api.getServerInfo, {}).data?.demo ?? null;

@@ -1,4 +1,10 @@
-import { api, toRequest, type ProblemCode, type QueuedDraft, type QueuedSale } from '@phone-retail/core';
+import {
+  api,
+  toRequest,
+  type ProblemCode,
+  type QueuedDraft,
+  type QueuedSale,
+} from '@phone-retail/core';
 
 export type Item = { kind: 'sale'; payload: QueuedSale } | { kind: 'draft'; payload: QueuedDraft };
 
@@ -25,4 +31,6 @@ export const nameOf = (item: Item) =>
   item.kind === 'sale' ? `sale/${item.payload.payments[0]?.id}` : draftName(item.payload.id);
 
 export const requestFor = (item: Item) =>
-  item.kind === 'sale' ? toRequest(api.uploadSale, item.payload) : toRequest(api.uploadDraft, item.payload);
+  item.kind === 'sale'
+    ? toRequest(api.uploadSale, item.payload)
+    : toRequest(api.uploadDraft, item.payload);

@@ -59,14 +59,21 @@ export class Outbox {
   /** Proves by a real write that a sale could be stored now. */
   async canStore(): Promise<boolean> {
     const probe = { put: 'outbox/probe', value: this.host.newId().repeat(200) };
-    return this.host.storage.write([probe]).then(() => true, () => false);
+    return this.host.storage.write([probe]).then(
+      () => true,
+      () => false,
+    );
   }
 
   /**
    * The one way to take cash. The sale is on disk first. Then `payOnline` may confirm it (its order
    * is returned) or refuse it (thrown, and nothing is kept). With no verdict it stays queued: null.
    */
-  async takeCash(companyCode: string, sale: QueuedSale, payOnline?: () => Promise<Order>): Promise<Order | null> {
+  async takeCash(
+    companyCode: string,
+    sale: QueuedSale,
+    payOnline?: () => Promise<Order>,
+  ): Promise<Order | null> {
     const entry: Entry = { kind: 'sale', payload: sale, companyCode, revision: this.host.newId() };
     await this.put(payOnline ? { ...entry, heldUntil: this.host.now() + HOLD_FOR } : entry, [
       { remove: QUEUE_PREFIX + draftName(sale.id) },
@@ -118,7 +125,10 @@ export class Outbox {
     const known = await storage.get<string>(key);
     if (known === epoch) return;
 
-    const stored = [...(await storage.list<Entry>(sentPrefix(companyCode))), ...(await storage.list<Entry>(QUEUE_PREFIX))];
+    const stored = [
+      ...(await storage.list<Entry>(sentPrefix(companyCode))),
+      ...(await storage.list<Entry>(QUEUE_PREFIX)),
+    ];
     const again = stored
       .filter(([, entry]) => entry.companyCode === companyCode && !isUnsent(entry))
       .map(([, entry]) => ({ put: keyOf(entry), value: { ...entry, deliveredAt: undefined } }));
@@ -129,14 +139,18 @@ export class Outbox {
 
   async forgetOldSales(companyCode: string, now: number): Promise<void> {
     const sent = await this.host.storage.list<Entry>(sentPrefix(companyCode));
-    const old = sent.filter(([, { payload }]) => now - Date.parse(payload.deviceTime) > SENT_KEPT_FOR);
+    const old = sent.filter(
+      ([, { payload }]) => now - Date.parse(payload.deviceTime) > SENT_KEPT_FOR,
+    );
     await this.host.storage.write(old.map(([key]) => ({ remove: key })));
   }
 
   private async put(entry: Entry, others: Edit[] = []): Promise<void> {
-    await this.host.storage.write([...others, { put: keyOf(entry), value: entry }]).catch((cause: unknown) => {
-      throw new StorageFailure('The device could not store this', { cause });
-    });
+    await this.host.storage
+      .write([...others, { put: keyOf(entry), value: entry }])
+      .catch((cause: unknown) => {
+        throw new StorageFailure('The device could not store this', { cause });
+      });
     await this.announce();
   }
 
@@ -161,7 +175,8 @@ export class Outbox {
     await this.load();
     const now = this.host.now();
     const isHeld = ({ heldUntil = 0 }: Entry) => now < heldUntil && heldUntil - now <= HOLD_FOR;
-    for (const entry of this.entries.filter((each) => isUnsent(each) && !isHeld(each))) await this.upload(entry);
+    for (const entry of this.entries.filter((each) => isUnsent(each) && !isHeld(each)))
+      await this.upload(entry);
     return this.entries.some(isUnsent) ? RETRY_EVERY : null;
   }
 
@@ -171,9 +186,13 @@ export class Outbox {
       const device = await readRegistration(this.host, entry.companyCode);
       if (!device) throw new Problem('device_revoked');
       const headers = { authorization: `Bearer ${device.credential}` };
-      await this.connection.send({ ...requestFor(entry), headers, deadlineMs: 10 * SECOND }, { serverUrl: device.serverUrl });
+      await this.connection.send(
+        { ...requestFor(entry), headers, deadlineMs: 10 * SECOND },
+        { serverUrl: device.serverUrl },
+      );
     } catch (error) {
-      if (isProblem(error)) await this.change(entry, (stored) => ({ ...stored, refusal: error.code }));
+      if (isProblem(error))
+        await this.change(entry, (stored) => ({ ...stored, refusal: error.code }));
       return;
     }
     const delivered = { ...entry, refusal: undefined, deliveredAt: this.host.now() };

@@ -60,7 +60,10 @@ export class Account {
 
   /** At launch, and whenever another tab has changed the account. */
   async load(): Promise<void> {
-    const [saved, userId] = await Promise.all([this.host.storage.get<Saved>(KEY), this.tokens.load()]).catch(() => []);
+    const [saved, userId] = await Promise.all([
+      this.host.storage.get<Saved>(KEY),
+      this.tokens.load(),
+    ]).catch(() => []);
     const profile = saved?.profile?.user.id === userId ? (saved?.profile ?? null) : null;
     const serverUrl = this.host.serverUrl ?? saved?.serverUrl ?? '';
     this.state.setState({ ...saved, serverUrl, profile, ready: true });
@@ -70,8 +73,14 @@ export class Account {
     return this.save({ serverUrl });
   }
 
+  rememberCompany(companyCode: string): Promise<void> {
+    return this.save({ companyCode });
+  }
+
   async signIn(input: InputOf<Api['signIn']>): Promise<void> {
-    await this.begin(await this.call(api.signIn, { ...input, device: await this.deviceClaim(input.companyCode) }));
+    await this.begin(
+      await this.call(api.signIn, { ...input, device: await this.deviceClaim(input.companyCode) }),
+    );
   }
 
   /** The caller shows the recovery code, then calls `begin`. The same goes for `recover`. */
@@ -80,19 +89,28 @@ export class Account {
   }
 
   async recover(input: InputOf<Api['recoverOwner']>) {
-    return this.call(api.recoverOwner, { ...input, device: await this.deviceClaim(input.companyCode) });
+    return this.call(api.recoverOwner, {
+      ...input,
+      device: await this.deviceClaim(input.companyCode),
+    });
   }
 
-  async switchUser(proof: PinProof): Promise<void> {
+  async switchUser(proof: PinProof, onAccepted?: () => void): Promise<void> {
     const { storeId } = this.current;
     await this.tokens.handingOver(async () => {
-      await this.begin(await this.call(api.switchUser, { ...proof, storeId: storeId ?? '' }), storeId);
+      const session = await this.call(api.switchUser, { ...proof, storeId: storeId ?? '' });
+      onAccepted?.();
+      await this.begin(session, storeId);
     });
   }
 
   async begin(session: Session, storeId: string | null = null): Promise<void> {
     const { company, user, role, stores, device } = session;
-    if (device) await keepRegistration(this.host, company.code, { ...device, serverUrl: this.current.serverUrl });
+    if (device)
+      await keepRegistration(this.host, company.code, {
+        ...device,
+        serverUrl: this.current.serverUrl,
+      });
     await this.tokens.keep(session);
     this.state.setState({ endedBy: null });
     await this.adopt({ company, user, role, stores }, storeId);
@@ -105,7 +123,8 @@ export class Account {
   async refreshProfile(): Promise<void> {
     const profile = await this.call(api.getProfile, {});
     const { profile: known, storeId } = this.current;
-    const isNews = known?.user.id === profile.user.id && JSON.stringify(known) !== JSON.stringify(profile);
+    const isNews =
+      known?.user.id === profile.user.id && JSON.stringify(known) !== JSON.stringify(profile);
     if (isNews) await this.adopt(profile, storeId);
   }
 
@@ -130,7 +149,9 @@ export class Account {
   private async save(changes: Partial<Saved>): Promise<void> {
     this.state.setState(changes);
     const { serverUrl, companyCode, profile, storeId } = this.current;
-    await this.host.storage.write([{ put: KEY, value: { serverUrl, companyCode, profile, storeId } }]);
+    await this.host.storage.write([
+      { put: KEY, value: { serverUrl, companyCode, profile, storeId } },
+    ]);
     this.host.peers.tell('session');
   }
 

@@ -8,7 +8,8 @@ export interface Registration extends Device {
 
 const keyOf = (companyCode: string) => `device.${companyCode.replace(/\W/g, '')}`;
 
-export const readRegistration = (host: Host, companyCode: string) => host.secrets.get<Registration>(keyOf(companyCode));
+export const readRegistration = (host: Host, companyCode: string) =>
+  host.secrets.get<Registration>(keyOf(companyCode));
 
 export const keepRegistration = (host: Host, companyCode: string, registration: Registration) =>
   host.secrets.set(keyOf(companyCode), registration);

@@ -14,5 +14,6 @@ const channel = new BroadcastChannel('till');
 
 export const peers: Peers = {
   tell: (news) => channel.postMessage(news),
-  listen: (onNews) => channel.addEventListener('message', (event) => onNews(event.data as PeerNews)),
+  listen: (onNews) =>
+    channel.addEventListener('message', (event) => onNews(event.data as PeerNews)),
 };

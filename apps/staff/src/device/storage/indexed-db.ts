@@ -8,7 +8,8 @@ type Database = IDBPDatabase<{ entries: { key: string; value: string } }>;
 const under = (prefix: string) => IDBKeyRange.bound(prefix, endOf(prefix));
 
 // Values are kept as JSON text, which a browser reads several times faster than cloned objects.
-const parse = (text: string | undefined) => (text === undefined ? undefined : JSON.parse(text)) as never;
+const parse = (text: string | undefined) =>
+  (text === undefined ? undefined : JSON.parse(text)) as never;
 
 export function openIndexedDb(name: string): Storage {
   let opening: Promise<Database> | undefined;
@@ -24,7 +25,9 @@ export function openIndexedDb(name: string): Storage {
     }));
 
   async function update<Value>(key: string, decide: (current: Value | undefined) => Edit[]) {
-    const { store, done } = (await database()).transaction(ENTRIES, 'readwrite', { durability: 'strict' });
+    const { store, done } = (await database()).transaction(ENTRIES, 'readwrite', {
+      durability: 'strict',
+    });
     const apply = (edit: Edit) =>
       'put' in edit
         ? store.put(JSON.stringify(edit.value), edit.put)
@@ -37,7 +40,10 @@ export function openIndexedDb(name: string): Storage {
     get: async (key) => parse(await (await database()).get(ENTRIES, key)),
     async list(prefix) {
       const { store } = (await database()).transaction(ENTRIES);
-      const [keys, values] = await Promise.all([store.getAllKeys(under(prefix)), store.getAll(under(prefix))]);
+      const [keys, values] = await Promise.all([
+        store.getAllKeys(under(prefix)),
+        store.getAll(under(prefix)),
+      ]);
       return keys.map((key, index) => [key, parse(values[index])]);
     },
     write: (edits) => update('', () => edits),

@@ -12,16 +12,24 @@ async function open(name: string): Promise<SQLiteDatabase> {
 }
 
 async function read<Value>(db: SQLiteDatabase, key: string): Promise<Value | undefined> {
-  const row = await db.getFirstAsync<{ value: string }>('select value from entries where key = ?', [key]);
+  const row = await db.getFirstAsync<{ value: string }>('select value from entries where key = ?', [
+    key,
+  ]);
   return row ? (JSON.parse(row.value) as Value) : undefined;
 }
 
 function apply(db: SQLiteDatabase, edit: Edit) {
   if ('put' in edit) {
-    return db.runAsync('insert or replace into entries values (?, ?)', [edit.put, JSON.stringify(edit.value)]);
+    return db.runAsync('insert or replace into entries values (?, ?)', [
+      edit.put,
+      JSON.stringify(edit.value),
+    ]);
   }
   if ('remove' in edit) return db.runAsync('delete from entries where key = ?', [edit.remove]);
-  return db.runAsync('delete from entries where key >= ? and key < ?', [edit.removePrefix, endOf(edit.removePrefix)]);
+  return db.runAsync('delete from entries where key >= ? and key < ?', [
+    edit.removePrefix,
+    endOf(edit.removePrefix),
+  ]);
 }
 
 export function openSqlite(name: string): Storage {

@@ -8,7 +8,7 @@ import { useLayout } from '../theme/useLayout';
 import { ListRow, type ListRowProps } from './ListRow';
 import { TableHead, TableRow, type Column } from './Table';
 
-interface DataListProps<Item> {
+export interface DataListProps<Item> {
   /** What a screen reader calls the table. */
   label: string;
   items: readonly Item[];

@@ -85,6 +85,7 @@ import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
+import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
@@ -178,6 +179,7 @@ const ICONS = {
   'user-plus': UserPlus,
   users: Users,
   wallet: Wallet,
+  wifi: Wifi,
   'wifi-off': WifiOff,
   wrench: Wrench,
   x: X,

@@ -1,0 +1,1 @@
+export { Sell as default } from '@/areas/sales';

@@ -1,0 +1,1 @@
+export { Flags as default } from '@/areas/sales';

@@ -1,0 +1,1 @@
+export { AlipaySettings as default } from '@/areas/payments';

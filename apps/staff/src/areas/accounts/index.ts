@@ -1,0 +1,17 @@
+import { guarded } from './guarded';
+import { RolesScreen } from './settings/RolesScreen';
+import { StaffScreen } from './settings/StaffScreen';
+import { StoresScreen } from './settings/StoresScreen';
+
+export { AccountScreen } from './AccountScreen';
+export { guarded } from './guarded';
+export { PinSheet, useColleaguesHere } from './PinSheet';
+export { PhoneLinkScreen } from './settings/PhoneLinkScreen';
+export { CreateCompanyScreen } from './sign-in/CreateCompanyScreen';
+export { RecoverScreen } from './sign-in/RecoverScreen';
+export { SignInScreen } from './sign-in/SignInScreen';
+export { StorePickerScreen } from './StorePickerScreen';
+
+export const Roles = guarded('roles.manage', RolesScreen);
+export const Staff = guarded('staff.passwords', StaffScreen);
+export const Stores = guarded('stores.manage', StoresScreen);

@@ -1,0 +1,168 @@
+import { useLingui } from '@lingui/react/macro';
+import {
+  api,
+  discountViolations,
+  type Approval,
+  type Decision,
+  type DiscountRequest,
+} from '@phone-retail/core';
+import { useState } from 'react';
+import {
+  command,
+  describeProblem,
+  useApi,
+  useCan,
+  useDateTime,
+  useNames,
+  useWorkplace,
+} from '@/data';
+import {
+  Badge,
+  Banner,
+  Button,
+  Chrome,
+  KeyValue,
+  ListRow,
+  Loaded,
+  Money,
+  Pane,
+  Row,
+  Section,
+  sizes,
+  Text,
+  TextField,
+  toast,
+  useAction,
+} from '@/ui';
+import { ApprovalBadge } from './ApprovalBadge';
+
+interface ApprovalDetailProps {
+  approvalId: string;
+  onDecided: () => void;
+}
+
+export function ApprovalDetail({ approvalId, onDecided }: ApprovalDetailProps) {
+  const query = useApi(api.getApproval, { approvalId });
+  const decides = useCan('discounts.approve');
+  return (
+    <Loaded query={query}>
+      {(approval) => (
+        <Pane
+          footer={
+            decides &&
+            approval.status === 'pending' && (
+              <DecisionKeys approval={approval} onDecided={onDecided} />
+            )
+          }
+        >
+          <Discount request={approval.detail} />
+          <Particulars approval={approval} />
+        </Pane>
+      )}
+    </Loaded>
+  );
+}
+
+function Discount({ request }: { request: DiscountRequest }) {
+  const { t } = useLingui();
+  const percent = request.need.basisPoints / 100;
+  return (
+    <>
+      <Chrome padding="lg" gap="xs" style={{ borderRadius: sizes.radius }}>
+        <Text variant="secondary" muted>{t`Discount asked`}</Text>
+        <Money variant="display" color="accent" fen={request.discount} />
+        <Row wrap>
+          <Text variant="secondary" muted>{t`Deepest cut ${percent}%`}</Text>
+          {request.need.belowFloor && <Badge tone="danger" label={t`Below the floor price`} />}
+        </Row>
+      </Chrome>
+      <Section>
+        {request.lines.map((line, index) => (
+          <ListRow
+            key={index}
+            title={`${line.name} × ${line.qty}`}
+            subtitle={line.gift ? t`Gift` : (line.imei ?? undefined)}
+            trailing={
+              <>
+                <Money bold fen={line.total} />
+                {line.total < line.listPrice * line.qty && (
+                  <Money struck muted variant="secondary" fen={line.listPrice * line.qty} />
+                )}
+              </>
+            }
+          />
+        ))}
+        <KeyValue bold label={t`Total`} value={<Money bold fen={request.total} />} />
+        {request.margin !== undefined && (
+          <KeyValue
+            label={t`Margin`}
+            value={<Money color={request.margin < 0 ? 'danger' : 'text'} fen={request.margin} />}
+          />
+        )}
+      </Section>
+    </>
+  );
+}
+
+function Particulars({ approval }: { approval: Approval }) {
+  const { t } = useLingui();
+  const nameOf = useNames('colleagues');
+  const storeName = useNames('stores');
+  const dateTime = useDateTime();
+  return (
+    <Section>
+      <KeyValue label={t`Status`} value={<ApprovalBadge status={approval.status} />} />
+      <KeyValue
+        label={t`Asked by`}
+        value={`${nameOf(approval.requesterId)} · ${storeName(approval.storeId)}`}
+      />
+      <KeyValue label={t`Time`} value={dateTime(approval.at)} />
+      <KeyValue label={t`Order number`} value={approval.detail.number} />
+      {!!approval.detail.note && <KeyValue label={t`Note`} value={approval.detail.note} />}
+      {approval.approverId && (
+        <KeyValue label={t`Decided by`} value={nameOf(approval.approverId)} />
+      )}
+      {!!approval.note && <KeyValue label={t`Reply`} value={approval.note} />}
+    </Section>
+  );
+}
+
+function DecisionKeys({ approval, onDecided }: { approval: Approval; onDecided: () => void }) {
+  const { t } = useLingui();
+  const { role } = useWorkplace();
+  const [note, setNote] = useState('');
+  const { busy, run } = useAction();
+  const isBeyondMe = discountViolations(approval.detail.need, role).length > 0;
+
+  const decide = (status: Decision['status']) => () =>
+    run(async () => {
+      await command(api.decideApproval, { approvalId: approval.id, status, note });
+      toast.success(status === 'approved' ? t`Approved` : t`Rejected`);
+      onDecided();
+    });
+  return (
+    <>
+      {isBeyondMe && <Banner tone="warning" message={describeProblem('beyond_own_limit')} />}
+      <TextField
+        hideLabel
+        label={t`Reply`}
+        placeholder={t`Reply (optional)`}
+        maxLength={200}
+        value={note}
+        onChange={setNote}
+      />
+      <Row>
+        <Button grow size="large" label={t`Reject`} disabled={busy} onPress={decide('rejected')} />
+        <Button
+          grow
+          size="large"
+          variant="primary"
+          label={t`Approve`}
+          disabled={isBeyondMe}
+          loading={busy}
+          onPress={decide('approved')}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { ListRow, Screen, Section } from '@/ui';
+import { usePlaces, type Place } from './menu';
+
+const COMPANY = msg`Company`;
+const COUNTER = msg`At the counter`;
+const PERSONAL = msg`Personal`;
+
+const PAGES: Place[] = [
+  {
+    label: msg`Stores`,
+    icon: 'store',
+    href: '/settings/stores',
+    permission: 'stores.manage',
+    group: COMPANY,
+  },
+  {
+    label: msg`Staff`,
+    icon: 'users',
+    href: '/settings/staff',
+    permission: 'staff.passwords',
+    group: COMPANY,
+  },
+  {
+    label: msg`Roles and permissions`,
+    icon: 'shield-check',
+    href: '/settings/roles',
+    permission: 'roles.manage',
+    group: COMPANY,
+  },
+  { label: msg`Sign in a staff phone`, icon: 'qr-code', href: '/settings/phone', group: COMPANY },
+  {
+    label: msg`Alipay`,
+    icon: 'wallet',
+    href: '/settings/alipay',
+    permission: 'payments.configure',
+    group: COUNTER,
+  },
+  {
+    label: msg`Receipt templates`,
+    icon: 'file-text',
+    href: '/settings/templates',
+    permission: 'templates.edit',
+    group: COUNTER,
+  },
+  {
+    label: msg`Printers`,
+    icon: 'printer',
+    href: '/settings/printers',
+    permission: 'printers.manage',
+    group: COUNTER,
+  },
+  { label: msg`My account`, icon: 'user', href: '/account', group: PERSONAL },
+];
+
+export function SettingsScreen() {
+  const { t } = useLingui();
+  const pages = usePlaces(PAGES);
+  const groups = [...new Set(pages.map((page) => page.group))];
+
+  return (
+    <Screen title={t`Settings`}>
+      {groups.map((group) => (
+        <Section key={group} title={group}>
+          {pages
+            .filter((page) => page.group === group)
+            .map(({ href, label, icon }) => (
+              <ListRow key={href} icon={icon} title={label} onPress={() => router.push(href)} />
+            ))}
+        </Section>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { api, can, type Permission } from '@phone-retail/core';
+import { useApi, useCan, useWorkplace } from '@/data';
+import type { IconName } from '@/ui';
+
+export interface Place {
+  label: MessageDescriptor;
+  icon: IconName;
+  href: string;
+  permission?: Permission;
+  group?: MessageDescriptor;
+  tab?: boolean;
+  phoneOnly?: boolean;
+}
+
+const TRADE = msg`Trade`;
+const GOODS = msg`Goods`;
+const MANAGE = msg`Manage`;
+
+const PLACES: Place[] = [
+  { label: msg`Home`, icon: 'house', href: '/', tab: true },
+  {
+    label: msg`Sell`,
+    icon: 'shopping-cart',
+    href: '/sell',
+    permission: 'sales.sell',
+    group: TRADE,
+    tab: true,
+  },
+  {
+    label: msg`Orders`,
+    icon: 'receipt-text',
+    href: '/orders',
+    permission: 'sales.view',
+    group: TRADE,
+    tab: true,
+  },
+  {
+    label: msg`Stock`,
+    icon: 'package',
+    href: '/stock',
+    permission: 'stock.view',
+    group: GOODS,
+    tab: true,
+  },
+  { label: msg`Prices`, icon: 'tag', href: '/prices', group: GOODS },
+  {
+    label: msg`Receiving`,
+    icon: 'package-plus',
+    href: '/receiving',
+    permission: 'stock.receive',
+    group: GOODS,
+  },
+  {
+    label: msg`Products`,
+    icon: 'smartphone',
+    href: '/products',
+    permission: 'products.edit',
+    group: GOODS,
+  },
+  { label: msg`Approvals`, icon: 'stamp', href: '/approvals', group: MANAGE },
+  {
+    label: msg`Flagged sales`,
+    icon: 'flag',
+    href: '/flags',
+    permission: 'flags.settle',
+    group: MANAGE,
+  },
+  { label: msg`Settings`, icon: 'settings', href: '/settings', group: MANAGE },
+  { label: msg`More`, icon: 'menu', href: '/more', tab: true, phoneOnly: true },
+];
+
+/** The places that the user may go, worded. */
+export function usePlaces(places: readonly Place[]) {
+  const { t } = useLingui();
+  const { role } = useWorkplace();
+  return places
+    .filter(({ permission }) => !permission || can(role, permission))
+    .map((place) => ({ ...place, label: t(place.label), group: place.group && t(place.group) }));
+}
+
+/** The main navigation, with the count of what waits at each place. */
+export function useMenu() {
+  const approvals = useApi(api.listApprovals, { status: 'pending', limit: 100 }).data;
+  const flags = useApi(api.listFlags, useCan('flags.settle') ? { limit: 100 } : null).data;
+  const waiting: Record<string, number | undefined> = {
+    '/approvals': approvals?.items.length,
+    '/flags': flags?.items.length,
+    '/more': (approvals?.items.length ?? 0) + (flags?.items.length ?? 0),
+  };
+  return usePlaces(PLACES).map((place) => ({ ...place, badge: waiting[place.href] }));
+}

@@ -1,0 +1,19 @@
+import { useLingui } from '@lingui/react/macro';
+import type { PaymentFailure, PaymentMethod } from '@phone-retail/core';
+
+export function useMethodNames(): Record<PaymentMethod, string> {
+  const { t } = useLingui();
+  return { cash: t`Cash`, alipay: t`Alipay`, wechat: t`WeChat Pay` };
+}
+
+export function useFailureAdvice(): Record<PaymentFailure, string> {
+  const { t } = useLingui();
+  return {
+    code_invalid: t`The code has expired. Ask the customer to refresh it, then scan again.`,
+    insufficient_funds: t`The customer's balance is too low. Try another card or method.`,
+    buyer_refused: t`The wallet refused the payment. Scan again, or use another method.`,
+    merchant_setup: t`The shop's merchant account refused it. Use another method, and tell the owner.`,
+    closed: t`The payment was closed. Scan again.`,
+    cancelled: t`The payment was cancelled. Anything the customer paid has gone back.`,
+  };
+}

@@ -1,0 +1,158 @@
+import { useLingui } from '@lingui/react/macro';
+import {
+  api,
+  formatMoney,
+  likelyTenders,
+  normalizeCode,
+  ticketDue,
+  walletOf,
+  type Fen,
+  type PaymentMethod,
+} from '@phone-retail/core';
+import { useState } from 'react';
+import { useFailureAdvice, useMethodNames } from '@/areas/payments';
+import { SampleCodes, ScanSheet, usePaymentSamples, Viewfinder } from '@/areas/scanning';
+import { describeProblem, useApi, useOnline } from '@/data';
+import { playFeedback } from '@/device/feedback';
+import { useScannerGun } from '@/device/scanner';
+import { Banner, Button, LoadingState, Pane, Row, Text, useAction, useLayout } from '@/ui';
+import { useTicket } from '../ticket';
+import { useCounter } from '../useCounter';
+import { CashSheet } from './CashSheet';
+
+const WALLETS = ['wechat', 'alipay'] as const;
+
+const isPaymentCode = (code: string) => walletOf(code) !== null;
+
+export function CollectStep() {
+  const { t } = useLingui();
+  const { ticket } = useTicket();
+  const counter = useCounter();
+  const online = useOnline();
+  const isPhone = useLayout() === 'phone';
+  const names = useMethodNames();
+  const advice = useFailureAdvice();
+  const samples = usePaymentSamples();
+  const accounts = useApi(api.listPaymentAccounts, {}).data?.items;
+  const [sheet, setSheet] = useState<'scan' | 'cash' | null>(null);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  const [hasCamera, setHasCamera] = useState(true);
+  const { busy, run } = useAction(refuse);
+  const gunField = useScannerGun(takeCode);
+
+  const due = ticketDue(ticket);
+  const lastFailure = ticket.order?.payments.at(-1)?.failure;
+
+  function refuse(reason: string) {
+    playFeedback('refused');
+    setRefusal(reason);
+  }
+  function obstacleTo(wallet: PaymentMethod): string | null {
+    if (!online) return t`Payment needs a connection`;
+    return accounts?.every(({ provider }) => provider !== wallet)
+      ? describeProblem('provider_not_set_up', names[wallet])
+      : null;
+  }
+  function pay(payment: () => Promise<void>) {
+    setRefusal(null);
+    setSheet(null);
+    run(payment);
+  }
+
+  function takeCode(scanned: string) {
+    const code = normalizeCode(scanned);
+    const wallet = walletOf(code);
+    if (!wallet) return refuse(describeProblem('payment_code_invalid'));
+    if (wallet === 'unionpay')
+      return refuse(t`UnionPay codes are not accepted. Ask for WeChat Pay or Alipay.`);
+    const obstacle = obstacleTo(wallet);
+    if (obstacle) refuse(obstacle);
+    else pay(() => counter.chargeWallet(wallet, code));
+  }
+  function chooseWallet(wallet: PaymentMethod) {
+    const obstacle = obstacleTo(wallet);
+    setRefusal(obstacle);
+    if (!obstacle) setSheet('scan');
+  }
+  const takeCash = (tendered: Fen) =>
+    pay(() => counter.takeCash(Math.min(tendered, due), tendered));
+
+  const cashKeys = (
+    <>
+      <Text variant="secondary" muted>{t`Cash received`}</Text>
+      <Row wrap>
+        {likelyTenders(due).map((tendered, index) => (
+          <Button
+            key={tendered}
+            grow
+            size="large"
+            variant={index === 0 ? 'primary' : 'secondary'}
+            icon={index === 0 ? 'banknote' : undefined}
+            shortcut={index === 0 ? 'F8' : undefined}
+            label={formatMoney(tendered)}
+            disabled={busy}
+            style={{ minWidth: '45%' }}
+            onPress={() => takeCash(tendered)}
+          />
+        ))}
+        <Button
+          grow
+          size="large"
+          label={t`Other amount`}
+          shortcut="F4"
+          disabled={busy}
+          style={{ minWidth: '45%' }}
+          onPress={() => setSheet('cash')}
+        />
+      </Row>
+    </>
+  );
+  const showsCamera = isPhone && hasCamera && online && !sheet && Boolean(accounts?.length);
+
+  return (
+    <Pane footer={cashKeys}>
+      {busy ? (
+        <LoadingState label={t`Taking the payment`} />
+      ) : (
+        <>
+          {refusal && <Banner tone="danger" message={refusal} />}
+          {!refusal && lastFailure && (
+            <Banner tone="danger" title={t`Not paid`} message={advice[lastFailure]} />
+          )}
+          <Text variant="secondary" muted>
+            {online ? t`Scan the customer's payment code` : t`Offline: cash only`}
+          </Text>
+          <SampleCodes samples={samples} onScan={takeCode} />
+          <Row>
+            {WALLETS.map((wallet) => (
+              <Button
+                key={wallet}
+                grow
+                icon="scan-line"
+                label={names[wallet]}
+                dimmed={obstacleTo(wallet) !== null}
+                onPress={() => chooseWallet(wallet)}
+              />
+            ))}
+          </Row>
+          {showsCamera && (
+            <Viewfinder
+              onCode={(code) => isPaymentCode(code) && takeCode(code)}
+              onFault={() => setHasCamera(false)}
+            />
+          )}
+        </>
+      )}
+      {gunField}
+      <ScanSheet
+        open={sheet === 'scan'}
+        title={t`Scan the customer's payment code`}
+        onClose={() => setSheet(null)}
+        onScan={takeCode}
+        prefer={isPaymentCode}
+        samples={samples}
+      />
+      {sheet === 'cash' && <CashSheet due={due} onTake={takeCash} onClose={() => setSheet(null)} />}
+    </Pane>
+  );
+}

@@ -1,0 +1,170 @@
+import { useLingui } from '@lingui/react/macro';
+import { api, pendingPayment, type PinProof } from '@phone-retail/core';
+import { useState } from 'react';
+import { PinSheet } from '@/areas/accounts';
+import { command, useApi, useOnline } from '@/data';
+import { Button, confirm, EmptyState, Pane, toast, useAction } from '@/ui';
+import { useTicket } from '../ticket';
+import { useCounter } from '../useCounter';
+
+/** Leaves the order as it is on the server, to be taken up again from Resume. */
+function ServeNext() {
+  const { t } = useLingui();
+  const { dispatch } = useTicket();
+  function leave() {
+    toast.info(t`Find this order again under Resume.`);
+    void dispatch({ type: 'finished' });
+  }
+  return <Button label={t`Serve the next customer`} onPress={leave} />;
+}
+
+export function ApprovalStep() {
+  const { t } = useLingui();
+  const approvalId = useTicket().ticket.order?.approvalId ?? '';
+  const online = useOnline();
+  const [asksPin, setAsksPin] = useState(false);
+  const approve = (approver: PinProof) =>
+    command(api.decideApprovalByPin, { approvalId, status: 'approved', approver });
+
+  const keys = (
+    <>
+      <ServeNext />
+      <Button
+        variant="primary"
+        size="large"
+        icon="key-round"
+        label={t`Approve here by PIN`}
+        onPress={() => setAsksPin(true)}
+      />
+    </>
+  );
+  return (
+    <Pane footer={keys}>
+      <EmptyState
+        icon="stamp"
+        tone="warning"
+        title={t`Awaiting approval`}
+        message={
+          online
+            ? t`The manager has the request. This goes on by itself once it is decided.`
+            : t`Approval needs a connection. Lower the discount, or park the order.`
+        }
+      />
+      <PinSheet
+        open={asksPin}
+        title={t`Approve here by PIN`}
+        onClose={() => setAsksPin(false)}
+        eligible={(person) => person.approvesDiscounts}
+        onPin={approve}
+      />
+    </Pane>
+  );
+}
+
+/** The order is a draft again: its discount was rejected, or someone has parked it. */
+export function ReturnedStep() {
+  const { t } = useLingui();
+  const approvalId = useTicket().ticket.order?.approvalId;
+  const approval = useApi(api.getApproval, approvalId ? { approvalId } : null).data;
+  const counter = useCounter();
+  const { run } = useAction();
+  return (
+    <Pane
+      footer={
+        <Button
+          variant="primary"
+          size="large"
+          label={t`Back to the cart`}
+          onPress={() => run(() => counter.backToCart())}
+        />
+      }
+    >
+      {approval?.status === 'rejected' ? (
+        <EmptyState
+          icon="circle-x"
+          tone="danger"
+          title={t`The discount was rejected`}
+          message={approval.note || undefined}
+        />
+      ) : (
+        <EmptyState icon="pause" title={t`This order is a draft again`} />
+      )}
+    </Pane>
+  );
+}
+
+export function VoidedStep() {
+  const { t } = useLingui();
+  const { dispatch } = useTicket();
+  return (
+    <Pane
+      footer={
+        <Button
+          variant="primary"
+          size="large"
+          label={t`Next sale`}
+          onPress={() => void dispatch({ type: 'finished' })}
+        />
+      }
+    >
+      <EmptyState icon="ban" title={t`This order has been voided`} />
+    </Pane>
+  );
+}
+
+export function PendingStep() {
+  const { t } = useLingui();
+  const attempt = pendingPayment(useTicket().ticket.order?.payments ?? []);
+  const online = useOnline();
+  const { busy, run } = useAction();
+
+  async function cancel() {
+    const question = {
+      title: t`Cancel this payment?`,
+      message: t`If the customer has just paid, the sale completes instead.`,
+      confirmLabel: t`Cancel the payment`,
+      cancelLabel: t`Keep waiting`,
+    };
+    if (attempt && (await confirm(question)))
+      await command(api.cancelPayment, { paymentId: attempt.id }, { deadlineMs: 30_000 });
+  }
+
+  const keys = (
+    <>
+      {!attempt?.cancelling && (
+        <Button label={t`Cancel and pay another way`} loading={busy} onPress={() => run(cancel)} />
+      )}
+      <ServeNext />
+    </>
+  );
+  return (
+    <Pane footer={keys}>
+      <EmptyState
+        icon="clock"
+        tone="warning"
+        title={
+          attempt?.cancelling ? t`Cancelling the payment` : t`Waiting for the customer's password`
+        }
+        message={
+          online
+            ? t`Do not hand over the goods or charge again. The result shows here by itself.`
+            : t`The result shows when the connection is back. Do not take cash for this order.`
+        }
+      />
+    </Pane>
+  );
+}
+
+export function UnknownStep() {
+  const { t } = useLingui();
+  return (
+    <Pane footer={<ServeNext />}>
+      <EmptyState
+        icon="wifi-off"
+        tone="warning"
+        title={t`The payment may have gone through`}
+        message={t`The result shows when the connection is back. Do not take cash for this order.`}
+      />
+    </Pane>
+  );
+}

@@ -1,0 +1,259 @@
+import { t } from '@lingui/core/macro';
+import {
+  api,
+  isProblem,
+  mayQueueCash,
+  paymentInDoubt,
+  Problem,
+  requestOf,
+  SECOND,
+  ticketDue,
+  toCart,
+  toOrderRequest,
+  toQueuedSale,
+  QUEUE_FORMAT,
+  type Fen,
+  type NewPayment,
+  type Order,
+  type OrderIdentity,
+  type OrderRequest,
+  type Product,
+} from '@phone-retail/core';
+import {
+  command,
+  isInDoubt,
+  newId,
+  StorageFailure,
+  till,
+  Unreachable,
+  type Workplace,
+} from '@/data';
+import { confirm } from '@/ui';
+import type { TicketHandle } from './ticket';
+
+// After this long the till carries on by itself rather than keep the customer waiting.
+const QUICK = { deadlineMs: 2.5 * SECOND };
+// The server waits for the wallet before it answers.
+const WALLET = { deadlineMs: 30 * SECOND };
+
+export const confirmShortStock = () =>
+  confirm({
+    title: t`The books show too few in stock`,
+    message: t`Sell anyway? The sale is flagged for a manager.`,
+    confirmLabel: t`Sell anyway`,
+  });
+
+/** The steps of a sale that need the server or the disk. What follows from each is core's `reduceTicket`. */
+export class Counter {
+  constructor(
+    private readonly handle: Pick<TicketHandle, 'read' | 'dispatch'>,
+    private readonly workplace: Workplace,
+  ) {}
+
+  /** Has the server price and hold the order, or failing that goes on alone if `mayGoAlone` allows. */
+  async checkOut(mayGoAlone: () => Promise<boolean>): Promise<void> {
+    let order: Order | null = null;
+    try {
+      order = await this.save({});
+      if (!order) return;
+    } catch (error) {
+      if (!isInDoubt(error)) throw error;
+      if (!(await till.outbox.canStore())) throw new StorageFailure();
+      if (!(await mayGoAlone())) return;
+    }
+    await this.handle.dispatch({ type: 'checked_out', order });
+  }
+
+  async takeCash(amount: Fen, tendered: Fen): Promise<void> {
+    const { read, dispatch } = this.handle;
+    const ticket = read();
+    const { started, order } = ticket;
+    const isRepeat =
+      started?.amount === amount &&
+      (started.queued || paymentInDoubt(ticket)) &&
+      started.method === 'cash';
+    const payment = {
+      id: isRepeat ? started.id : newId(),
+      method: 'cash',
+      amount,
+      tendered,
+    } as const;
+    if (!mayQueueCash(ticket, amount)) return this.payOnline(payment);
+
+    const identity = await this.identity();
+    const sale = toQueuedSale(ticket, { ...identity, ...this.authorship(), payments: [payment] });
+    await dispatch({
+      type: 'payment_started',
+      payment: { id: payment.id, method: 'cash', amount, queued: true },
+    });
+    // With the money in hand, a shortage in the books is a flag rather than a refusal.
+    const confirmOnline = () =>
+      till.account.call(
+        api.payOrder,
+        { ...payment, orderId: identity.id, acceptShortStock: true },
+        QUICK,
+      );
+    try {
+      const paid = await till.outbox.takeCash(
+        this.workplace.company.code,
+        sale,
+        order ? confirmOnline : undefined,
+      );
+      await dispatch(paid ? { type: 'order_heard', order: paid } : { type: 'sale_queued', sale });
+    } catch (error) {
+      await dispatch({ type: 'payment_refused', earlier: null });
+      throw error;
+    }
+  }
+
+  chargeWallet(method: NewPayment['method'], authCode: string): Promise<void> {
+    return this.payOnline({ id: newId(), method, amount: ticketDue(this.handle.read()), authCode });
+  }
+
+  async backToCart(): Promise<void> {
+    const ticket = this.handle.read();
+    // Only a payment attempt holds goods, and parking the order is what lets them go.
+    if (paymentInDoubt(ticket)) await this.save({ draft: true });
+    else if (ticket.order?.payments.length) await this.save({ draft: true }).catch(ignoreDoubt);
+    await this.handle.dispatch({ type: 'back_to_cart' });
+  }
+
+  async park(): Promise<void> {
+    try {
+      await this.save({ draft: true });
+    } catch (error) {
+      ignoreDoubt(error);
+      const request = toOrderRequest(this.handle.read().cart);
+      const draft = {
+        ...request,
+        ...(await this.identity()),
+        ...this.authorship(),
+        format: QUEUE_FORMAT,
+      } as const;
+      await till.outbox.queueDraft(this.workplace.company.code, draft);
+    }
+    await this.handle.dispatch({ type: 'finished' });
+  }
+
+  /** Empties the cart, and voids its order if the server has one. */
+  async discard(): Promise<void> {
+    const { identity } = this.handle.read();
+    await this.handle.dispatch({ type: 'finished' });
+    if (!identity) return;
+    await till.outbox.dropDraft(identity.id);
+    // An order that cannot be voided now stays in the list of open ones.
+    await command(api.voidOrder, { orderId: identity.id }).catch(() => undefined);
+  }
+
+  /** Takes up an open order, from the outbox if it has not been sent. The sale in hand is parked. */
+  async resume(orderId: string): Promise<void> {
+    const ticket = this.handle.read();
+    if (ticket.identity?.id === orderId) return;
+
+    const draft = till.outbox.entries.find(
+      ({ kind, payload }) => kind === 'draft' && payload.id === orderId,
+    )?.payload;
+    const order = draft ? null : await till.account.call(api.getOrder, { orderId });
+    const source = draft ?? order;
+    if (source?.storeId !== this.workplace.storeId) throw new Problem('forbidden');
+    const cart = await this.cartOf(order ? requestOf(order) : (source as OrderRequest));
+
+    const isLeftOnServer =
+      ticket.stage === 'paying' && (ticket.order ?? ticket.queuedSale) !== null;
+    if (ticket.cart.lines.length > 0 && !isLeftOnServer) await this.park();
+    await this.handle.dispatch({
+      type: 'resumed',
+      cart,
+      order,
+      identity: { id: orderId, number: source.number },
+    });
+  }
+
+  private async payOnline(payment: NewPayment & { id: string }): Promise<void> {
+    const { read, dispatch } = this.handle;
+    if (!read().order) {
+      const shown = ticketDue(read());
+      const order = await this.save({});
+      if (order) await dispatch({ type: 'order_heard', order });
+      // The cashier must see a new price, or a need for approval, before any money moves.
+      if (order?.status !== 'awaiting_payment' || order.total !== shown) return;
+    }
+
+    const { id: orderId } = await this.identity();
+    const earlier = read().started;
+    const { id, method, amount } = payment;
+    await dispatch({ type: 'payment_started', payment: { id, method, amount, queued: false } });
+    try {
+      const order = await command(
+        api.payOrder,
+        { ...payment, orderId, acceptShortStock: true },
+        WALLET,
+      );
+      await dispatch({ type: 'order_heard', order });
+    } catch (error) {
+      const neverSent = error instanceof Unreachable && !error.sent;
+      // An earlier payment that was in doubt still is.
+      if (neverSent || !isInDoubt(error)) await dispatch({ type: 'payment_refused', earlier });
+      throw error;
+    }
+  }
+
+  /** Null if the cashier decides against selling what the books lack. */
+  private async save(options: {
+    draft?: boolean;
+    acceptShortStock?: boolean;
+  }): Promise<Order | null> {
+    const { id: orderId, number } = await this.identity();
+    const request = {
+      ...toOrderRequest(this.handle.read().cart),
+      ...options,
+      orderId,
+      number,
+      storeId: this.workplace.storeId,
+    };
+    try {
+      const order = await command(api.saveOrder, request, QUICK);
+      await till.outbox.dropDraft(orderId).catch(() => undefined);
+      return order;
+    } catch (error) {
+      if (isProblem(error, 'short_stock'))
+        return (await confirmShortStock()) ? this.save({ acceptShortStock: true }) : null;
+      // Someone else has closed it. What is in the cart can still be sold, as a new order.
+      if (isProblem(error, 'order_closed'))
+        await this.handle.dispatch({ type: 'identified', identity: null });
+      if (isProblem(error, 'order_has_payments'))
+        return till.account.call(api.getOrder, { orderId });
+      throw error;
+    }
+  }
+
+  /** The id and receipt number are made here, so that the sale is the same one online or off. */
+  private async identity(): Promise<OrderIdentity> {
+    const known = this.handle.read().identity;
+    if (known) return known;
+    const number = await till.nextReceiptNumber().catch((cause: unknown) => {
+      throw new StorageFailure('No receipt number could be taken', { cause });
+    });
+    const identity = { id: newId(), number };
+    await this.handle.dispatch({ type: 'identified', identity });
+    return identity;
+  }
+
+  private authorship() {
+    const { storeId, userId } = this.workplace;
+    return { storeId, authorId: userId, deviceTime: till.now() };
+  }
+
+  private async cartOf(request: OrderRequest) {
+    const products = new Map<string, Product>();
+    for (const { productId } of request.lines) {
+      const cached = this.workplace.cache.of('products').get(productId);
+      products.set(productId, cached ?? (await till.account.call(api.getProduct, { productId })));
+    }
+    return toCart(request, (id) => products.get(id) as Product);
+  }
+}
+
+function ignoreDoubt(error: unknown): void {
+  if (!isInDoubt(error)) throw error;
+}

@@ -1,0 +1,57 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { FlagKind } from '@phone-retail/core';
+
+interface FlagWording {
+  title: MessageDescriptor;
+  advice: MessageDescriptor;
+  action: MessageDescriptor;
+}
+
+const REBIND = {
+  advice: msg`The money is booked, but no phone has left stock. Find out which one the customer really took.`,
+  action: msg`Rebind the IMEI`,
+};
+const ACCEPT_PRICE = {
+  advice: msg`The sale is booked at the price on its receipt.`,
+  action: msg`Accept the price`,
+};
+const CHECKED = msg`Mark as checked`;
+
+export const FLAG_WORDING: Record<FlagKind, FlagWording> = {
+  unit_sold: { title: msg`IMEI already sold`, ...REBIND },
+  unit_reserved: { title: msg`IMEI held by another order`, ...REBIND },
+  unit_elsewhere: { title: msg`IMEI booked at another store`, ...REBIND },
+  unit_unknown: { title: msg`IMEI never received`, ...REBIND },
+  unit_wrong_product: { title: msg`IMEI of another product`, ...REBIND },
+  unit_repeated: { title: msg`IMEI twice on one order`, ...REBIND },
+  unit_required: { title: msg`Phone sold without an IMEI`, ...REBIND },
+  price_differs: { title: msg`Price differs from the list`, ...ACCEPT_PRICE },
+  over_limit: { title: msg`Discount over the limit`, ...ACCEPT_PRICE },
+  below_floor: { title: msg`Below the floor price`, ...ACCEPT_PRICE },
+  short_stock: {
+    title: msg`Sold more than was in stock`,
+    advice: msg`The book quantity went below zero. Receive the goods that were never entered.`,
+    action: CHECKED,
+  },
+  product_unavailable: {
+    title: msg`Product is off sale`,
+    advice: msg`Check the product, and put it back on sale if it should be.`,
+    action: CHECKED,
+  },
+  seller_not_allowed: {
+    title: msg`Seller was not allowed`,
+    advice: msg`The cashier or salesperson was disabled, or not of this store. Check that the cash is in the drawer.`,
+    action: CHECKED,
+  },
+  device_time: {
+    title: msg`The till's clock was wrong`,
+    advice: msg`The sale counts on the day it arrived. Correct the clock of that till.`,
+    action: CHECKED,
+  },
+  order_conflict: {
+    title: msg`Order was closed elsewhere`,
+    advice: msg`This cash was booked as a sale of its own. Check that the customer has not paid twice.`,
+    action: CHECKED,
+  },
+};

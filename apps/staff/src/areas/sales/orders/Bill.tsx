@@ -1,0 +1,30 @@
+import { useLingui } from '@lingui/react/macro';
+import { formatMoney, type billOf } from '@phone-retail/core';
+import { KeyValue, ListRow, Money, Section } from '@/ui';
+
+/** An order's lines and totals, to read. */
+export function Bill({ bill }: { bill: ReturnType<typeof billOf> }) {
+  const { t } = useLingui();
+  return (
+    <Section>
+      {bill.lines.map(({ name, imei, qty, gift, unitPrice, lineDiscount }, index) => (
+        <ListRow
+          key={index}
+          title={name}
+          subtitle={[imei ?? `${formatMoney(unitPrice)} × ${qty}`, gift && t`Gift`]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={
+            <>
+              <Money bold fen={unitPrice * qty - lineDiscount} />
+              {lineDiscount > 0 && <Money struck muted variant="secondary" fen={unitPrice * qty} />}
+            </>
+          }
+        />
+      ))}
+      {bill.discount > 0 && <KeyValue label={t`Subtotal`} value={<Money fen={bill.subtotal} />} />}
+      {bill.discount > 0 && <KeyValue label={t`Discount`} value={<Money fen={-bill.discount} />} />}
+      <KeyValue bold label={t`Total`} value={<Money bold variant="heading" fen={bill.total} />} />
+    </Section>
+  );
+}

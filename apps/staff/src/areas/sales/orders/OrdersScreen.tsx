@@ -1,0 +1,89 @@
+import { useLingui } from '@lingui/react/macro';
+import { api, type Order } from '@phone-retail/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ScanField } from '@/areas/scanning';
+import { useApiPages, useDateTime, useNames, useUnsent, useWorkplace } from '@/data';
+import { Banner, Chips, EmptyState, Money, PagedList, Screen, type Column } from '@/ui';
+import { goodsOf, OrderBadge, useOrderRow } from './order-row';
+
+type Filter = 'open' | 'paid' | 'void' | undefined;
+
+export function OrdersScreen() {
+  const { t } = useLingui();
+  const { storeId } = useWorkplace();
+  const [typed, setTyped] = useState('');
+  const [status, setStatus] = useState<Filter>(undefined);
+  const q = typed.trim().slice(0, 64) || undefined;
+  const pages = useApiPages(api.listOrders, q ? { q } : { storeId, status });
+  const unsent = useUnsent().length;
+  const rowOf = useOrderRow();
+  const nameOf = useNames('colleagues');
+  const dateTime = useDateTime();
+
+  const filters: { value: Filter; label: string }[] = [
+    { value: undefined, label: t`All` },
+    { value: 'open', label: t`Unfinished` },
+    { value: 'paid', label: t`Paid` },
+    { value: 'void', label: t`Voided` },
+  ];
+  const columns: Column<Order>[] = [
+    { title: t`Time`, width: 170, cell: (order) => dateTime(order.paidAt ?? order.createdAt) },
+    { title: t`Order number`, width: 150, cell: (order) => order.number },
+    { title: t`Goods`, cell: goodsOf },
+    { title: t`Salesperson`, width: 110, cell: (order) => nameOf(order.salespersonId) },
+    { title: t`Status`, width: 120, cell: (order) => <OrderBadge order={order} /> },
+    {
+      title: t`Total`,
+      width: 130,
+      align: 'right',
+      cell: (order) => <Money bold fen={order.total} />,
+    },
+  ];
+  const header = (
+    <>
+      <ScanField
+        label={t`Order number or IMEI`}
+        value={typed}
+        onChangeText={setTyped}
+        onScan={setTyped}
+      />
+      {!q && <Chips label={t`Status`} options={filters} value={status} onChange={setStatus} />}
+      {unsent > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload"
+          message={t`${unsent} not synced`}
+          action={{ label: t`View`, onPress: () => router.push('/queue') }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={t`Orders`} scroll={false} header={header}>
+      <PagedList
+        label={t`Orders`}
+        pages={pages}
+        row={rowOf}
+        columns={columns}
+        onPress={({ id }) => router.push(`/orders/${id}`)}
+        empty={
+          q ? (
+            <EmptyState
+              icon="search"
+              title={t`No such order`}
+              message={t`Enter the whole order number or IMEI.`}
+            />
+          ) : (
+            <EmptyState
+              icon="receipt-text"
+              title={t`No orders yet`}
+              message={t`Sales appear here as they are made.`}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,134 @@
+import { useLingui } from '@lingui/react/macro';
+import { api, formatMoney, isImei, priceCart, sum, type Product } from '@phone-retail/core';
+import { useRef, useState } from 'react';
+import { Platform, type TextInput } from 'react-native';
+import { NoProducts } from '@/areas/catalog';
+import { ScanField, useGoodsSamples } from '@/areas/scanning';
+import { till, useApi, useProductSearch, useStock, useWorkplace } from '@/data';
+import {
+  Banner,
+  Button,
+  DataList,
+  Money,
+  Pane,
+  Screen,
+  SplitView,
+  useLayout,
+  useShortcut,
+} from '@/ui';
+import { useTicket } from '../ticket';
+import { CartPane } from './CartPane';
+import { GoodsQuestions } from './GoodsQuestions';
+import { OpenOrdersSheet } from './OpenOrdersSheet';
+import type { GoodsEntry } from './useGoodsEntry';
+
+export function CartScreen({ entry }: { entry: GoodsEntry }) {
+  const { t } = useLingui();
+  const workplace = useWorkplace();
+  const layout = useLayout();
+  const isPhone = layout === 'phone';
+  const { cart } = useTicket().ticket;
+  const input = useRef<TextInput>(null);
+  const [query, setQuery] = useState('');
+  const [showsOpenOrders, setShowsOpenOrders] = useState(false);
+  const products = useProductSearch(query);
+  const openOrders =
+    useApi(api.listOrders, { storeId: workplace.storeId, status: 'open' }).data?.items ?? [];
+  useShortcut('F2', () => input.current?.focus());
+
+  function scan(code: string) {
+    setQuery('');
+    entry.scan(code);
+  }
+  function pick(product: Product) {
+    setQuery('');
+    entry.add(product);
+  }
+  /** Enter takes an exact code first, then the only match. Part of a number is never guessed at. */
+  function submit(text: string) {
+    const [only] = products;
+    const isSearch = !till.stockView(workplace).match(text) && !/^\d{6,}$/.test(text);
+    if (!isSearch || !only) scan(text);
+    else if (products.length === 1) pick(only);
+  }
+
+  const count = sum(cart.lines.map((line) => line.qty));
+  const total = formatMoney(priceCart(cart).total);
+  const search = (
+    <ScanField
+      ref={input}
+      continuous
+      autoFocus={layout === 'desktop' && Platform.OS === 'web'}
+      label={t`Search or scan`}
+      placeholder={t`Name, pinyin, barcode or IMEI`}
+      value={query}
+      onChangeText={setQuery}
+      onScan={scan}
+      onSubmit={submit}
+      prefer={isImei}
+      samples={useGoodsSamples()}
+      status={<Banner icon="shopping-cart" message={t`${count} in the cart, ${total}`} />}
+    />
+  );
+  const isBrowsing = query !== '' || cart.lines.length === 0;
+
+  return (
+    <Screen
+      title={t`Sell`}
+      scroll={false}
+      header={isPhone && search}
+      actions={
+        <Button
+          variant="quiet"
+          label={openOrders.length > 0 ? `${t`Resume`} ${openOrders.length}` : t`Resume`}
+          shortcut="F7"
+          onPress={() => setShowsOpenOrders(true)}
+        />
+      }
+    >
+      <SplitView
+        narrow="detail"
+        list={
+          <Pane scroll={false} header={!isPhone && search}>
+            <Catalogue products={products} onPick={pick} />
+          </Pane>
+        }
+        detail={
+          !(isPhone && isBrowsing) && (
+            <CartPane onAskUnit={(key) => entry.setQuestion({ about: 'which_unit', key })} />
+          )
+        }
+      />
+      <GoodsQuestions entry={entry} />
+      {showsOpenOrders && (
+        <OpenOrdersSheet orders={openOrders} onClose={() => setShowsOpenOrders(false)} />
+      )}
+    </Screen>
+  );
+}
+
+function Catalogue({
+  products,
+  onPick,
+}: {
+  products: readonly Product[];
+  onPick: (product: Product) => void;
+}) {
+  const { t } = useLingui();
+  const stock = useStock();
+  const inStock = (qty: number) => t`${qty} in stock`;
+  return (
+    <DataList
+      label={t`Products`}
+      items={products}
+      keyOf={({ id }) => id}
+      row={({ id, name, sku, service, retailPrice }) => ({
+        title: name,
+        subtitle: `${service ? t`Service` : inStock(stock.qtyHere(id))} · ${sku}`,
+        trailing: <Money bold fen={retailPrice} />,
+      })}
+      onPress={onPick}
+      empty={<NoProducts />}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { CacheAgeNotice, OfflineStartNotice } from './Notices';
+export { QueueScreen } from './QueueScreen';
+export { SyncBadge } from './SyncBadge';

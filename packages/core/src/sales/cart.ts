@@ -1,0 +1,154 @@
+import { LIMITS } from '../api/fields';
+import type { Product } from '../catalog/api';
+import type { Fen } from '../money';
+import type { OrderRequest } from './order';
+import { priceOrder, type LineTerms } from './pricing';
+
+/** All that a cart keeps of a product. It is saved on the device, so it holds no cost. */
+export type CartProduct = Pick<
+  Product,
+  'id' | 'name' | 'serialTracked' | 'service' | 'giftable' | 'floorPrice'
+>;
+
+export interface CartLine extends LineTerms {
+  key: number;
+  product: CartProduct;
+  imei: string | null;
+}
+
+export interface Cart {
+  lines: CartLine[];
+  finalTotal?: Fen | undefined;
+  salespersonId?: string | undefined;
+  note: string;
+}
+
+export const EMPTY_CART: Cart = { lines: [], note: '' };
+
+export type LineEdit = Partial<Omit<CartLine, 'key' | 'product' | 'listPrice'>>;
+
+export type CartAction =
+  | { type: 'add'; product: CartProduct & { retailPrice: Fen }; imei?: string | undefined }
+  | { type: 'edit_line'; key: number; edit: LineEdit }
+  | { type: 'remove_line'; key: number }
+  | { type: 'edit_order'; edit: Partial<Omit<Cart, 'lines'>> };
+
+export const priceCart = (cart: Cart) => priceOrder(cart.lines, cart.finalTotal);
+
+export const lacksUnit = (line: CartLine): boolean =>
+  line.product.serialTracked && line.imei === null;
+
+const isPlain = (line: CartLine) =>
+  !line.gift && line.unitPrice === undefined && !line.lineDiscount && !line.discountPct;
+
+const toCartProduct = ({
+  id,
+  name,
+  serialTracked,
+  service,
+  giftable,
+  floorPrice,
+}: CartProduct) => ({ id, name, serialTracked, service, giftable, floorPrice });
+
+function edited(lines: CartLine[], key: number, edit: LineEdit): CartLine[] {
+  return lines.map((line) => {
+    if (line.key !== key) return line;
+    const qty = line.product.serialTracked ? 1 : Math.min(edit.qty ?? line.qty, LIMITS.qty);
+    return { ...line, ...edit, qty };
+  });
+}
+
+function added(
+  lines: CartLine[],
+  { product, imei }: Extract<CartAction, { type: 'add' }>,
+): CartLine[] {
+  if (imei && lines.some((line) => line.imei === imei)) return lines;
+
+  const ofProduct = lines.filter((line) => line.product.id === product.id);
+  const joined = product.serialTracked ? ofProduct.find(lacksUnit) : ofProduct.find(isPlain);
+  if (joined) return edited(lines, joined.key, { qty: joined.qty + 1, imei: imei ?? null });
+
+  const key = Math.max(0, ...lines.map((line) => line.key)) + 1;
+  return [
+    ...lines,
+    {
+      key,
+      product: toCartProduct(product),
+      listPrice: product.retailPrice,
+      qty: 1,
+      imei: imei ?? null,
+    },
+  ];
+}
+
+/** A typed total was agreed for the lines as they were, so a change in their price drops it. */
+function withLines(cart: Cart, lines: CartLine[]): Cart {
+  const samePrice = priceOrder(lines).total === priceOrder(cart.lines).total;
+  return { ...cart, lines, finalTotal: samePrice ? cart.finalTotal : undefined };
+}
+
+export function reduceCart(cart: Cart, action: CartAction): Cart {
+  switch (action.type) {
+    case 'add':
+      return withLines(cart, added(cart.lines, action));
+    case 'edit_line':
+      return withLines(cart, edited(cart.lines, action.key, action.edit));
+    case 'remove_line':
+      return withLines(
+        cart,
+        cart.lines.filter((line) => line.key !== action.key),
+      );
+    case 'edit_order':
+      return { ...cart, ...action.edit };
+  }
+}
+
+export function toOrderRequest({ lines, finalTotal, salespersonId, note }: Cart): OrderRequest {
+  return {
+    lines: lines.map(({ product, qty, imei, unitPrice, lineDiscount, discountPct, gift }) => ({
+      productId: product.id,
+      qty,
+      imei,
+      unitPrice,
+      lineDiscount,
+      discountPct,
+      gift,
+    })),
+    finalTotal,
+    salespersonId,
+    note,
+  };
+}
+
+/** The cart of a parked order, at today's list prices. */
+export function toCart(request: OrderRequest, productOf: (id: string) => Product): Cart {
+  const lines = request.lines.map(({ productId, imei, unitPrice, ...terms }, index): CartLine => {
+    const product = productOf(productId);
+    const { qty, lineDiscount, discountPct, gift } = terms;
+    const line = { qty, unitPrice, lineDiscount, discountPct, gift, imei: imei ?? null };
+    return {
+      ...line,
+      key: index + 1,
+      product: toCartProduct(product),
+      listPrice: product.retailPrice,
+    };
+  });
+  return {
+    lines,
+    finalTotal: request.finalTotal,
+    salespersonId: request.salespersonId,
+    note: request.note ?? '',
+  };
+}
+
+const distinct = (amounts: Fen[]) => [...new Set(amounts)];
+
+/** 抹零: the total without its fen, its odd yuan, and its odd tens. */
+export const roundedDownTotals = (total: Fen): Fen[] =>
+  distinct([100, 1000, 10_000].map((step) => total - (total % step))).filter(
+    (rounded) => rounded > 0 && rounded < total,
+  );
+
+/** What a customer is likely to hand over: the exact amount, or the next round sum in notes. */
+export const likelyTenders = (due: Fen): Fen[] =>
+  distinct([1, 1000, 10_000].map((step) => Math.ceil(due / step) * step));
