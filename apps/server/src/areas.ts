@@ -3,6 +3,7 @@ import { approvalsArea } from './approvals';
 import { catalogArea } from './catalog';
 import { Attempts, paymentsArea } from './payments';
 import { feedArea, type Area } from './platform';
+import { printingArea } from './printing';
 import { discountApproval, orderPayments, salesArea } from './sales';
 import { stockArea } from './stock';
 
@@ -16,6 +17,7 @@ const businessAreas: Area[] = [
   stockArea,
   paymentsArea(attempts),
   salesArea(attempts),
+  printingArea,
 ];
 
 export const areas: Area[] = [...businessAreas, feedArea(businessAreas)];

@@ -9,6 +9,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,

@@ -20,8 +20,8 @@ import { createStore, listStores, storeCollection, updateStore } from './stores'
 export { checkPin } from './credentials';
 export { hasSignedInOn } from './devices';
 export { createGatekeeper } from './gatekeeper';
-export { guess } from './guesses';
 export { loadStaffMember } from './members';
+export { companyIdOf } from './sign-in';
 export { resetPasswordAsOperator } from './operator-reset';
 
 export const accountsArea: Area = {

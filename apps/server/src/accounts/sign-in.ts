@@ -35,7 +35,8 @@ interface Claim {
 
 const LONGEST_WAIT = 15 * MINUTE;
 
-async function companyIdOf({ database }: Services, code: string): Promise<string> {
+/** An unknown code gives the id of no company, in which nothing is found. */
+export async function companyIdOf({ database }: Services, code: string): Promise<string> {
   const { rows } = await database.transaction(NO_COMPANY, (db) =>
     sql<{
       id: string;

@@ -6,6 +6,7 @@ import stock from './004-stock';
 import approvals from './005-approvals';
 import payments from './006-payments';
 import sales from './007-sales';
+import printing from './008-printing';
 
 export const migrations: Migration[] = [
   { name: '001-platform', sql: platform },
@@ -15,4 +16,5 @@ export const migrations: Migration[] = [
   { name: '005-approvals', sql: approvals },
   { name: '006-payments', sql: payments },
   { name: '007-sales', sql: sales },
+  { name: '008-printing', sql: printing },
 ];

@@ -14,6 +14,7 @@ export * from './http/handlers';
 export { forgetOldKeys } from './http/idempotency';
 export * from './ids';
 export * from './jobs';
+export * from './json';
 export * from './logger';
 export type * from './services';
 export * from './vault';

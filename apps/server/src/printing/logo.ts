@@ -1,6 +1,6 @@
-import { LOGO_DOTS, toBitmap, type Bitmap, type Dots } from '@phone-retail/core';
+import { LOGO_DOTS, MAX_LOGO_BYTES, toBitmap, type Bitmap, type Dots } from '@phone-retail/core';
 
-export const LOGO_LIMITS = { bytes: 5 * 1024 * 1024, pixels: 25_000_000 } as const;
+export const LOGO_LIMITS = { bytes: MAX_LOGO_BYTES, pixels: 25_000_000 } as const;
 
 export type LogoRefusal = 'too_many_bytes' | 'too_many_pixels' | 'not_an_image' | 'blank';
 export type LogoResult = { ok: true; logo: Bitmap } | { ok: false; reason: LogoRefusal };

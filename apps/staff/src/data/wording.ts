@@ -71,6 +71,11 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   payment_code_invalid: msg`That is not a payment code. Ask the customer to show their payment code.`,
   provider_not_set_up: msg`This way to pay is not set up. Use another, or ask the owner to set it up.`,
   provider_key_invalid: msg`This key cannot be used. Copy it again from the provider.`,
+
+  logo_too_large: msg`The picture is too large. Use one under 5 MB and 25 megapixels.`,
+  logo_not_an_image: msg`That file is not a picture. Use a PNG, JPEG or WebP.`,
+  logo_blank: msg`The picture would print blank. Use a darker one.`,
+  pairing_code_wrong: msg`The pairing code is wrong or has expired. Make a new one.`,
 };
 
 export function describeProblem(code: ProblemCode, subject?: string): string {

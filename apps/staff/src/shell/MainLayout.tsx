@@ -9,6 +9,7 @@ import { LoadingState, Stack } from '@/ui';
 import { DemoBanner, StoreBlock, UserBlock } from './FrameSlots';
 import { NavigationFrame } from './navigation/NavigationFrame';
 import { ScreenStack } from './navigation/navigators';
+import { UpdateBanner } from './UpdateBanner';
 
 /** Lets nobody past until there is a user, a store, and a cache that is theirs. */
 export function MainLayout() {
@@ -42,7 +43,12 @@ function Frame() {
       store={<StoreBlock />}
       user={<UserBlock />}
       status={<SyncBadge />}
-      banner={<DemoBanner />}
+      banner={
+        <>
+          <UpdateBanner />
+          <DemoBanner />
+        </>
+      }
     >
       <ScreenStack />
     </NavigationFrame>

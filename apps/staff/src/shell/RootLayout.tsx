@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { describeError, till } from '@/data';
-import { installForOffline, onWake } from '@/device/host';
+import { onWake } from '@/device/host';
 import { ErrorWording } from '@/ui';
 import { AppProviders } from './AppProviders';
 import { ScreenStack } from './navigation/navigators';
@@ -10,7 +9,6 @@ void till.start();
 onWake(() => till.wake());
 
 export function RootLayout() {
-  useEffect(installForOffline, []);
   return (
     <AppProviders>
       <ErrorWording value={describeError}>

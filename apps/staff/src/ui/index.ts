@@ -1,5 +1,5 @@
 export { Button, type ButtonProps } from './controls/Button';
-export { Chips, Segmented, type Option } from './controls/Choices';
+export { asOptions, Chips, Segmented, type Option } from './controls/Choices';
 export { IconButton } from './controls/IconButton';
 export { Keypad, PinDots } from './controls/Keypad';
 export { Stepper } from './controls/Stepper';

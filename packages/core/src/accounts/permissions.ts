@@ -44,7 +44,6 @@ const MANAGER: Permission[] = [
   'cost.view',
   'wholesale.view',
   'templates.edit',
-  'printers.manage',
   'staff.passwords',
 ];
 

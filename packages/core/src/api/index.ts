@@ -3,6 +3,7 @@ import { staffRoutes } from '../accounts/staff';
 import { approvalRoutes } from '../approvals/api';
 import { catalogRoutes } from '../catalog/api';
 import { paymentRoutes } from '../payments/api';
+import { printingRoutes } from '../printing/api';
 import { salesRoutes } from '../sales/api';
 import { stockRoutes } from '../stock/api';
 import { syncRoutes } from '../sync/api';
@@ -16,6 +17,7 @@ export const api = {
   ...approvalRoutes,
   ...paymentRoutes,
   ...salesRoutes,
+  ...printingRoutes,
   ...syncRoutes,
 };
 

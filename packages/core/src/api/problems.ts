@@ -72,6 +72,12 @@ export const PROBLEM_STATUS = {
   payment_code_invalid: 422,
   provider_not_set_up: 409,
   provider_key_invalid: 422,
+
+  // Printing
+  logo_too_large: 413,
+  logo_not_an_image: 422,
+  logo_blank: 422,
+  pairing_code_wrong: 403,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

@@ -23,6 +23,8 @@ export interface Route {
   scope: Scope;
   /** The query of a GET or DELETE, otherwise the JSON body. */
   input?: z.ZodObject;
+  /** In place of the usual limit on the body. */
+  bodyBytes?: number;
   reply: z.ZodType;
   /** Changes that outdate the reply, so that a screen which shows it asks again. */
   topics?: readonly Topic[];

@@ -1,5 +1,7 @@
+export * from './api';
 export { Bitmap, bitmapDots, toBitmap, type Dots } from './bitmap';
 export type { ConnectToPrinter, PrinterAddress, PrinterSocket } from './connection';
+export * from './order-receipt';
 export * from './receipt';
 export * from './sample';
 export * from './send';

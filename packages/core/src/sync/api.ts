@@ -3,6 +3,7 @@ import { Colleague, Store } from '../accounts/staff';
 import { Id, Instant, text } from '../api/fields';
 import { route } from '../api/route';
 import { Product } from '../catalog/api';
+import { Printer, PrintTemplate } from '../printing/api';
 import { ProductStock, Unit } from '../stock/api';
 import { COLLECTION_NAMES, Topic, type CollectionName } from './topics';
 
@@ -13,6 +14,8 @@ const recordLists = {
   /** Only those in stock in the store that the device works in. */
   units: z.array(Unit),
   stock: z.array(ProductStock),
+  printTemplates: z.array(PrintTemplate),
+  printers: z.array(Printer),
 } satisfies Record<CollectionName, z.ZodType>;
 
 export const Records = z.object(recordLists).partial();

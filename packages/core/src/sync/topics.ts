@@ -1,7 +1,15 @@
 import * as z from 'zod';
 
 /** Records that devices hold a copy of, in the order in which a new device loads them. */
-export const COLLECTION_NAMES = ['stores', 'colleagues', 'products', 'units', 'stock'] as const;
+export const COLLECTION_NAMES = [
+  'stores',
+  'colleagues',
+  'products',
+  'units',
+  'stock',
+  'printTemplates',
+  'printers',
+] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
 /** What the feed can report as changed. For the rest of these, a screen asks the server again. */
@@ -13,5 +21,6 @@ export const Topic = z.enum([
   'approvals',
   'flags',
   'paymentAccounts',
+  'prints',
 ]);
 export type Topic = z.output<typeof Topic>;

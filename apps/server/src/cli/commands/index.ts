@@ -29,4 +29,10 @@ export const COMMANDS: Command[] = [
     summary: 'Give a user a new random password, and sign them out everywhere.',
     load: () => import('./reset-password'),
   },
+  {
+    name: 'print-relay',
+    arguments: '[<server address> <pairing code>]',
+    summary: "Pass a hosted server's print jobs to the printers on this network.",
+    load: () => import('./print-relay'),
+  },
 ];

@@ -1,6 +1,7 @@
 import { CHANGES_CHANNEL, Id, isProblem } from '@phone-retail/core';
 import type { WebSocket } from 'ws';
 import * as z from 'zod';
+import { parseJson } from '../json';
 import type { Change } from '../services';
 
 const MAX_SUBSCRIPTIONS = 8;
@@ -9,17 +10,6 @@ const MAX_FRAMES_PER_BEAT = 60;
 
 const Frame = z.object({ command: z.enum(['subscribe', 'unsubscribe']), identifier: z.string() });
 const Channel = z.object({ channel: z.literal(CHANGES_CHANNEL), storeId: Id.optional() });
-
-function parse<Schema extends z.ZodType>(
-  schema: Schema,
-  text: string,
-): z.output<Schema> | undefined {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
-  }
-}
 
 /** One socket, speaking the Action Cable protocol. It is only ever told that something changed. */
 export class CableClient {
@@ -83,13 +73,13 @@ export class CableClient {
   }
 
   private receive(text: string): void {
-    const frame = parse(Frame, text);
+    const frame = parseJson(Frame, text);
     if (!frame) return;
     const { command, identifier } = frame;
     this.subscriptions.delete(identifier);
     if (command === 'unsubscribe') return;
 
-    const channel = parse(Channel, identifier);
+    const channel = parseJson(Channel, identifier);
     const allowed =
       channel !== undefined &&
       (channel.storeId === undefined || this.storeIds.includes(channel.storeId)) &&

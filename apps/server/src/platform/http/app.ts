@@ -101,9 +101,6 @@ export async function buildApp(
     { services, gatekeeper },
     areas.flatMap((area) => area.handlers),
   );
-  for (const { webhooks } of areas) {
-    if (webhooks) await app.register(async (scope) => webhooks(scope, services));
-  }
 
   const cable = new Cable(services, gatekeeper);
   await cable.mount(app);
@@ -112,6 +109,9 @@ export async function buildApp(
   );
   app.addHook('onClose', () => numbering.stop());
 
+  for (const { webhooks } of areas) {
+    if (webhooks) await app.register(async (scope) => webhooks(scope, services));
+  }
   await serveWebApp(app, options.webRoot);
   return app;
 }

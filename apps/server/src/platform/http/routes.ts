@@ -87,6 +87,7 @@ export function mountRoutes(
       method: route.method,
       url: route.path.replace(PATH_ID, ':$1'),
       schema: schemaOf(name, route),
+      bodyLimit: route.bodyBytes,
       // Before the body is read, so that a stranger's upload costs nothing.
       async onRequest(request) {
         request.pass = await readPass(request, route, gatekeeper);

@@ -26,9 +26,11 @@ export const sentPrefix = (companyCode: string) => `outbox/sent/${companyCode}/`
 
 export const draftName = (orderId: string) => `draft/${orderId}`;
 
-/** A sale goes by its payment, so that no two sums of cash can ever share a key. */
+/** A sale goes by its payment too, so that no two sums of cash can ever share a key. */
 export const nameOf = (item: Item) =>
-  item.kind === 'sale' ? `sale/${item.payload.payments[0]?.id}` : draftName(item.payload.id);
+  item.kind === 'sale'
+    ? `sale/${item.payload.id}/${item.payload.payments[0]?.id}`
+    : draftName(item.payload.id);
 
 export const requestFor = (item: Item) =>
   item.kind === 'sale'

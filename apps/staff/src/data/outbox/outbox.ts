@@ -106,6 +106,14 @@ export class Outbox {
     await this.announce();
   }
 
+  /** A sale made on this device, sent or not, so that its receipt needs no server. */
+  async findSale(companyCode: string, orderId: string): Promise<QueuedSale | null> {
+    const sent = await this.host.storage.list<Entry>(`${sentPrefix(companyCode)}sale/${orderId}/`);
+    const entries = [...this.entries, ...sent.map(([, entry]) => entry)];
+    const found = entries.find(({ kind, payload }) => kind === 'sale' && payload.id === orderId);
+    return found?.kind === 'sale' ? found.payload : null;
+  }
+
   /** Sets aside delivered sales that the cache now shows. They are kept in case of a restore. */
   async archive(entries: readonly Entry[]): Promise<void> {
     if (entries.length === 0) return;

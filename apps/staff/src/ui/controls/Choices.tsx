@@ -10,6 +10,9 @@ export interface Option<Value> {
   hint?: string;
 }
 
+export const asOptions = (records: readonly { id: string; name: string }[]): Option<string>[] =>
+  records.map(({ id, name }) => ({ value: id, label: name }));
+
 interface ChoicesProps<Value> {
   /** What a screen reader calls the group. */
   label: string;

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, UserFields, type Role, type User } from '@phone-retail/core';
 import { besideFields, command, useWorkplace } from '@/data';
-import { Button, FormSheet, toast, useAppForm } from '@/ui';
+import { asOptions, Button, FormSheet, toast, useAppForm } from '@/ui';
 
 interface UserSheetProps {
   /** Absent for a new member of staff. */
@@ -10,9 +10,6 @@ interface UserSheetProps {
   onClose: () => void;
   onResetPassword?: () => void;
 }
-
-const asOptions = (records: readonly { id: string; name: string }[]) =>
-  records.map(({ id, name }) => ({ value: id, label: name }));
 
 export function UserSheet({ user, roles, onClose, onResetPassword }: UserSheetProps) {
   const { t } = useLingui();

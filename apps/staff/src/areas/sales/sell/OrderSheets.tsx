@@ -10,7 +10,7 @@ import {
 import * as z from 'zod';
 import { useColleaguesHere } from '@/areas/accounts';
 import { useWorkplace } from '@/data';
-import { Button, FormSheet, Row, useAppForm } from '@/ui';
+import { asOptions, Button, FormSheet, Row, useAppForm } from '@/ui';
 import { useTicket } from '../ticket';
 
 export function TotalSheet({ onClose }: { onClose: () => void }) {
@@ -60,7 +60,7 @@ export function DetailsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useLingui();
   const { userId } = useWorkplace();
   const { ticket, dispatch } = useTicket();
-  const people = useColleaguesHere().map(({ id, name }) => ({ value: id, label: name }));
+  const people = asOptions(useColleaguesHere());
   const form = useAppForm({
     schema: Details,
     defaultValues: { salespersonId: ticket.cart.salespersonId ?? userId, note: ticket.cart.note },

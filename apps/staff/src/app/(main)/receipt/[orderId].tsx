@@ -1,0 +1,1 @@
+export { ReceiptPreview as default } from '@/areas/printing';

@@ -1,0 +1,1 @@
+export { Printers as default } from '@/areas/printing';

@@ -1,0 +1,1 @@
+export { Templates as default } from '@/areas/printing';
