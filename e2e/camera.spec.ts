@@ -9,7 +9,10 @@ test.use({
     const video = `${project.outputDir}/${browserName}-camera-${workerIndex}.y4m`;
     mkdirSync(project.outputDir, { recursive: true });
     filmBarcode(I1, video);
-    const camera = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`];
+    const camera = [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${video}`,
+    ];
     await use({ ...CHROMIUM, args: [...CHROMIUM.args, ...camera] });
   },
 });

@@ -3,7 +3,14 @@ import { expect, test } from './support/fixtures';
 
 async function createCompany(till, more = {}) {
   await till.open('/');
-  await till.fill({ 公司名称: 'Demo Mobile', 首家门店名称: 'Store A', 姓名: '王老板', 手机号: '13800000000', 密码: PASSWORD, ...more });
+  await till.fill({
+    公司名称: 'Demo Mobile',
+    首家门店名称: 'Store A',
+    姓名: '王老板',
+    手机号: '13800000000',
+    密码: PASSWORD,
+    ...more,
+  });
   await till.tap('创建');
   const recoveryCode = await till.figure('recovery-code').textContent();
   await till.tap('我已记下');
@@ -46,7 +53,10 @@ test('Home leads a new owner to the first sale', async ({ newBrowser }) => {
   await expect(till.text('三步开张')).toHaveCount(0);
 });
 
-test('from another machine it takes the set-up code, and plain http is explained', async ({ newBrowser, server }) => {
+test('from another machine it takes the set-up code, and plain http is explained', async ({
+  newBrowser,
+  server,
+}) => {
   const till = await newBrowser({ url: server.url.replace('127.0.0.1', 'shop.test') });
   await createCompany(till, { 初始化码: server.setupCode });
   await till.sees('当前地址不是 HTTPS');
@@ -55,7 +65,9 @@ test('from another machine it takes the set-up code, and plain http is explained
   await till.sees('相机需要 HTTPS 地址');
 });
 
-test('an owner who has lost the password gets in with the recovery code', async ({ newBrowser }) => {
+test('an owner who has lost the password gets in with the recovery code', async ({
+  newBrowser,
+}) => {
   const till = await newBrowser();
   const recoveryCode = await createCompany(till);
   await till.open('/account');

@@ -4,9 +4,13 @@ import { samplePaymentCode } from '@phone-retail/stand-ins';
 import { expect, test } from './support/fixtures';
 import { Till } from './support/till';
 
-const taken = async (shop) => (await shop.manager.call(api.getTakings, { storeId: shop.storeA })).total;
+const taken = async (shop) =>
+  (await shop.manager.call(api.getTakings, { storeId: shop.storeA })).total;
 
-test('check 11: offline, WeChat Pay is blocked and a cash sale is queued', async ({ shop, signedIn }) => {
+test('check 11: offline, WeChat Pay is blocked and a cash sale is queued', async ({
+  shop,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
   await till.goOffline();
   await till.scan(I1);
@@ -23,7 +27,10 @@ test('check 11: offline, WeChat Pay is blocked and a cash sale is queued', async
   expect([await taken(shop), await shop.qty(shop.phone)]).toEqual([299900, 2]);
 });
 
-test('the app starts with no network, looks up, prints, and refuses an IMEI that it has sold', async ({ shop, signedIn }) => {
+test('the app starts with no network, looks up, prints, and refuses an IMEI that it has sold', async ({
+  shop,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
   await till.installed();
   await till.goOffline();
@@ -41,7 +48,11 @@ test('the app starts with no network, looks up, prints, and refuses an IMEI that
   await till.sees(/已售出/);
 });
 
-test('sales from two tabs outlive a sign-out, and arrive under their seller', async ({ shop, server, signedIn }) => {
+test('sales from two tabs outlive a sign-out, and arrive under their seller', async ({
+  shop,
+  server,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
   await till.installed();
   const second = new Till(await till.page.context().newPage(), server.url);
@@ -62,7 +73,10 @@ test('sales from two tabs outlive a sign-out, and arrive under their seller', as
   expect(new Set(items.map((order) => order.number)).size).toBe(2);
 });
 
-test('a network that goes silent during a sale does not hold up the till', async ({ shop, signedIn }) => {
+test('a network that goes silent during a sale does not hold up the till', async ({
+  shop,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell', { serviceWorkers: 'block' });
   await till.scan(I1);
   await till.charge();
@@ -73,7 +87,10 @@ test('a network that goes silent during a sale does not hold up the till', async
   await expect.poll(() => taken(shop), { timeout: 20_000 }).toBe(299900);
 });
 
-test('after a wallet payment whose reply is lost, the order takes no cash', async ({ shop, signedIn }) => {
+test('after a wallet payment whose reply is lost, the order takes no cash', async ({
+  shop,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell', { serviceWorkers: 'block' });
   await till.scan(I1);
   await till.charge();
@@ -92,7 +109,10 @@ test('after a wallet payment whose reply is lost, the order takes no cash', asyn
   await till.sees('收款成功');
 });
 
-test('an order parked offline is resumed offline, and reaches the server as a draft', async ({ shop, signedIn }) => {
+test('an order parked offline is resumed offline, and reaches the server as a draft', async ({
+  shop,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
   await till.goOffline();
   await till.scan(I1);
@@ -103,10 +123,15 @@ test('an order parked offline is resumed offline, and reaches the server as a dr
   await till.tap('挂单');
   await till.goOnline();
   await till.synced();
-  expect((await shop.manager.call(api.listOrders, {})).items).toMatchObject([{ status: 'draft', total: 299900 }]);
+  expect((await shop.manager.call(api.listOrders, {})).items).toMatchObject([
+    { status: 'draft', total: 299900 },
+  ]);
 });
 
-test('a device that cannot store a sale says so before money is taken', async ({ shop, signedIn }) => {
+test('a device that cannot store a sale says so before money is taken', async ({
+  shop,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
   await till.goOffline();
   await till.scan(I1);
@@ -120,12 +145,19 @@ test('a device that cannot store a sale says so before money is taken', async ({
   await expect(till.text('应收')).toHaveCount(0);
 });
 
-test('a manager rebinds an offline sale of a phone that was sold meanwhile', async ({ shop, signedIn }) => {
+test('a manager rebinds an offline sale of a phone that was sold meanwhile', async ({
+  shop,
+  signedIn,
+}) => {
   const manager = await signedIn(shop.manager, '/flags');
   const till = await signedIn(shop.assistant, '/sell');
   await till.goOffline();
   const lines = [{ productId: shop.phone.id, qty: 1, imei: I1 }];
-  await shop.manager.call(api.createOrder, { storeId: shop.storeA, lines, payments: [{ method: 'cash', amount: 299900 }] });
+  await shop.manager.call(api.createOrder, {
+    storeId: shop.storeA,
+    lines,
+    payments: [{ method: 'cash', amount: 299900 }],
+  });
   await till.sellForCash(I1, '¥2,999.00');
   await till.goOnline();
 

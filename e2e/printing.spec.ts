@@ -20,11 +20,18 @@ const test = base.extend({
 const LINK = 'https://example.com/shop?from=小票';
 
 async function upload(till, buffer) {
-  const [chooser] = await Promise.all([till.page.waitForEvent('filechooser'), till.tap('上传标志')]);
+  const [chooser] = await Promise.all([
+    till.page.waitForEvent('filechooser'),
+    till.tap('上传标志'),
+  ]);
   await chooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
 }
 
-test('check 6: the receipt has logo, lines, total and QR code; a printer that is off offers Retry', async ({ shop, signedIn, printer }) => {
+test('check 6: the receipt has logo, lines, total and QR code; a printer that is off offers Retry', async ({
+  shop,
+  signedIn,
+  printer,
+}) => {
   const owner = await signedIn(shop.owner, '/settings/templates');
   await owner.tap('新增模板');
   await owner.fill({ 模板名称: '门店小票', 二维码内容: LINK });
@@ -50,7 +57,8 @@ test('check 6: the receipt has logo, lines, total and QR code; a printer that is
   await expect.poll(() => printer.jobs().length).toBe(2);
 
   const { text, qr, bitmaps } = await readBack(printer.jobs()[1]);
-  for (const words of ['Store A', '张小芳', '华为 Mate 70', I1, '￥2,999.00', '找零']) expect(text).toContain(words);
+  for (const words of ['Store A', '张小芳', '华为 Mate 70', I1, '￥2,999.00', '找零'])
+    expect(text).toContain(words);
   expect(text).not.toContain('补打');
   expect([qr].flat()).toEqual([LINK]);
   expect(bitmaps).toHaveLength(2);
@@ -61,7 +69,10 @@ test('check 6: the receipt has logo, lines, total and QR code; a printer that is
   expect((await readBack(printer.jobs()[2])).text).toContain('补打');
 });
 
-test('a logo that is no picture, or too large, is refused with the reason', async ({ shop, signedIn }) => {
+test('a logo that is no picture, or too large, is refused with the reason', async ({
+  shop,
+  signedIn,
+}) => {
   const owner = await signedIn(shop.owner, '/settings/templates/new');
   await upload(owner, Buffer.from('not a picture'));
   await owner.sees(/^这个文件不是图片/);
@@ -69,7 +80,10 @@ test('a logo that is no picture, or too large, is refused with the reason', asyn
   await owner.sees(/^图片太大/);
 });
 
-test('markup in a name stays text in the preview, the image and the system print', async ({ shop, signedIn }) => {
+test('markup in a name stays text in the preview, the image and the system print', async ({
+  shop,
+  signedIn,
+}) => {
   const name = '<b>膜</b>&"';
   await shop.owner.call(api.updateProduct, { productId: shop.film.id, name });
   const till = await signedIn(shop.assistant, '/sell');

@@ -31,10 +31,15 @@ test('check 3: 10 % off awaits approval, and the manager sees it', async ({ shop
   const manager = await signedIn(shop.manager, '/approvals');
   await askForTenPercent(await signedIn(shop.assistant, '/sell'));
   await openRequest(manager);
-  expect((await shop.manager.call(api.listOrders, {})).items).toMatchObject([{ status: 'awaiting_approval', total: 269910 }]);
+  expect((await shop.manager.call(api.listOrders, {})).items).toMatchObject([
+    { status: 'awaiting_approval', total: 269910 },
+  ]);
 });
 
-test("check 4: an approval reaches the assistant's device within 5 s", async ({ shop, signedIn }) => {
+test("check 4: an approval reaches the assistant's device within 5 s", async ({
+  shop,
+  signedIn,
+}) => {
   const manager = await signedIn(shop.manager, '/approvals');
   const till = await signedIn(shop.assistant, '/sell');
   await askForTenPercent(till);
@@ -44,7 +49,11 @@ test("check 4: an approval reaches the assistant's device within 5 s", async ({ 
   await expect(till.figure('display')).toHaveText('¥2,699.10');
 });
 
-test('check 5: Alipay pays the order, and stock falls from 3 to 2', async ({ shop, server, signedIn }) => {
+test('check 5: Alipay pays the order, and stock falls from 3 to 2', async ({
+  shop,
+  server,
+  signedIn,
+}) => {
   const manager = await signedIn(shop.manager, '/stock');
   await manager.scan(shop.phone.barcode);
   await expect(manager.figure('qty-here')).toHaveText('3');
@@ -58,7 +67,10 @@ test('check 5: Alipay pays the order, and stock falls from 3 to 2', async ({ sho
   await expect(manager.figure('qty-here')).toHaveText('2');
 });
 
-test('check 10: Stock shows cost to a manager and not to an assistant', async ({ shop, signedIn }) => {
+test('check 10: Stock shows cost to a manager and not to an assistant', async ({
+  shop,
+  signedIn,
+}) => {
   const manager = await signedIn(shop.manager, '/stock');
   await manager.scan(I1);
   await manager.sees('成本 ¥2,650.00');
@@ -81,7 +93,11 @@ test('a cash sale takes three taps and shows the change', async ({ shop, signedI
   await till.sees(/^库存 9/);
 });
 
-test('a failed code, then part cash, then a customer typing the password', async ({ shop, server, signedIn }) => {
+test('a failed code, then part cash, then a customer typing the password', async ({
+  shop,
+  server,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
   await till.scan(I1);
   await till.charge();
@@ -115,12 +131,19 @@ test('a pending payment is cancelled before cash is taken', async ({ shop, serve
   expect(server.alipay.trades()).toMatchObject([{ status: 'CLOSED' }]);
 });
 
-test('a rejection shows its note, and the manager then approves at the till by PIN', async ({ shop, signedIn }) => {
+test('a rejection shows its note, and the manager then approves at the till by PIN', async ({
+  shop,
+  signedIn,
+}) => {
   await shop.manager.call(api.setPin, { currentPassword: PASSWORD, pin: '482913' });
   const till = await signedIn(shop.assistant, '/sell');
   await askForTenPercent(till);
   const [{ id }] = (await shop.manager.call(api.listApprovals, {})).items;
-  await shop.manager.call(api.decideApproval, { approvalId: id, status: 'rejected', note: '最多九四折' });
+  await shop.manager.call(api.decideApproval, {
+    approvalId: id,
+    status: 'rejected',
+    note: '最多九四折',
+  });
   await till.sees('最多九四折');
 
   await till.tap('返回修改');
@@ -132,7 +155,10 @@ test('a rejection shows its note, and the manager then approves at the till by P
   await expect(till.figure('display')).toHaveText('¥2,819.06');
 });
 
-test('an order is rounded down, parked, resumed on another till, and its draft deleted', async ({ shop, signedIn }) => {
+test('an order is rounded down, parked, resumed on another till, and its draft deleted', async ({
+  shop,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
   await till.scan(I1);
   await till.tap('改价/抹零');
@@ -152,7 +178,10 @@ test('an order is rounded down, parked, resumed on another till, and its draft d
   await till.sees('还没有订单');
 });
 
-test('goods that the books lack: an accessory after a confirmation, a phone once received', async ({ shop, signedIn }) => {
+test('goods that the books lack: an accessory after a confirmation, a phone once received', async ({
+  shop,
+  signedIn,
+}) => {
   const till = await signedIn(shop.manager, '/sell');
   await till.scan(shop.cable.barcode);
   await till.scan(I4);
@@ -165,7 +194,10 @@ test('goods that the books lack: an accessory after a confirmation, a phone once
   expect([await shop.qty(shop.cable), await shop.qty(shop.phone)]).toEqual([-1, 3]);
 });
 
-test('a gun under an input method, or ending in Tab, gives one line and never lands in a price', async ({ shop, signedIn }) => {
+test('a gun under an input method, or ending in Tab, gives one line and never lands in a price', async ({
+  shop,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
   await till.scan(I1, { underInputMethod: true });
   await till.scan(I1, { suffix: 'Tab' });

@@ -19,7 +19,11 @@ test('sign-in names each failure, in either language', async ({ shop, newBrowser
   await till.sees('Sign-in unavailable, retry');
 });
 
-test('the owner adds a store, a role and a member of staff, who can then sign in', async ({ shop, signedIn, newBrowser }) => {
+test('the owner adds a store, a role and a member of staff, who can then sign in', async ({
+  shop,
+  signedIn,
+  newBrowser,
+}) => {
   const owner = await signedIn(shop.owner, '/settings/stores');
   await owner.tap('新增门店');
   await owner.fill({ 门店名称: 'Store C' });
@@ -47,9 +51,15 @@ test('the owner adds a store, a role and a member of staff, who can then sign in
   await till.sees('入库');
 });
 
-test('a changed role and a disabled account take effect on an open screen', async ({ shop, signedIn }) => {
+test('a changed role and a disabled account take effect on an open screen', async ({
+  shop,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
-  await shop.owner.call(api.updateRole, { roleId: shop.roles.assistant, permissions: ['stock.view'] });
+  await shop.owner.call(api.updateRole, {
+    roleId: shop.roles.assistant,
+    permissions: ['stock.view'],
+  });
   await expect(till.text('开单')).toHaveCount(0);
   await till.open('/sell');
   await till.sees('没有权限');
@@ -57,13 +67,17 @@ test('a changed role and a disabled account take effect on an open screen', asyn
   await till.sees('账号已停用，请联系老板启用。');
 });
 
-test('a colleague takes over the till by PIN, and the last user leaves no cost behind', async ({ shop, signedIn }) => {
+test('a colleague takes over the till by PIN, and the last user leaves no cost behind', async ({
+  shop,
+  signedIn,
+}) => {
   await shop.assistant.call(api.setPin, { currentPassword: PASSWORD, pin: '135790' });
   const till = await signedIn(shop.owner, '/receiving');
   await till.scan(shop.phone.barcode);
   const stored = () =>
     till.page.evaluate(async () => {
-      const settled = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const settled = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
       const db = await settled(indexedDB.open('till'));
       return (await settled(db.transaction('entries').objectStore('entries').getAll())).join();
     });

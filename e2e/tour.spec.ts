@@ -3,12 +3,19 @@ import { api } from '@phone-retail/core';
 import { I1, I2 } from '@phone-retail/server/testing';
 import { expect, test } from './support/fixtures';
 
-const SCREENS = '/ /more /sell /orders /stock /prices /receiving /products /products/new /approvals /flags /queue /account /choose-store /settings /settings/stores /settings/staff /settings/roles /settings/phone /settings/alipay /settings/templates /settings/templates/new /settings/printers';
+const SCREENS =
+  '/ /more /sell /orders /stock /prices /receiving /products /products/new /approvals /flags /queue /account /choose-store /settings /settings/stores /settings/staff /settings/roles /settings/phone /settings/alipay /settings/templates /settings/templates/new /settings/printers';
 
 test('@tour every screen opens, fits the width and passes axe', async ({ shop, signedIn }) => {
   test.slow();
-  const sale = (imei, more) => ({ storeId: shop.storeA, lines: [{ productId: shop.phone.id, qty: 1, imei, ...more }] });
-  const paid = await shop.assistant.call(api.createOrder, { ...sale(I1), payments: [{ method: 'cash', amount: 299900 }] });
+  const sale = (imei, more) => ({
+    storeId: shop.storeA,
+    lines: [{ productId: shop.phone.id, qty: 1, imei, ...more }],
+  });
+  const paid = await shop.assistant.call(api.createOrder, {
+    ...sale(I1),
+    payments: [{ method: 'cash', amount: 299900 }],
+  });
   await shop.assistant.call(api.createOrder, sale(I2, { discountPct: 10 }));
 
   const till = await signedIn(shop.owner);
@@ -17,8 +24,17 @@ test('@tour every screen opens, fits the width and passes axe', async ({ shop, s
     await till.synced();
     await expect(till.text('加载中…')).toHaveCount(0);
     const { violations } = await new AxeBuilder({ page: till.page }).analyze();
-    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), path).toEqual([]);
-    expect.soft(await till.page.evaluate(() => document.body.scrollWidth <= innerWidth), path).toBe(true);
+    const serious = violations.filter(
+      ({ impact }) => impact === 'serious' || impact === 'critical',
+    );
+    expect
+      .soft(
+        serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+        path,
+      )
+      .toEqual([]);
+    expect
+      .soft(await till.page.evaluate(() => document.body.scrollWidth <= innerWidth), path)
+      .toBe(true);
   }
 });

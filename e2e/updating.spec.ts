@@ -10,7 +10,11 @@ test.use({
   },
 });
 
-test('a new release waits for the cashier, and the cart is still there after it', async ({ shop, signedIn, serverOptions }) => {
+test('a new release waits for the cashier, and the cart is still there after it', async ({
+  shop,
+  signedIn,
+  serverOptions,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
   await till.installed();
   await till.scan(I1);

@@ -14,7 +14,10 @@ export class Till {
   }
 
   field(label: string) {
-    return this.page.getByLabel(label, { exact: true }).and(this.page.locator('input, textarea')).filter({ visible: true });
+    return this.page
+      .getByLabel(label, { exact: true })
+      .and(this.page.locator('input, textarea'))
+      .filter({ visible: true });
   }
 
   button(name: string | RegExp) {
@@ -39,7 +42,9 @@ export class Till {
 
   async open(path: string) {
     await this.page.goto(this.url + path);
-    await expect(this.page.getByRole('heading', { level: 1 }).filter({ visible: true })).toBeVisible();
+    await expect(
+      this.page.getByRole('heading', { level: 1 }).filter({ visible: true }),
+    ).toBeVisible();
   }
 
   /** By the navigation, with no reload. */
@@ -60,9 +65,15 @@ export class Till {
   async scan(code: string, { suffix = 'Enter', underInputMethod = false } = {}) {
     const session = await this.page.context().newCDPSession(this.page);
     const start = Date.now();
-    const keys = [...code].map((key) => ({ key, code: /\d/.test(key) ? `Digit${key}` : `Key${key}`, text: key }));
+    const keys = [...code].map((key) => ({
+      key,
+      code: /\d/.test(key) ? `Digit${key}` : `Key${key}`,
+      text: key,
+    }));
     const events = [
-      ...keys.map((key) => (underInputMethod ? { key: 'Process', code: key.code, windowsVirtualKeyCode: 229 } : key)),
+      ...keys.map((key) =>
+        underInputMethod ? { key: 'Process', code: key.code, windowsVirtualKeyCode: 229 } : key,
+      ),
       { key: suffix, code: suffix, text: suffix === 'Enter' ? '\r' : undefined },
     ].flatMap((key, index) => [
       { ...key, type: 'keyDown', timestamp: (start + index * 8) / 1000 },

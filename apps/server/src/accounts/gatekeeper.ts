@@ -1,11 +1,18 @@
 import { Problem } from '@phone-retail/core';
-import type { Actor, Gatekeeper, Pass, Services, Work } from '../platform';
+import {
+  statement,
+  type Actor,
+  type Gatekeeper,
+  type Pass,
+  type Services,
+  type Work,
+} from '../platform';
 import { loadDevice } from './devices';
 import { members, toMember } from './members';
 import { accessTokenReader, readReference } from './tokens';
 
-async function loadActor(work: Work, pass: Pass): Promise<Actor> {
-  const row = await members(work)
+const holderOfSession = statement((db, { id }: { id: string }) =>
+  members({ db })
     .innerJoin('sessions', (join) =>
       join
         .onRef('sessions.companyId', '=', 'users.companyId')
@@ -13,8 +20,11 @@ async function loadActor(work: Work, pass: Pass): Promise<Actor> {
     )
     .innerJoin('companies', 'companies.companyId', 'users.companyId')
     .select(['deviceId', 'timeZone'])
-    .where('sessions.id', '=', pass.id)
-    .executeTakeFirst();
+    .where('sessions.id', '=', id),
+);
+
+async function loadActor({ db }: Work, pass: Pass): Promise<Actor> {
+  const [row] = await db.all(holderOfSession(db, { id: pass.id }));
   if (!row) throw new Problem('unauthenticated');
   if (!row.active) throw new Problem('account_disabled');
 

@@ -25,7 +25,7 @@ export interface StaffMember extends Rights {
   storeIds: readonly string[];
 }
 
-const usersWithRoles = ({ db }: Work) =>
+const usersWithRoles = ({ db }: Pick<Work, 'db'>) =>
   db
     .from('users')
     .innerJoin('roles', (join) =>
@@ -33,7 +33,7 @@ const usersWithRoles = ({ db }: Work) =>
     )
     .select(['users.id', 'users.active', 'users.storeIds', 'key', 'permissions', 'maxDiscountPct']);
 
-export const members = (work: Work) =>
+export const members = (work: Pick<Work, 'db'>) =>
   usersWithRoles(work).select(
     sql<string[]>`case when key = 'owner' or 'stores.all' = any(permissions)
       then array(select id from stores where company_id = users.company_id)

@@ -14,6 +14,7 @@ import {
   newId,
   readPage,
   readSelection,
+  statement,
   type Collection,
   type Work,
 } from '../platform';
@@ -95,10 +96,14 @@ export async function findProductByCode(work: Work, scanned: string) {
   return byBarcode ?? bySku;
 }
 
+const heldProducts = statement((db, { ids }: { ids: string[] }) =>
+  db.from('products').selectAll().where('id', '=', anyOf(ids)).forKeyShare(),
+);
+
 /** The products of a sale or receipt, which cannot change how they are counted until it commits. */
 export async function holdProducts(work: Work, lines: readonly { productId: string }[]) {
   const ids = lines.map((line) => line.productId);
-  const products = await allProducts(work).where('id', '=', anyOf(ids)).forKeyShare().execute();
+  const products = await work.db.all(heldProducts(work.db, { ids }));
   return new Map<string, ProductRow>(products.map((product) => [product.id, product]));
 }
 

@@ -21,8 +21,8 @@ create table products (
   cost bigint not null default 0,
   search_text text not null,
   primary key (company_id, id),
-  constraint product_sku unique (company_id, sku_code),
-  constraint product_barcode unique (company_id, barcode),
+  constraint product_sku unique (sku_code, company_id),
+  constraint product_barcode unique (barcode, company_id),
   check (not (service and serial_tracked))
 );
 call protect('products');

@@ -31,11 +31,11 @@ create table payments (
   provider_ref text,
   taken_by uuid not null,
   at timestamptz not null,
-  primary key (company_id, id),
+  primary key (id, company_id),
   foreign key (company_id, account_id) references payment_accounts
 );
-create index payments_of_subject on payments (company_id, subject_id);
-create unique index payments_by_trade_no on payments (company_id, trade_no)
+create index payments_of_subject on payments (subject_id, company_id);
+create unique index payments_by_trade_no on payments (trade_no, company_id)
   where trade_no is not null;
 create index payments_unresolved on payments (company_id, at) where status = 'pending' or cancelling;
 call protect('payments', 'select, insert, update');

@@ -26,7 +26,7 @@ create table orders (
 create index orders_by_time on orders (company_id, created_at, id);
 create index orders_of_store on orders (company_id, store_id, created_at, id);
 create index orders_unpaid on orders (company_id, store_id, created_at, id) where paid_at is null;
-create index orders_by_number on orders (company_id, number);
+create index orders_by_number on orders (number, company_id);
 call protect('orders');
 
 create table order_lines (
@@ -52,7 +52,7 @@ create table order_lines (
   foreign key (company_id, order_id) references orders on delete cascade,
   foreign key (company_id, product_id) references products
 );
-create index order_lines_by_imei on order_lines (company_id, imei) where imei is not null;
+create index order_lines_by_imei on order_lines (imei, company_id) where imei is not null;
 call protect('order_lines');
 
 create table daily_totals (

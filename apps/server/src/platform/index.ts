@@ -6,6 +6,7 @@ export { Database, NO_COMPANY } from './database/database';
 export { anyOf, type Db } from './database/db';
 export { migrate, type Migration } from './database/migrate';
 export * from './database/paging';
+export { statement } from './database/statement';
 export type { CompanyRow, Tables } from './database/tables';
 export { feedArea } from './feed/pull';
 export { buildApp, type HttpOptions } from './http/app';

@@ -38,6 +38,8 @@ const DEFAULT_SETTINGS: Settings = {
   ...(process.platform === 'darwin' && { wal_sync_method: 'fsync_writethrough' }),
   // Compiling a plan takes longer than any of our queries runs.
   jit: 'off',
+  // Prepared plans made while a table was nearly empty last until it is next analysed.
+  autovacuum_naptime: '3s',
   timezone: 'UTC',
   // Failed statements and their details can quote customers' data.
   log_min_error_statement: 'panic',

@@ -1,20 +1,27 @@
 import { addDays, can, dayOf, sum, type Api, type ParsedInputOf } from '@phone-retail/core';
-import { anyOf, type Command, type Work } from '../platform';
+import { anyOf, statement, type Command, type Work } from '../platform';
 import type { OrderRow } from './tables';
 
-export function addToTakings({ db }: Work, order: OrderRow, day: string): void {
-  const { storeId, salespersonId, total } = order;
-  db.send(
-    db
-      .insertInto('dailyTotals')
-      .values({ storeId, day, salespersonId, orders: 1, total })
-      .onConflict((conflict) =>
-        conflict.columns(['companyId', 'storeId', 'day', 'salespersonId']).doUpdateSet((eb) => ({
-          orders: eb('dailyTotals.orders', '+', eb.ref('excluded.orders')),
-          total: eb('dailyTotals.total', '+', eb.ref('excluded.total')),
-        })),
-      ),
-  );
+type Sale = Pick<OrderRow, 'storeId' | 'salespersonId' | 'total'> & { day: string };
+
+const countSale = statement((db, sale: Sale) =>
+  db
+    .insertInto('dailyTotals')
+    .values({ ...sale, orders: 1 })
+    .onConflict((conflict) =>
+      conflict.columns(['companyId', 'storeId', 'day', 'salespersonId']).doUpdateSet((eb) => ({
+        orders: eb('dailyTotals.orders', '+', eb.ref('excluded.orders')),
+        total: eb('dailyTotals.total', '+', eb.ref('excluded.total')),
+      })),
+    ),
+);
+
+export function addToTakings(
+  { db }: Work,
+  { storeId, salespersonId, total }: OrderRow,
+  day: string,
+): void {
+  db.send(countSale(db, { storeId, salespersonId, total, day }));
 }
 
 export async function getTakings(

@@ -1,7 +1,25 @@
-import { newId, type Work } from '../platform';
+import { sql } from 'kysely';
+import { newId, statement, type Work } from '../platform';
 import type { LevelRow, Movement, MovementCause } from './tables';
 
 type LevelChange = Pick<LevelRow, 'productId' | 'storeId'> & Partial<LevelRow>;
+
+const addToLevels = statement((db, { json }: { json: string }) =>
+  db
+    .insertInto('stockLevels')
+    .columns(['productId', 'storeId', 'qty', 'reserved', 'value'])
+    .expression(
+      sql`select * from json_to_recordset(${json})
+        as change ("productId" uuid, "storeId" uuid, qty bigint, reserved bigint, value bigint)`,
+    )
+    .onConflict((conflict) =>
+      conflict.columns(['companyId', 'productId', 'storeId']).doUpdateSet((eb) => ({
+        qty: eb('stockLevels.qty', '+', eb.ref('excluded.qty')),
+        reserved: eb('stockLevels.reserved', '+', eb.ref('excluded.reserved')),
+        value: eb('stockLevels.value', '+', eb.ref('excluded.value')),
+      })),
+    ),
+);
 
 /** Adds to levels, in the order in which everyone locks them. */
 export function incrementLevels(work: Work, changes: readonly LevelChange[]): void {
@@ -18,18 +36,7 @@ export function incrementLevels(work: Work, changes: readonly LevelChange[]): vo
   if (byLevel.size === 0) return;
 
   const sorted = [...byLevel].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, level]) => level);
-  work.db.send(
-    work.db
-      .insertInto('stockLevels')
-      .values(sorted)
-      .onConflict((conflict) =>
-        conflict.columns(['companyId', 'productId', 'storeId']).doUpdateSet((eb) => ({
-          qty: eb('stockLevels.qty', '+', eb.ref('excluded.qty')),
-          reserved: eb('stockLevels.reserved', '+', eb.ref('excluded.reserved')),
-          value: eb('stockLevels.value', '+', eb.ref('excluded.value')),
-        })),
-      ),
-  );
+  work.db.send(addToLevels(work.db, { json: JSON.stringify(sorted) }));
 }
 
 /** The only way in which a quantity changes: a ledger entry, and the same increment on its level. */

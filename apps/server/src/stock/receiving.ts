@@ -12,7 +12,7 @@ import { holdProducts, type ProductRow } from '../catalog';
 import { found, newId, type Command, type Work } from '../platform';
 import { moveStock } from './ledger';
 import type { Movement, UnitRow } from './tables';
-import { indexByCode, unitsWithCodes, updateUnits } from './units';
+import { lockUnitsByCode, updateUnits } from './units';
 
 type ReceiptRequest = ParsedInputOf<Api['receiveStock']>;
 type ReceiptLine = Required<ReceiptRequest['lines'][number]>;
@@ -58,9 +58,7 @@ function returningUnit(codes: UnitCodes, productId: string, onFile: Map<string, 
 async function receiveUnits(work: Work, storeId: string, lines: readonly ReceiptLine[]) {
   const allUnits = lines.flatMap((line) => line.units);
   checkCodes(allUnits);
-  const onFile = indexByCode(
-    await unitsWithCodes(work, allUnits.flatMap(codesOf)).forUpdate().execute(),
-  );
+  const onFile = await lockUnitsByCode(work, allUnits.flatMap(codesOf));
 
   const added: UnitRow[] = [];
   const movements: Movement[] = [];

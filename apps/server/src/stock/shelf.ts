@@ -1,6 +1,6 @@
 import { costOfTaking, type Fen } from '@phone-retail/core';
 import type { ProductRow } from '../catalog';
-import { anyOf, type Work } from '../platform';
+import { anyOf, statement, type Work } from '../platform';
 import { incrementLevels, moveStock } from './ledger';
 import type { MovementCause, UnitRow } from './tables';
 import { lockUnits, updateUnits } from './units';
@@ -10,20 +10,23 @@ interface Wanted {
   imei?: string | null | undefined;
 }
 
+const lockedLevels = statement((db, values: { storeId: string; productIds: string[] }) =>
+  db
+    .from('stockLevels')
+    .select(['productId', 'qty', 'reserved', 'value'])
+    .where('storeId', '=', values.storeId)
+    .where('productId', '=', anyOf(values.productIds))
+    .orderBy('productId')
+    .forUpdate(),
+);
+
 /** A store's levels and units for some order's lines, locked until the transaction ends. */
 export async function lockShelf(work: Work, storeId: string, wanted: readonly Wanted[]) {
   const scans = wanted.flatMap((line) => line.imei ?? []);
   const productIds = wanted.map((line) => line.productId);
   const [unitOf, rows] = await Promise.all([
     lockUnits(work, scans),
-    work.db
-      .from('stockLevels')
-      .select(['productId', 'qty', 'reserved', 'value'])
-      .where('storeId', '=', storeId)
-      .where('productId', '=', anyOf(productIds))
-      .orderBy('productId')
-      .forUpdate()
-      .execute(),
+    work.db.all(lockedLevels(work.db, { storeId, productIds })),
   ]);
   const levels = new Map(rows.map((level) => [level.productId, level]));
   const levelOf = (productId: string) => levels.get(productId) ?? { qty: 0, reserved: 0, value: 0 };

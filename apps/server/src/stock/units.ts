@@ -1,9 +1,9 @@
 import { codeSpellings, codesOf } from '@phone-retail/core';
 import { sql } from 'kysely';
-import { anyOf, type Work } from '../platform';
+import { anyOf, statement, type Work } from '../platform';
 import type { UnitRow } from './tables';
 
-export function unitsWithCodes({ db }: Work, codes: readonly string[]) {
+function unitsWithCodes({ db }: Pick<Work, 'db'>, codes: readonly string[]) {
   const ids = db.from('unitCodes').select('unitId').where('code', '=', anyOf(codes));
   return db
     .from('units')
@@ -12,7 +12,7 @@ export function unitsWithCodes({ db }: Work, codes: readonly string[]) {
     .orderBy('id');
 }
 
-export const indexByCode = (units: readonly UnitRow[]): Map<string, UnitRow> =>
+const indexByCode = (units: readonly UnitRow[]): Map<string, UnitRow> =>
   new Map(units.flatMap((unit) => codesOf(unit).map((code) => [code, unit])));
 
 const firstMatch = (units: Map<string, UnitRow>, scanned: string) =>
@@ -25,11 +25,17 @@ export async function findUnit(work: Work, scanned: string): Promise<UnitRow | u
   return firstMatch(indexByCode(units), scanned);
 }
 
+const lockedUnits = statement((db, { codes }: { codes: readonly string[] }) =>
+  unitsWithCodes({ db }, codes).forUpdate(),
+);
+
+/** Locks the units that have any of these codes, and returns them under each of their codes. */
+export const lockUnitsByCode = async ({ db }: Work, codes: readonly string[]) =>
+  indexByCode(codes.length > 0 ? await db.all(lockedUnits(db, { codes })) : []);
+
 /** Locks the units that these scans name, and returns a way to look each one up. */
 export async function lockUnits(work: Work, scans: readonly string[]) {
-  const codes = scans.flatMap(codeSpellings);
-  const units = codes.length > 0 ? await unitsWithCodes(work, codes).forUpdate().execute() : [];
-  const byCode = indexByCode(units);
+  const byCode = await lockUnitsByCode(work, scans.flatMap(codeSpellings));
   return (scanned: string) => firstMatch(byCode, scanned);
 }
 

@@ -6,7 +6,10 @@ import { startPrivateCluster } from '../postgres';
 /** A real PostgreSQL in a temporary folder, which `stop` removes. */
 export async function startScratchCluster() {
   const dataDir = await mkdtemp(join(tmpdir(), 'phone-retail-test-'));
-  const cluster = await startPrivateCluster({ dataDir, settings: { max_connections: 400 } });
+  const cluster = await startPrivateCluster({
+    dataDir,
+    settings: { max_connections: 400, autovacuum_naptime: '10min' },
+  });
   return {
     url: cluster.url,
     binDir: cluster.binDir,

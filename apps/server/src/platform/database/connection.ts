@@ -1,5 +1,5 @@
 import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
-import type pg from 'pg';
+import pg from 'pg';
 import { toCamelCase } from './naming';
 
 // Long statements are bulk inserts, whose text is seldom the same twice.
@@ -15,11 +15,11 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-function toRows<Row>(result: pg.QueryArrayResult): Row[] {
-  const names = result.fields.map((field) => toCamelCase(field.name));
-  return result.rows.map((values) => {
+function toRows<Row>({ fields, rows }: pg.QueryResult<Record<string, unknown>>): Row[] {
+  const columns = fields.map(({ name }) => ({ name, key: toCamelCase(name) }));
+  return rows.map((values) => {
     const row: Record<string, unknown> = {};
-    names.forEach((name, index) => (row[name] = values[index]));
+    for (const { name, key } of columns) row[key] = values[name];
     return row as Row;
   });
 }
@@ -46,7 +46,6 @@ export class PipelinedConnection implements DatabaseConnection {
 
   /** If the statement fails, so does the next one that is awaited, the commit at the latest. */
   send(sql: string, parameters: readonly unknown[] = []): void {
-    this.assertOpen();
     this.run(sql, parameters).catch(() => undefined);
   }
 
@@ -69,14 +68,24 @@ export class PipelinedConnection implements DatabaseConnection {
     if (this.finished) throw new Error('This transaction has ended');
   }
 
-  private async run(text: string, parameters: readonly unknown[]) {
+  private run(text: string, parameters: readonly unknown[]): Promise<pg.QueryResult> {
     this.assertOpen();
-    const values = parameters as unknown[];
-    try {
-      return await this.client.query({ text, values, name: statementName(text), rowMode: 'array' });
-    } catch (error) {
-      this.failure ??= error as Error;
-      throw this.failure;
-    }
+    this.batchWrites();
+    return new Promise((resolve, reject) => {
+      // Given a settings object, pg would make a slow copy of it for every statement.
+      const query = new pg.Query(text, parameters as unknown[], (error, result) => {
+        if (error) reject((this.failure ??= error));
+        else resolve(result);
+      });
+      this.client.query(Object.assign(query, { name: statementName(text) }));
+    });
+  }
+
+  /** All that is sent before the code next waits leaves in one system call. */
+  private batchWrites(): void {
+    const { stream } = this.client.connection;
+    if (stream.writableCorked) return;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
   }
 }

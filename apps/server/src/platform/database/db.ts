@@ -13,13 +13,22 @@ import {
   type UpdateResult,
 } from 'kysely';
 import type { PipelinedConnection } from './connection';
-import { SnakeCaseCompiler } from './naming';
+import { SnakeCaseCompiler, toSnakeCase } from './naming';
 import type { Tables } from './tables';
 
 type Table = keyof Tables;
 
 // One statement takes at most 65,535 parameters.
 const ROWS_PER_INSERT = 1000;
+
+/** Written out here, since building it through Kysely cost a sale more than running it. */
+function insertText(table: string, columns: readonly string[], rowCount: number): string {
+  const names = columns.map((column) => `"${toSnakeCase(column)}"`);
+  const rows = Array.from({ length: rowCount }, (_, row) =>
+    columns.map((_column, index) => `$${row * columns.length + index + 1}`).join(),
+  );
+  return `insert into ${toSnakeCase(table)} (${names.join()}) values (${rows.join('),(')})`;
+}
 
 /** Hands Kysely the one connection, whose transaction `Database` begins and ends. */
 class BorrowedDriver extends DummyDriver {
@@ -72,12 +81,23 @@ export class Db extends Kysely<Tables> {
     this.pipeline.send(compiled.sql, compiled.parameters);
   }
 
-  /** Sends any number of new rows, like `send`. */
+  async all<Row>(query: Compilable<Row>): Promise<Row[]> {
+    return (await this.pipeline.executeQuery<Row>(query.compile())).rows;
+  }
+
+  /** Sends any number of new rows, like `send`. They all have the first one's columns. */
   insert<T extends Table>(table: T, rows: readonly Insertable<Tables[T]>[]): void {
+    const columns = Object.keys(rows[0] ?? {});
     for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-      const batch = rows.slice(start, start + ROWS_PER_INSERT);
-      this.send(this.insertInto(table).values(batch as never));
+      const batch = rows.slice(start, start + ROWS_PER_INSERT) as Record<string, unknown>[];
+      const values = batch.flatMap((row) => columns.map((column) => row[column]));
+      this.pipeline.send(insertText(table, columns, batch.length), values);
     }
+  }
+
+  /** For `statement`, which builds a query before its company is known. */
+  forCompany(companyId: string): Db {
+    return new Db(this.pipeline, companyId);
   }
 
   /** Makes transactions that name the same thing wait for each other, even before it has a row. */

@@ -9,7 +9,7 @@ function memoized(convert: (name: string) => string) {
   };
 }
 
-const toSnakeCase = memoized((name) => name.replace(/[A-Z]/g, (c) => `_${c.toLowerCase()}`));
+export const toSnakeCase = memoized((name) => name.replace(/[A-Z]/g, (c) => `_${c.toLowerCase()}`));
 
 export const toCamelCase = memoized((name) =>
   name.replace(/_[a-z]/g, (pair) => pair.slice(1).toUpperCase()),

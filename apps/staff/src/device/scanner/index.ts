@@ -2,3 +2,4 @@ export { CameraScanner } from './CameraScanner';
 export type { CameraFault } from './camera-settings';
 export { readCodesFromPhoto } from './photo';
 export { useScannerGun } from './useScannerGun';
+export { useLatest } from './useLatest';

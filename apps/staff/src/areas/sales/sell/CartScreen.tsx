@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, formatMoney, isImei, priceCart, sum, type Product } from '@phone-retail/core';
-import { useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { Platform, type TextInput } from 'react-native';
 import { NoProducts } from '@/areas/catalog';
 import { ScanField, useGoodsSamples } from '@/areas/scanning';
 import { till, useApi, useProductSearch, useStock, useWorkplace } from '@/data';
+import { useLatest } from '@/device/scanner';
 import {
   Banner,
   Button,
@@ -40,10 +41,15 @@ export function CartScreen({ entry }: { entry: GoodsEntry }) {
     setQuery('');
     entry.scan(code);
   }
-  function pick(product: Product) {
-    setQuery('');
-    entry.add(product);
-  }
+  // The same function at every render, so that a scan does not redraw the catalogue.
+  const latestEntry = useLatest(entry);
+  const pick = useCallback(
+    (product: Product) => {
+      setQuery('');
+      latestEntry.current.add(product);
+    },
+    [latestEntry],
+  );
   /** Enter takes an exact code first, then the only match. Part of a number is never guessed at. */
   function submit(text: string) {
     const [only] = products;
@@ -107,7 +113,7 @@ export function CartScreen({ entry }: { entry: GoodsEntry }) {
   );
 }
 
-function Catalogue({
+const Catalogue = memo(function Catalogue({
   products,
   onPick,
 }: {
@@ -131,4 +137,4 @@ function Catalogue({
       empty={<NoProducts />}
     />
   );
-}
+});
