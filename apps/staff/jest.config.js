@@ -4,6 +4,7 @@ const PUBLISHED_AS_ES_MODULES = [
   '@anycable',
   'nanoevents',
   'uqr',
+  'uuid',
   '@exodus/bytes',
 ];
 
@@ -14,7 +15,7 @@ function project(platform) {
     preset,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.ts?(x)', '!**/*.node.test.ts'],
-    setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.js', '<rootDir>/src/testing/native-modules.js'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       libraries.replace('(?!(', `(?!(${PUBLISHED_AS_ES_MODULES.join('|')}|`),

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { OfflineStartNotice } from '@/areas/sync';
 import { useCan, useWorkplace } from '@/data';
-import { Button, Screen, Tile, TileGrid, useLayout } from '@/ui';
+import { Button, Screen, Tile, TileGrid } from '@/ui';
 import { FirstSteps } from './FirstSteps';
 import { useMenu } from './menu';
 import { RecentOrders } from './RecentOrders';
@@ -13,10 +13,9 @@ export function HomeScreen() {
   const { store, user } = useWorkplace();
   const canSell = useCan('sales.sell');
   const canSeeSales = useCan('sales.view');
-  const isPhone = useLayout() === 'phone';
   const tiles = useMenu().filter((place) => place.group);
 
-  const sell = canSell && isPhone && (
+  const sell = canSell && (
     <Button
       variant="primary"
       size="large"

@@ -5,7 +5,7 @@ import { SvgPicture } from '@/device/printer';
 import { useColors } from '@/ui';
 
 // A dot is a little under a pixel, so that 58 mm paper fits a small phone.
-const SCALE = 0.78;
+const SCALE = 0.68;
 
 export function SlipPreview({ slip, ref }: { slip: Slip; ref?: Ref<View> }) {
   const { line } = useColors();

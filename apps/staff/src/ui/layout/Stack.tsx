@@ -14,7 +14,7 @@ export interface StackProps extends ViewProps {
 
 export function Stack({
   gap = 'md',
-  padding = 'none',
+  padding,
   align,
   justify,
   grow,
@@ -27,7 +27,8 @@ export function Stack({
     <View
       {...props}
       style={[
-        { gap: space[gap], padding: space[padding], alignItems: align, justifyContent: justify },
+        { gap: space[gap], alignItems: align, justifyContent: justify },
+        padding && { padding: space[padding] },
         grow && { flex: 1 },
         background && { backgroundColor: colors[background] },
         style,

@@ -9,7 +9,7 @@ import {
   type Fen,
   type PaymentMethod,
 } from '@phone-retail/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFailureAdvice, useMethodNames } from '@/areas/payments';
 import { SampleCodes, ScanSheet, usePaymentSamples, Viewfinder } from '@/areas/scanning';
 import { describeProblem, useApi, useOnline } from '@/data';
@@ -23,6 +23,16 @@ import { CashSheet } from './CashSheet';
 const WALLETS = ['wechat', 'alipay'] as const;
 
 const isPaymentCode = (code: string) => walletOf(code) !== null;
+
+/** The cash keys appear where Charge was, and a double tap on that must not book cash. */
+function useHasSettled(): boolean {
+  const [hasSettled, setHasSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasSettled(true), 350);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasSettled;
+}
 
 export function CollectStep() {
   const { t } = useLingui();
@@ -40,6 +50,7 @@ export function CollectStep() {
   const { busy, run } = useAction(refuse);
   const gunField = useScannerGun(takeCode);
 
+  const takesCash = useHasSettled() && !busy;
   const due = ticketDue(ticket);
   const lastFailure = ticket.order?.payments.at(-1)?.failure;
 
@@ -90,7 +101,7 @@ export function CollectStep() {
             icon={index === 0 ? 'banknote' : undefined}
             shortcut={index === 0 ? 'F8' : undefined}
             label={formatMoney(tendered)}
-            disabled={busy}
+            disabled={!takesCash}
             style={{ minWidth: '45%' }}
             onPress={() => takeCash(tendered)}
           />
@@ -100,7 +111,7 @@ export function CollectStep() {
           size="large"
           label={t`Other amount`}
           shortcut="F4"
-          disabled={busy}
+          disabled={!takesCash}
           style={{ minWidth: '45%' }}
           onPress={() => setSheet('cash')}
         />

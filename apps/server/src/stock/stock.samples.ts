@@ -1,0 +1,12 @@
+import { I1 } from '../testing';
+import type { Samples } from '../testing/samples';
+
+export default {
+  listStock: ({ phone }) => ({ productId: phone.id }),
+  listUnits: ({ phone }) => ({ productId: phone.id }),
+  lookUpCode: () => ({ code: I1 }),
+  receiveStock: ({ storeA, film }) => ({
+    storeId: storeA,
+    lines: [{ productId: film.id, qty: 1 }],
+  }),
+} satisfies Samples;
