@@ -1,5 +1,5 @@
 import fastifySwagger from '@fastify/swagger';
-import { LIMITS, Problem } from '@phone-retail/core';
+import { LIMITS, Problem, SECOND } from '@phone-retail/core';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -17,6 +17,8 @@ import type { Services } from '../services';
 import { sendProblem, toProblem } from './errors';
 import { mountRoutes } from './routes';
 import { serveWebApp } from './web-app';
+
+const DRAIN_FOR = 10 * SECOND;
 
 export interface HttpOptions {
   trustProxy?: boolean | string | undefined;
@@ -45,6 +47,20 @@ function acceptEmptyJson(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) => {
     void parse(request, body === '' ? '{}' : String(body), done);
+  });
+}
+
+/** Requests in progress may finish. Their connections, and sockets, would otherwise keep the server up. */
+function hangUpWhenClosing(app: FastifyInstance): void {
+  app.addHook('preClose', (done) => {
+    const sweep = setInterval(() => {
+      app.server.closeIdleConnections();
+      for (const socket of app.websocketServer.clients) socket.terminate();
+    }, 100);
+    const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_FOR);
+    app.server.once('close', () => [sweep, deadline].forEach(clearTimeout));
+    for (const timer of [sweep, deadline]) timer.unref();
+    done();
   });
 }
 
@@ -78,6 +94,7 @@ export async function buildApp(
   });
   acceptEmptyJson(app);
   logRequests(app);
+  hangUpWhenClosing(app);
 
   await app.register(fastifySwagger, {
     openapi: {
