@@ -13,6 +13,7 @@ function project(platform) {
   const [libraries, ...others] = require(`${preset}/jest-preset`).transformIgnorePatterns;
   return {
     preset,
+    displayName: platform,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.ts?(x)', '!**/*.node.test.ts'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js', '<rootDir>/src/testing/native-modules.js'],

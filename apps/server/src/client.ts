@@ -29,7 +29,7 @@ export function createClient(serverUrl: string, token?: () => string): Call {
         ...headers,
       },
     });
-    const reply: unknown = await response.json();
+    const reply = await response.json();
     if (response.ok) return reply as never;
     const { code, ...details } = reply as ProblemBody;
     throw new Problem(code, details);

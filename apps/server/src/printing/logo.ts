@@ -24,12 +24,13 @@ function dither(greys: Uint8Array, width: number, height: number): Dots {
   const black = greys.map((grey, at) => {
     if (grey <= CLEAN_MARGIN) return 1;
     if (grey >= 255 - CLEAN_MARGIN) return 0;
-    const wanted = grey + errors[at]!;
+    const wanted = grey + (errors[at] ?? 0);
     const printed = wanted < 128 ? 0 : 255;
     for (const [right, down, share] of DIFFUSION) {
       const x = (at % width) + right;
       const next = at + down * width + right;
-      if (x >= 0 && x < width && next < errors.length) errors[next]! += (wanted - printed) * share;
+      if (x >= 0 && x < width && next < errors.length)
+        errors[next] = (errors[next] ?? 0) + (wanted - printed) * share;
     }
     return printed === 0 ? 1 : 0;
   });

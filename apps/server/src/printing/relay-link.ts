@@ -1,5 +1,5 @@
 import { SECOND, type PrintStatus } from '@phone-retail/core';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import { parseJson } from '../platform';
 import type { PrintJob } from './direct';
 import { PING_EVERY, ReportMessage } from './relay-protocol';

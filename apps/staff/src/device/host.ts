@@ -14,7 +14,7 @@ export function onWake(wake: () => void): void {
 }
 
 /** Whether the app can start with no network. A phone's always can. */
-export const startsOffline = true;
+export const startsOffline = true as boolean;
 
 export function installForOffline(_onUpdate: (apply: () => void) => void): void {
   // An installed app has all its files already.

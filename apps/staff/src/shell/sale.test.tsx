@@ -1,4 +1,6 @@
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
@@ -30,8 +32,8 @@ beforeAll(async () => {
 });
 afterAll(async () => {
   require('@/data').till.stop();
+  await ask('stop');
   backstage.disconnect();
-  await once(backstage, 'exit');
 });
 
 const sees = (text) => screen.findAllByText(text, {}, PATIENCE);
@@ -40,18 +42,19 @@ const type = async (label, text) =>
 
 async function press(name) {
   const [button] = await screen.findAllByRole('button', { name, disabled: false }, PATIENCE);
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(button);
 }
 
-async function open(initialUrl) {
-  renderRouter('./src/app', { initialUrl });
-  jest.useRealTimers();
-  await act(async () => {});
+/** Not `renderRouter`, whose fake timers would stop the clock of a real conversation with the server. */
+function open(location) {
+  render(<ExpoRoot context={getMockContext('./src/app')} location={location} />);
+  // The server's answers and the cable change the screen at times of their own.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }
 
 async function showCamera(data) {
   const camera = await screen.findByTestId('camera', {}, PATIENCE);
-  await act(async () => fireEvent(camera, 'barcodeScanned', { data }));
+  fireEvent(camera, 'barcodeScanned', { data });
 }
 
 async function scanIntoCart(imei) {
@@ -64,7 +67,7 @@ async function scanIntoCart(imei) {
 }
 
 test('an assistant gives the server address, signs in, scans a phone and is paid by Alipay', async () => {
-  await open('/');
+  open('/');
   await type('服务器地址', setting.url.replace('http://', ''));
   await press('连接');
   await type('公司代码', setting.companyCode);
@@ -82,7 +85,7 @@ test('an assistant gives the server address, signs in, scans a phone and is paid
 });
 
 test('check 11: offline, WeChat Pay is blocked and a cash sale is queued', async () => {
-  await open('/sell');
+  open('/sell');
   isConnected = false;
   await scanIntoCart(setting.imeis[1]);
   await press('微信支付');
@@ -93,7 +96,7 @@ test('check 11: offline, WeChat Pay is blocked and a cash sale is queued', async
 });
 
 test('check 6: the phone prints that sale straight over TCP, and offers Retry while the printer is off', async () => {
-  await open('/sell');
+  open('/sell');
   await press('打印小票');
   await ask('printerOff');
   await press(/^打印$/);
@@ -110,7 +113,7 @@ test('check 6: the phone prints that sale straight over TCP, and offers Retry wh
 });
 
 test('the queued sale is sent when the network is back', async () => {
-  await open('/queue');
+  open('/queue');
   isConnected = true;
   await sees('全部已同步');
   await waitFor(async () => expect(await ask('phonesInStock')).toBe(1), PATIENCE);

@@ -39,10 +39,11 @@ const questions = {
   printed: () => printer.jobs().map(readBack),
   printerOff: printer.switchOff,
   printerOn: printer.switchOn,
+  async stop() {
+    await Promise.all([server.stop(), printer.close()]);
+    await stopCluster();
+  },
 };
 process.on('message', async (question) => process.send({ answer: await questions[question]() }));
-process.on('disconnect', async () => {
-  await Promise.all([server.stop(), printer.close()]);
-  await stopCluster();
-});
+process.on('disconnect', () => process.exit());
 process.send({});

@@ -3,7 +3,7 @@
 
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {
-    const { Database } = await require('sql.js/dist/sql-asm.js')();
+    const { Database } = await require('sql.js/dist/sql-wasm-inline.js')();
     const db = new Database();
     async function getAllAsync(sql, values) {
       const [{ columns, values: rows } = { values: [] }] = db.exec(sql, values);

@@ -16,7 +16,7 @@ export const Bitmap = z
   .refine(
     ({ width, height, rows }) =>
       Math.floor((rows.replace(/={1,2}$/, '').length * 3) / 4) === bytesPerRow(width) * height,
-    { path: ['rows'], message: 'The rows do not match the width and height' },
+    { path: ['rows'], error: 'The rows do not match the width and height' },
   );
 export type Bitmap = z.output<typeof Bitmap>;
 
@@ -24,7 +24,7 @@ export type Bitmap = z.output<typeof Bitmap>;
 export interface Dots {
   width: number;
   height: number;
-  isBlack(x: number, y: number): boolean;
+  isBlack: (x: number, y: number) => boolean;
 }
 
 export function packDots({ width, height, isBlack }: Dots): Uint8Array {
@@ -32,7 +32,8 @@ export function packDots({ width, height, isBlack }: Dots): Uint8Array {
   const bytes = new Uint8Array(stride * height);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
-      if (isBlack(x, y)) bytes[y * stride + (x >> 3)]! |= 0x80 >> (x & 7);
+      const at = y * stride + (x >> 3);
+      if (isBlack(x, y)) bytes[at] = (bytes[at] ?? 0) | (0x80 >> (x & 7));
     }
   }
   return bytes;

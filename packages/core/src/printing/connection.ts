@@ -5,8 +5,7 @@ declare function clearTimeout(timer: unknown): void;
 /** The part of a socket that node:net and react-native-tcp-socket have in common. */
 export interface PrinterSocket {
   on(event: 'data', listener: (data: Uint8Array | string) => void): unknown;
-  on(event: 'error', listener: () => void): unknown;
-  on(event: 'close', listener: () => void): unknown;
+  on(event: 'error' | 'close', listener: () => void): unknown;
   write(data: Uint8Array, encoding: undefined, written: (error?: Error | null) => void): unknown;
   end(): unknown;
   destroy(): unknown;

@@ -52,11 +52,11 @@ export const Slip = z
   .object({ widthMm: PaperWidth, rows: z.array(SlipRow).min(1).max(SLIP_LIMITS.rows) })
   .refine(({ widthMm, rows }) => rows.every((row) => fits(row, widthMm)), {
     path: ['rows'],
-    message: 'A row is wider than the paper',
+    error: 'A row is wider than the paper',
   })
   .refine(({ rows }) => rows.filter((row) => row.kind !== 'text').length <= SLIP_LIMITS.pictures, {
     path: ['rows'],
-    message: `A slip holds at most ${SLIP_LIMITS.pictures} pictures`,
+    error: `A slip holds at most ${SLIP_LIMITS.pictures} pictures`,
   });
 export type Slip = z.output<typeof Slip>;
 

@@ -12,7 +12,9 @@ export async function startPrinterStandIn({ port = 0, pagePort = 0 } = {}) {
   const device = new PrinterDevice(port);
   await device.switchOn();
 
-  const set = (change: Partial<PrinterCondition>) => void Object.assign(device.condition, change);
+  const set = (change: Partial<PrinterCondition>) => {
+    Object.assign(device.condition, change);
+  };
   const buttons = new Map<string | undefined, () => unknown>(
     Object.entries({
       on: () => device.switchOn(),

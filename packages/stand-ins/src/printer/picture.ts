@@ -23,6 +23,10 @@ export function drawJob(bytes: Buffer): string {
 
   for (const { command } of readCommands(bytes)) {
     switch (command.kind) {
+      case 'chinese':
+      case 'cut':
+      case 'status':
+        break;
       case 'reset':
         style = PLAIN;
         break;

@@ -15,7 +15,9 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-function toRows<Row>({ fields, rows }: pg.QueryResult<Record<string, unknown>>): Row[] {
+type RawResult = pg.QueryResult<Record<string, unknown>>;
+
+function toRows<Row>({ fields, rows }: RawResult): Row[] {
   const columns = fields.map(({ name }) => ({ name, key: toCamelCase(name) }));
   return rows.map((values) => {
     const row: Record<string, unknown> = {};
@@ -68,15 +70,19 @@ export class PipelinedConnection implements DatabaseConnection {
     if (this.finished) throw new Error('This transaction has ended');
   }
 
-  private run(text: string, parameters: readonly unknown[]): Promise<pg.QueryResult> {
+  private run(text: string, parameters: readonly unknown[]): Promise<RawResult> {
     this.assertOpen();
     this.batchWrites();
     return new Promise((resolve, reject) => {
       // Given a settings object, pg would make a slow copy of it for every statement.
-      const query = new pg.Query(text, parameters as unknown[], (error, result) => {
-        if (error) reject((this.failure ??= error));
-        else resolve(result);
-      });
+      const query = new pg.Query<Record<string, unknown>>(
+        text,
+        parameters as unknown[],
+        (error, result) => {
+          if (error) reject((this.failure ??= error));
+          else resolve(result);
+        },
+      );
       this.client.query(Object.assign(query, { name: statementName(text) }));
     });
   }

@@ -63,5 +63,5 @@ export function readSelection<From extends keyof Tables, Row>(
     'ids' in selection
       ? query.where(id, '=', anyOf(selection.ids))
       : query.where(id, '>', selection.after).orderBy(id).limit(selection.limit);
-  return selected.execute() as Promise<Row[]>;
+  return selected.execute();
 }

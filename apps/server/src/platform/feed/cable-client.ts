@@ -1,5 +1,5 @@
 import { CHANGES_CHANNEL, Id, isProblem } from '@phone-retail/core';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import * as z from 'zod';
 import { parseJson } from '../json';
 import type { Change } from '../services';

@@ -1,7 +1,6 @@
-import fastifyWebsocket from '@fastify/websocket';
+import fastifyWebsocket, { type WebSocket } from '@fastify/websocket';
 import { SECOND, type Topic } from '@phone-retail/core';
 import type { FastifyInstance } from 'fastify';
-import type { WebSocket } from 'ws';
 import type { Gatekeeper } from '../actor';
 import type { Change, Services } from '../services';
 import { runWork } from '../work';

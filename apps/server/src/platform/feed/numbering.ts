@@ -69,7 +69,9 @@ export function startNumbering(
   }
 
   let sweeping = Promise.resolve();
-  const timer = setInterval(() => (sweeping = sweep().catch(report)), SWEEP_EVERY);
+  const timer = setInterval(() => {
+    sweeping = sweep().catch(report);
+  }, SWEEP_EVERY);
   services.events.on('committed', wake);
   return {
     async stop() {

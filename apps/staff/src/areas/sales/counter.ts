@@ -111,11 +111,16 @@ export class Counter {
   }
 
   async backToCart(): Promise<void> {
-    const ticket = this.handle.read();
+    const { read, dispatch } = this.handle;
     // Only a payment attempt holds goods, and parking the order is what lets them go.
-    if (paymentInDoubt(ticket)) await this.save({ draft: true });
-    else if (ticket.order?.payments.length) await this.save({ draft: true }).catch(ignoreDoubt);
-    await this.handle.dispatch({ type: 'back_to_cart' });
+    let order: Order | null | undefined;
+    if (paymentInDoubt(read())) order = await this.save({ draft: true });
+    else if (read().order?.payments.length)
+      order = await this.save({ draft: true }).catch(ignoreDoubt);
+    // It could not be parked: money has come in after all.
+    await dispatch(
+      order && order.status !== 'draft' ? { type: 'order_heard', order } : { type: 'back_to_cart' },
+    );
   }
 
   async park(): Promise<void> {
@@ -156,7 +161,7 @@ export class Counter {
     const order = draft ? null : await till.account.call(api.getOrder, { orderId });
     const source = draft ?? order;
     if (source?.storeId !== this.workplace.storeId) throw new Problem('forbidden');
-    const cart = await this.cartOf(order ? requestOf(order) : (source as OrderRequest));
+    const cart = await this.cartOf(order ? requestOf(order) : source);
 
     const isLeftOnServer =
       ticket.stage === 'paying' && (ticket.order ?? ticket.queuedSale) !== null;
@@ -218,11 +223,12 @@ export class Counter {
     } catch (error) {
       if (isProblem(error, 'short_stock'))
         return (await confirmShortStock()) ? this.save({ acceptShortStock: true }) : null;
-      // Someone else has closed it. What is in the cart can still be sold, as a new order.
-      if (isProblem(error, 'order_closed'))
+      if (isProblem(error, 'order_closed') && this.handle.read().stage === 'cart') {
+        // Someone else has closed it. What is in the cart can still be sold, as a new order.
         await this.handle.dispatch({ type: 'identified', identity: null });
-      if (isProblem(error, 'order_has_payments'))
+      } else if (isProblem(error, 'order_closed', 'order_has_payments')) {
         return till.account.call(api.getOrder, { orderId });
+      }
       throw error;
     }
   }
@@ -254,6 +260,6 @@ export class Counter {
   }
 }
 
-function ignoreDoubt(error: unknown): void {
+function ignoreDoubt(error: unknown): undefined {
   if (!isInDoubt(error)) throw error;
 }

@@ -5,7 +5,7 @@ import { useScannerGun } from '@/device/scanner';
 import { IconButton, SearchField, Stack, type TextFieldProps } from '@/ui';
 import { SampleCodes } from './SampleCodes';
 import { ScanSheet, type ScanSheetProps } from './ScanSheet';
-import { typedCode } from './typed-code';
+import { STAY_FOCUSED, typedCode } from './typed-code';
 
 export interface ScanFieldProps
   extends
@@ -38,7 +38,7 @@ export function ScanField({
 
   function submit(text: string) {
     // On a phone the gun types into this field, and its next code must replace this one.
-    if (Platform.OS !== 'web') input.current?.setSelection?.(0, text.length);
+    if (Platform.OS !== 'web') input.current?.setSelection(0, text.length);
     const code = typedCode(text);
     if (code) onSubmit(code);
   }
@@ -49,9 +49,7 @@ export function ScanField({
         {...field}
         ref={input}
         onChange={onChangeText}
-        submitBehavior="submit"
-        // react-native-web knows only this older name for keeping the focus.
-        blurOnSubmit={false}
+        {...STAY_FOCUSED}
         onSubmitEditing={(event) => submit(event.nativeEvent.text)}
         trailing={
           <IconButton

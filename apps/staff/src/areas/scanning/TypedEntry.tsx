@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { IconButton, TextField } from '@/ui';
-import { typedCode } from './typed-code';
+import { STAY_FOCUSED, typedCode } from './typed-code';
 
 interface TypedEntryProps {
   onCode: (code: string) => void;
@@ -34,8 +34,7 @@ export function TypedEntry({ onCode, isOnlyWay }: TypedEntryProps) {
       value={text}
       onChange={setText}
       enterKeyHint="done"
-      submitBehavior="submit"
-      blurOnSubmit={false}
+      {...STAY_FOCUSED}
       onSubmitEditing={(event) => submit(event.nativeEvent.text)}
       trailing={
         <IconButton

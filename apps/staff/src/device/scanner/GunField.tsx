@@ -14,7 +14,9 @@ export function GunField({ onCode }: { onCode: (code: string) => void }) {
 
   useEffect(() => {
     const focusCheck = setInterval(() => {
-      if (!TextInput.State.currentlyFocusedInput()) field.current?.focus();
+      // Its type leaves out the null that it gives when nothing has the focus.
+      const focused: unknown = TextInput.State.currentlyFocusedInput();
+      if (!focused) field.current?.focus();
     }, FOCUS_CHECK_MS);
     return () => {
       clearInterval(focusCheck);

@@ -57,6 +57,7 @@ function captureKeys(refuseText: () => void) {
     const mayBeTyped = role === 'first' || role === 'unsure';
     if (mayBeTyped && isWanted && !fieldBeforeScan) heldKeys.hold(event);
 
+    // eslint-disable-next-line @typescript-eslint/no-deprecated -- the only sign that Safari gives
     viaInputMethod ||= event.isComposing || event.key === 'Process' || event.keyCode === 229;
     if (role === 'gun' && isWanted && viaInputMethod) refuseText();
 

@@ -8,6 +8,7 @@ export interface Storage {
   /** All of the edits or none. */
   write(edits: Edit[]): Promise<void>;
   /** Reads a key and makes the edits that follow from it, with no other tab's write in between. */
+  // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- as in `get`, the caller names what it stored
   update<Value>(key: string, decide: (current: Value | undefined) => Edit[]): Promise<void>;
 }
 

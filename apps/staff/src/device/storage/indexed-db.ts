@@ -24,7 +24,7 @@ export function openIndexedDb(name: string): Storage {
       throw error;
     }));
 
-  async function update<Value>(key: string, decide: (current: Value | undefined) => Edit[]) {
+  async function update(key: string, decide: (current: never) => Edit[]) {
     const { store, done } = (await database()).transaction(ENTRIES, 'readwrite', {
       durability: 'strict',
     });
