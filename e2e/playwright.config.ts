@@ -1,6 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM } from './support/chromium';
 
+// Acceptance checks and the tour run at both sizes. The rest run once, to keep the suite short.
+const BOTH_SIZES = /check \d+:|@tour/;
+const ON_A_COMPUTER = /(offline|printing|staff|updating)\.spec|a gun/;
+
 export default defineConfig({
   testDir: '.',
   outputDir: '../test-results',
@@ -21,9 +25,9 @@ export default defineConfig({
   },
   projects: [
     {
-      name: 'phone',
+      name: 'phone', grep: [BOTH_SIZES, /(camera|first-run|selling)\.spec/],
       use: { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true },
     },
-    { name: 'desktop', use: { viewport: { width: 1280, height: 800 } } },
+    { name: 'desktop', grep: [BOTH_SIZES, ON_A_COMPUTER], use: { viewport: { width: 1280, height: 800 } } },
   ],
 });

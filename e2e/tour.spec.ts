@@ -20,8 +20,7 @@ test('@tour every screen opens, fits the width and passes axe', async ({ shop, s
 
   const till = await signedIn(shop.owner);
   for (const path of [...SCREENS.split(' '), `/orders/${paid.id}`, `/receipt/${paid.id}`]) {
-    await till.open(path);
-    await till.synced();
+    await till.open(path).then(() => till.synced());
     await expect(till.text('加载中…')).toHaveCount(0);
     const { violations } = await new AxeBuilder({ page: till.page }).analyze();
     const serious = violations.filter(

@@ -43,3 +43,6 @@ jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
 }));
 jest.mock('./src/device/feedback/output', () => ({ playSound: jest.fn(), vibrate: jest.fn() }));
+
+// React Native's mock of TextInput lacks this method of the real one.
+require('react-native').TextInput.prototype.setSelection = jest.fn();
