@@ -25,9 +25,14 @@ export default defineConfig({
   },
   projects: [
     {
-      name: 'phone', grep: [BOTH_SIZES, /(camera|first-run|selling)\.spec/],
+      name: 'phone',
+      grep: [BOTH_SIZES, /(camera|first-run|returns|selling)\.spec/],
       use: { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true },
     },
-    { name: 'desktop', grep: [BOTH_SIZES, ON_A_COMPUTER], use: { viewport: { width: 1280, height: 800 } } },
+    {
+      name: 'desktop',
+      grep: [BOTH_SIZES, ON_A_COMPUTER],
+      use: { viewport: { width: 1280, height: 800 } },
+    },
   ],
 });

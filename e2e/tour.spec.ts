@@ -4,7 +4,7 @@ import { I1, I2 } from '@phone-retail/server/testing';
 import { expect, test } from './support/fixtures';
 
 const SCREENS =
-  '/ /more /sell /orders /stock /prices /receiving /products /products/new /approvals /flags /queue /account /choose-store /settings /settings/stores /settings/staff /settings/roles /settings/phone /settings/alipay /settings/templates /settings/templates/new /settings/printers';
+  '/ /more /sell /orders /stock /prices /receiving /products /products/new /approvals /flags /refunds /queue /account /choose-store /settings /settings/stores /settings/staff /settings/roles /settings/phone /settings/alipay /settings/templates /settings/templates/new /settings/printers';
 
 test('@tour every screen opens, fits the width and passes axe', async ({ shop, signedIn }) => {
   test.slow();
@@ -19,7 +19,12 @@ test('@tour every screen opens, fits the width and passes axe', async ({ shop, s
   await shop.assistant.call(api.createOrder, sale(I2, { discountPct: 10 }));
 
   const till = await signedIn(shop.owner);
-  for (const path of [...SCREENS.split(' '), `/orders/${paid.id}`, `/receipt/${paid.id}`]) {
+  for (const path of [
+    ...SCREENS.split(' '),
+    `/orders/${paid.id}`,
+    `/receipt/${paid.id}`,
+    `/return/${paid.id}`,
+  ]) {
     await till.open(path).then(() => till.synced());
     await expect(till.text('加载中…')).toHaveCount(0);
     const { violations } = await new AxeBuilder({ page: till.page }).analyze();

@@ -4,6 +4,7 @@ export * from './approvals';
 export * from './catalog';
 export * from './money';
 export * from './payments';
+export * from './returns';
 export * from './sales';
 export * from './scan';
 export * from './stock';

@@ -73,7 +73,7 @@ export const colleagueCollection: Collection<'colleagues'> = {
       ...row,
       hasPin: row.pinHash !== null,
       allStores: can(row, 'stores.all'),
-      approvesDiscounts: can(row, 'discounts.approve'),
+      approves: (['discount', 'refund'] as const).filter((type) => can(row, `${type}s.approve`)),
     }));
   },
 };

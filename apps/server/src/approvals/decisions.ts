@@ -1,6 +1,6 @@
 import { can, Problem, type Approval, type Decision, type Rights } from '@phone-retail/core';
 import { found, type Command } from '../platform';
-import type { ApprovalKinds } from './kinds';
+import type { ApprovalKind, ApprovalKinds } from './kinds';
 import { findApproval } from './requests';
 
 interface Decider extends Rights {
@@ -26,7 +26,7 @@ export async function decide(
   { approvalId, status, note = '' }: Decision & { approvalId: string },
 ): Promise<Approval> {
   const request = await readApproval(command, kinds, approvalId);
-  const kind = kinds[request.type];
+  const kind = kinds[request.type] as ApprovalKind;
   if (!can(decider, kind.decidedWith) || !decider.storeIds.includes(request.storeId)) {
     throw new Problem('forbidden');
   }

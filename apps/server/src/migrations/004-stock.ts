@@ -5,7 +5,8 @@ create table stock_levels (
   store_id uuid,
   qty bigint not null,
   reserved bigint not null,
-  -- The cost of all that is in stock.
+  faulty bigint not null,
+  -- The cost of all that can be sold.
   value bigint not null,
   primary key (company_id, product_id, store_id),
   foreign key (company_id, product_id) references products,
@@ -52,6 +53,7 @@ create table stock_movements (
   unit_id uuid,
   qty bigint not null,
   value bigint not null,
+  faulty boolean not null,
   reason text not null,
   ref_id uuid not null,
   happened_at timestamptz not null,

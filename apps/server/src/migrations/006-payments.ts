@@ -29,6 +29,9 @@ create table payments (
   account_id uuid,
   trade_no text,
   provider_ref text,
+  reference text,
+  -- On a payout: the payment whose money it gives back.
+  reverses uuid,
   taken_by uuid not null,
   at timestamptz not null,
   primary key (id, company_id),
@@ -38,6 +41,7 @@ create index payments_of_subject on payments (subject_id, company_id);
 create unique index payments_by_trade_no on payments (trade_no, company_id)
   where trade_no is not null;
 create index payments_unresolved on payments (company_id, at) where status = 'pending' or cancelling;
+create index payouts_of_payment on payments (reverses, company_id) where reverses is not null;
 call protect('payments', 'select, insert, update');
 
 create table money_entries (

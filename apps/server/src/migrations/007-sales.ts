@@ -62,6 +62,7 @@ create table daily_totals (
   salesperson_id uuid,
   orders bigint not null,
   total bigint not null,
+  refunded bigint not null,
   primary key (company_id, store_id, day, salesperson_id)
 ) with (fillfactor = 80);
 call protect('daily_totals');

@@ -7,6 +7,7 @@ import approvals from './005-approvals';
 import payments from './006-payments';
 import sales from './007-sales';
 import printing from './008-printing';
+import returns from './009-returns';
 
 export const migrations: Migration[] = [
   { name: '001-platform', sql: platform },
@@ -17,4 +18,5 @@ export const migrations: Migration[] = [
   { name: '006-payments', sql: payments },
   { name: '007-sales', sql: sales },
   { name: '008-printing', sql: printing },
+  { name: '009-returns', sql: returns },
 ];

@@ -9,7 +9,7 @@ import {
   recordAttempt,
   type PaymentContext,
 } from './records';
-import type { PaymentRow, SubjectType } from './tables';
+import type { PaymentRow } from './tables';
 
 /** What this area is told about the things that get paid for. It knows nothing else of them. */
 export interface PaymentSubject {
@@ -41,7 +41,7 @@ export class Attempts {
     run: (services, companyId, paymentId) => this.watch({ services, companyId, paymentId }),
   };
 
-  constructor(private readonly subjects: Record<SubjectType, PaymentSubject>) {}
+  constructor(private readonly subject: PaymentSubject) {}
 
   /** Stores an attempt. Call the `charge` that comes back once the transaction has committed. */
   async open(work: Work, context: PaymentContext, asked: NewPayment, description: string) {
@@ -75,8 +75,8 @@ export class Attempts {
   /** Records an event, with the money that it moves, and tells the payment's subject. */
   apply({ services, companyId, paymentId }: AttemptRef, event: AttemptEvent): Promise<PaymentRow> {
     return runWork(services, companyId, async (work) => {
-      const { subjectType, subjectId } = await loadPayment(work, paymentId);
-      const subject = this.subjects[subjectType];
+      const { subjectId } = await loadPayment(work, paymentId);
+      const { subject } = this;
       await subject.lock(work, subjectId);
 
       const before = await loadPayment(work, paymentId);
@@ -104,6 +104,7 @@ export class Attempts {
       const unresolved = await work.db
         .from('payments')
         .select('id')
+        .where('direction', '=', 'in')
         .where(sql<boolean>`(status = 'pending' or cancelling)`)
         .execute();
       for (const payment of unresolved) this.watchAfter(work, payment, 0);

@@ -1,13 +1,15 @@
-import { api } from '@phone-retail/core';
+import { api, Problem } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { FollowUp, handle, noRows, type Area } from '../platform';
 import type { Attempts } from './attempts';
 import { listAccounts, saveAlipayAccount } from './merchant-accounts';
 import { serveNotifications } from './notifications';
+import type { Payouts } from './payouts';
 import { loadPayment } from './records';
 
 export { Attempts, type PaymentSubject } from './attempts';
-export { findPayments, paymentsFor, recordCash, type PaymentContext } from './records';
+export { Payouts } from './payouts';
+export { findPayments, paymentsFor, recordInHand, type PaymentContext } from './records';
 export type { PaymentRow } from './tables';
 
 const moneyMatchesPayments = noRows(
@@ -15,7 +17,8 @@ const moneyMatchesPayments = noRows(
   sql`
     select payment_id, sum(amount) as amount_over
     from (
-      select id as payment_id, amount from payments where status = 'paid'
+      select id as payment_id, case direction when 'in' then amount else -amount end as amount
+      from payments where status = 'paid'
       union all
       select payment_id, -amount from money_entries
     ) entries
@@ -23,19 +26,20 @@ const moneyMatchesPayments = noRows(
     having sum(amount) <> 0`,
 );
 
-export const paymentsArea = (attempts: Attempts): Area => ({
+export const paymentsArea = (attempts: Attempts, payouts: Payouts): Area => ({
   handlers: [
     handle(api.listPaymentAccounts, listAccounts),
     handle(api.saveAlipayAccount, saveAlipayAccount),
     handle(api.cancelPayment, async (command, { paymentId }) => {
       const payment = await loadPayment(command, paymentId);
       command.stores.require(payment.storeId);
+      if (payment.direction !== 'in') throw new Problem('not_found');
       const { services, companyId } = command;
       return new FollowUp(payment, () => attempts.cancel({ services, companyId, paymentId }));
     }),
   ],
-  jobs: [attempts.watchJob],
-  recoveries: [attempts.resumeWatching],
+  jobs: [attempts.watchJob, payouts.job],
+  recoveries: [attempts.resumeWatching, payouts.resumeSending],
   checks: [moneyMatchesPayments],
   webhooks: (app, services) => serveNotifications(app, services, attempts),
 });

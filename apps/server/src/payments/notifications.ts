@@ -23,6 +23,7 @@ export async function serveNotifications(
         .from('payments')
         .selectAll()
         .where('tradeNo', '=', body.out_trade_no)
+        .where('direction', '=', 'in')
         .executeTakeFirst();
       if (!payment) return null;
       const { gateway } = await providerSide(work, payment);

@@ -51,15 +51,20 @@ function newPayment(context: PaymentContext, { id, method, amount }: NewPayment)
     accountId: null,
     tradeNo: null,
     providerRef: null,
+    reference: null,
+    reverses: null,
   };
 }
 
 /** Records money that is already in hand. */
-export function recordCash(work: Work, context: PaymentContext, asked: NewPayment): PaymentRow {
-  const tendered = asked.tendered ?? asked.amount;
-  if (tendered < asked.amount) throw new Problem('tendered_too_little');
+export function recordInHand(work: Work, context: PaymentContext, asked: NewPayment): PaymentRow {
+  const { method, amount, tendered = amount, reference = null } = asked;
+  if (tendered < amount) throw new Problem('tendered_too_little');
+  if (method === 'outside' && !reference)
+    throw new Problem('invalid_input', { field: 'reference' });
 
-  const payment: PaymentRow = { ...newPayment(context, asked), status: 'paid', tendered };
+  const details = method === 'cash' ? { tendered } : { reference };
+  const payment: PaymentRow = { ...newPayment(context, asked), ...details, status: 'paid' };
   work.db.insert('payments', [payment]);
   postMoney(work, payment, payment.amount, payment.at);
   return payment;

@@ -1,13 +1,13 @@
 import type { Fen, Payment, PaymentAccount, PaymentMethod } from '@phone-retail/core';
 import type { CompanyRow } from '../platform';
 
-export type SubjectType = 'order';
-
 export interface PaymentRow extends Payment {
-  subjectType: SubjectType;
+  subjectType: 'order' | 'refund';
   subjectId: string;
   storeId: string;
-  direction: 'in';
+  direction: 'in' | 'out';
+  /** On a payout: the payment whose money it gives back. */
+  reverses: string | null;
   /** These two are set on an attempt that goes to a provider. */
   accountId: string | null;
   tradeNo: string | null;

@@ -11,6 +11,11 @@ export type DeclineReason =
 
 export type CancelOutcome = { status: 'cancelled'; moneyReturned: boolean } | { status: 'unknown' };
 
+export type RefundOutcome =
+  | { status: 'paid' }
+  | { status: 'failed'; reason: 'merchant_balance' | 'refund_refused' }
+  | { status: 'unknown' };
+
 /** One merchant's account with one provider. No method throws: any doubt is an unknown outcome. */
 export interface PaymentGateway {
   charge(attempt: {
@@ -22,6 +27,8 @@ export interface PaymentGateway {
   }): Promise<ChargeOutcome>;
   query(tradeNo: string): Promise<ChargeOutcome>;
   cancel(tradeNo: string): Promise<CancelOutcome>;
+  /** Pays at most once for a `refundNo`, however often it is called. */
+  refund(refund: { tradeNo: string; refundNo: string; amount: Fen }): Promise<RefundOutcome>;
   /** Null unless the provider signed it for this merchant. */
   readNotification(
     fields: Record<string, string>,

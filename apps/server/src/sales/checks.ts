@@ -19,6 +19,8 @@ export const salesChecks = [
       ) money using (id)
       where case status
         when 'paid' then paid is distinct from total
+        when 'refunded' then paid is distinct from total
+        when 'void' then false -- The returns' checks answer for these.
         when 'awaiting_payment' then paid >= total
         else paid is not null
       end`,

@@ -68,12 +68,17 @@ export async function saveOrder(command: Command, input: OrderSubmission & { ord
   return order;
 }
 
-function abandon(work: Work, order: OpenedOrder): void {
-  assertEditable(order);
+/** For returns, which gives back the parts that were paid. */
+export function voidPartPaid(work: Work, order: OpenedOrder): void {
   releaseGoods(work, order);
   dropApproval(work, order);
   order.status = 'void';
   storeOrder(work, order);
+}
+
+function abandon(work: Work, order: OpenedOrder): void {
+  assertEditable(order);
+  voidPartPaid(work, order);
 }
 
 export async function voidOrder(command: Command, { orderId }: { orderId: string }) {

@@ -46,6 +46,23 @@ export function raiseFlags(work: Work, order: OpenedOrder, concerns: readonly Co
   for (const flag of flags) work.changed('flags', flag.id, flag.storeId);
 }
 
+export function closeFlagsOf(
+  work: Work,
+  order: OpenedOrder,
+  lineId: string,
+  settledBy: string,
+): void {
+  work.db.send(
+    work.db
+      .update('flags')
+      .set({ settledBy, settledAt: work.now })
+      .where('orderId', '=', order.id)
+      .where('lineId', '=', lineId)
+      .where('settledAt', 'is', null),
+  );
+  work.changed('flags', order.id, order.storeId);
+}
+
 const describe = (flag: FlagRow, order: OpenedOrder): Flag => ({
   ...flag,
   orderNumber: order.number,

@@ -11,7 +11,11 @@ import { getTakings } from './takings';
 import { uploadDraft, uploadSale } from './uploads';
 
 export { discountApproval } from './discount-approval';
+export { voidPartPaid } from './editing';
+export { closeFlagsOf } from './flags';
+export { lockOrder, lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
 export { orderPayments } from './paying';
+export { deductFromTakings } from './takings';
 
 export const salesArea = (attempts: Attempts): Area => ({
   handlers: [

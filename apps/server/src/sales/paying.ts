@@ -1,5 +1,6 @@
 import {
   amountDue,
+  isInHand,
   pendingPayment,
   Problem,
   sum,
@@ -7,8 +8,9 @@ import {
   type NewPayment,
   type ParsedInputOf,
 } from '@phone-retail/core';
-import { recordCash, type Attempts, type PaymentContext, type PaymentSubject } from '../payments';
-import { FollowUp, found, newId, runWork, type Command, type Work } from '../platform';
+import { recordInHand, type Attempts, type PaymentContext, type PaymentSubject } from '../payments';
+import { FollowUp, found, newId, runWork, type Command } from '../platform';
+import { companyTimeZone } from './takings';
 import { completeSale } from './complete';
 import { submitOrder } from './editing';
 import { bindLines, lockGoods, refuseViolations, type Goods } from './goods';
@@ -23,11 +25,11 @@ export const paymentContextOf = (order: OpenedOrder, at: string): PaymentContext
   at,
 });
 
-const isCash = (payment: NewPayment) => payment.method === 'cash';
+const needsNoProvider = (payment: NewPayment) => isInHand(payment.method);
 
 function assertPayable(order: OpenedOrder, payments: readonly NewPayment[]): void {
   if (order.status !== 'awaiting_payment') throw new Problem('order_not_payable');
-  const attempts = payments.filter((payment) => !isCash(payment));
+  const attempts = payments.filter((payment) => !needsNoProvider(payment));
   if (pendingPayment(order.payments) || attempts.length > 1) throw new Problem('payment_pending');
 
   const due = amountDue(order);
@@ -45,10 +47,10 @@ async function takePayments(
   const { actor, now, services, companyId } = command;
   order.staffId = actor.userId;
   const context = paymentContextOf(order, now);
-  for (const cash of payments.filter(isCash))
-    order.payments.push(recordCash(command, context, cash));
+  for (const money of payments.filter(needsNoProvider))
+    order.payments.push(recordInHand(command, context, money));
 
-  const scanned = payments.find((payment) => !isCash(payment));
+  const scanned = payments.find((payment) => !needsNoProvider(payment));
   const attempt = scanned && (await attempts.open(command, context, scanned, describe(order)));
   if (attempt) order.payments.push(attempt.payment);
 
@@ -102,10 +104,6 @@ export async function payOrder(
   refuseViolations(order, goods);
   bindLines(order, goods);
   return takePayments(command, attempts, { order, goods }, [payment]);
-}
-
-async function companyTimeZone({ db }: Work): Promise<string> {
-  return (await db.from('companies').select('timeZone').executeTakeFirstOrThrow()).timeZone;
 }
 
 export const orderPayments: PaymentSubject = {

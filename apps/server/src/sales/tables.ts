@@ -25,6 +25,7 @@ declare module '../platform/database/tables' {
       salespersonId: string;
       orders: number;
       total: Fen;
+      refunded: Fen;
     };
     flags: CompanyRow &
       Pick<

@@ -1,27 +1,51 @@
-import { addDays, can, dayOf, sum, type Api, type ParsedInputOf } from '@phone-retail/core';
-import { anyOf, statement, type Command, type Work } from '../platform';
+import {
+  addDays,
+  can,
+  dayOf,
+  sum,
+  type Api,
+  type Fen,
+  type ParsedInputOf,
+} from '@phone-retail/core';
+import { anyOf, statement, type Command, type Tables, type Work } from '../platform';
 import type { OrderRow } from './tables';
 
-type Sale = Pick<OrderRow, 'storeId' | 'salespersonId' | 'total'> & { day: string };
+type Increment = Omit<Tables['dailyTotals'], 'companyId'>;
 
-const countSale = statement((db, sale: Sale) =>
+const addToDay = statement((db, increment: Increment) =>
   db
     .insertInto('dailyTotals')
-    .values({ ...sale, orders: 1 })
+    .values(increment)
     .onConflict((conflict) =>
       conflict.columns(['companyId', 'storeId', 'day', 'salespersonId']).doUpdateSet((eb) => ({
         orders: eb('dailyTotals.orders', '+', eb.ref('excluded.orders')),
         total: eb('dailyTotals.total', '+', eb.ref('excluded.total')),
+        refunded: eb('dailyTotals.refunded', '+', eb.ref('excluded.refunded')),
       })),
     ),
 );
+
+export async function companyTimeZone({ db }: Work): Promise<string> {
+  return (await db.from('companies').select('timeZone').executeTakeFirstOrThrow()).timeZone;
+}
 
 export function addToTakings(
   { db }: Work,
   { storeId, salespersonId, total }: OrderRow,
   day: string,
 ): void {
-  db.send(countSale(db, { storeId, salespersonId, total, day }));
+  db.send(addToDay(db, { storeId, salespersonId, day, orders: 1, total, refunded: 0 }));
+}
+
+/** A refund counts on its own day, so that no closed day changes. */
+export async function deductFromTakings(
+  work: Work,
+  { id, storeId, salespersonId }: OrderRow,
+  refunded: Fen,
+): Promise<void> {
+  const day = dayOf(work.now, await companyTimeZone(work));
+  work.db.send(addToDay(work.db, { storeId, salespersonId, day, orders: 0, total: 0, refunded }));
+  work.changed('orders', id, storeId);
 }
 
 export async function getTakings(
@@ -33,7 +57,7 @@ export async function getTakings(
   const wholeStore = can(actor, 'sales.takings');
   const rows = await db
     .from('dailyTotals')
-    .select(['day', 'orders', 'total'])
+    .select(['day', 'orders', 'total', 'refunded'])
     .where('storeId', '=', input.storeId)
     .where('day', '=', anyOf([day, dayBefore]))
     .$if(!wholeStore, (query) => query.where('salespersonId', '=', actor.userId))
@@ -44,6 +68,7 @@ export async function getTakings(
     return {
       orders: sum(ofDay.map((row) => row.orders)),
       total: sum(ofDay.map((row) => row.total)),
+      refunded: sum(ofDay.map((row) => row.refunded)),
     };
   }
   return { day, wholeStore, ...takingsOn(day), dayBefore: takingsOn(dayBefore) };

@@ -12,7 +12,7 @@ import {
 } from '@phone-retail/core';
 import { hasSignedInOn, loadStaffMember } from '../accounts';
 import { createProduct, holdProducts } from '../catalog';
-import { findPayments, recordCash } from '../payments';
+import { findPayments, recordInHand } from '../payments';
 import { newId, type Command, type DeviceActor, type Work } from '../platform';
 import { completeSale } from './complete';
 import { composeOrder } from './compose';
@@ -101,7 +101,7 @@ export async function uploadSale(upload: Upload, sale: QueuedSale) {
   order.deviceTime = new Date(sale.deviceTime).toISOString();
   order.createdAt = earlier?.createdAt ?? paidAt;
   for (const cash of unbooked)
-    order.payments.push(recordCash(upload, paymentContextOf(order, paidAt), cash));
+    order.payments.push(recordInHand(upload, paymentContextOf(order, paidAt), cash));
   if (amountDue(order) !== 0) throw new Problem('payment_mismatch');
 
   const concerns: Concern[] = [];

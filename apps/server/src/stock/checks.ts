@@ -5,14 +5,16 @@ export const stockChecks = [
   noRows(
     'A stock level differs from its movements',
     sql`
-      select product_id, store_id, sum(qty) as qty_over, sum(value) as value_over
+      select product_id, store_id, sum(qty) as qty_over, sum(value) as value_over, sum(faulty) as faulty_over
       from (
-        select product_id, store_id, qty, value from stock_levels
+        select product_id, store_id, qty, value, faulty from stock_levels
         union all
-        select product_id, store_id, -qty, -value from stock_movements
+        select product_id, store_id, -qty, -value, 0 from stock_movements where not faulty
+        union all
+        select product_id, store_id, 0, 0, -qty from stock_movements where faulty
       ) entries
       group by product_id, store_id
-      having sum(qty) <> 0 or sum(value) <> 0`,
+      having sum(qty) <> 0 or sum(value) <> 0 or sum(faulty) <> 0`,
   ),
   noRows(
     'A stock level differs from its units in stock',
@@ -32,7 +34,7 @@ export const stockChecks = [
     sql`
       select unit_id, store_id, sum(qty) as qty_over
       from (
-        select id as unit_id, store_id, 1 as qty from units where status = 'in_stock'
+        select id as unit_id, store_id, 1 as qty from units where status <> 'sold'
         union all
         select unit_id, store_id, -qty from stock_movements where unit_id is not null
       ) entries

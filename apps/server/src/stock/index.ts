@@ -4,7 +4,15 @@ import { stockChecks } from './checks';
 import { listStock, listUnits, lookUpCode, stockCollection, unitCollection } from './lookups';
 import { receiveStock } from './receiving';
 
-export { handOver, lockShelf, release, reserve, type Shelf, type StockItem } from './shelf';
+export {
+  handOver,
+  lockShelf,
+  release,
+  reserve,
+  takeBack,
+  type Shelf,
+  type StockItem,
+} from './shelf';
 export type { UnitRow } from './tables';
 export { findUnit, lockUnits } from './units';
 

@@ -7,15 +7,16 @@ type LevelChange = Pick<LevelRow, 'productId' | 'storeId'> & Partial<LevelRow>;
 const addToLevels = statement((db, { json }: { json: string }) =>
   db
     .insertInto('stockLevels')
-    .columns(['productId', 'storeId', 'qty', 'reserved', 'value'])
+    .columns(['productId', 'storeId', 'qty', 'reserved', 'faulty', 'value'])
     .expression(
       sql`select * from json_to_recordset(${json})
-        as change ("productId" uuid, "storeId" uuid, qty bigint, reserved bigint, value bigint)`,
+        as change ("productId" uuid, "storeId" uuid, qty bigint, reserved bigint, faulty bigint, value bigint)`,
     )
     .onConflict((conflict) =>
       conflict.columns(['companyId', 'productId', 'storeId']).doUpdateSet((eb) => ({
         qty: eb('stockLevels.qty', '+', eb.ref('excluded.qty')),
         reserved: eb('stockLevels.reserved', '+', eb.ref('excluded.reserved')),
+        faulty: eb('stockLevels.faulty', '+', eb.ref('excluded.faulty')),
         value: eb('stockLevels.value', '+', eb.ref('excluded.value')),
       })),
     ),
@@ -24,11 +25,19 @@ const addToLevels = statement((db, { json }: { json: string }) =>
 /** Adds to levels, in the order in which everyone locks them. */
 export function incrementLevels(work: Work, changes: readonly LevelChange[]): void {
   const byLevel = new Map<string, LevelRow>();
-  for (const { productId, storeId, qty = 0, reserved = 0, value = 0 } of changes) {
+  for (const { productId, storeId, qty = 0, reserved = 0, faulty = 0, value = 0 } of changes) {
     const key = productId + storeId;
-    const sum = byLevel.get(key) ?? { productId, storeId, qty: 0, reserved: 0, value: 0 };
+    const sum = byLevel.get(key) ?? {
+      productId,
+      storeId,
+      qty: 0,
+      reserved: 0,
+      faulty: 0,
+      value: 0,
+    };
     sum.qty += qty;
     sum.reserved += reserved;
+    sum.faulty += faulty;
     sum.value += value;
     byLevel.set(key, sum);
     work.changed('stock', productId);
@@ -43,7 +52,18 @@ export function incrementLevels(work: Work, changes: readonly LevelChange[]): vo
 export function moveStock(work: Work, cause: MovementCause, movements: readonly Movement[]): void {
   work.db.insert(
     'stockMovements',
-    movements.map((movement) => ({ id: newId(), ...movement, ...cause, recordedAt: work.now })),
+    movements.map((movement) => ({
+      id: newId(),
+      faulty: false,
+      ...movement,
+      ...cause,
+      recordedAt: work.now,
+    })),
   );
-  incrementLevels(work, movements);
+  incrementLevels(
+    work,
+    movements.map(({ productId, storeId, qty, value, faulty }) =>
+      faulty ? { productId, storeId, faulty: qty } : { productId, storeId, qty, value },
+    ),
+  );
 }

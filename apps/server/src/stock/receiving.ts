@@ -47,7 +47,7 @@ function returningUnit(codes: UnitCodes, productId: string, onFile: Map<string, 
   const subject = codesOf(codes).find((code) => onFile.has(code));
   const unit = onFile.get(subject ?? '');
   if (!unit) return undefined;
-  if (unit.status === 'in_stock') throw new Problem('unit_already_in_stock', { subject });
+  if (unit.status !== 'sold') throw new Problem('unit_already_in_stock', { subject });
   if (unit.productId !== productId) throw new Problem('unit_wrong_product', { subject });
   if (codesOf(codes).some((code) => onFile.get(code) !== unit)) {
     throw new Problem('unit_codes_conflict', { subject });

@@ -1,4 +1,4 @@
-import { costOfTaking, type Fen } from '@phone-retail/core';
+import { codesOf, costOfTaking, Problem, type Fen } from '@phone-retail/core';
 import type { ProductRow } from '../catalog';
 import { anyOf, statement, type Work } from '../platform';
 import { incrementLevels, moveStock } from './ledger';
@@ -87,5 +87,33 @@ export function handOver(
     work,
     { reason: 'sale', ...sale },
     items.map(({ cost, qty, ...item }) => ({ ...item, qty: -qty, value: -cost })),
+  );
+}
+
+/** Puts returned goods back, as sellable or as faulty. */
+export async function takeBack(
+  work: Work,
+  refId: string,
+  items: readonly (StockItem & { cost: Fen; faulty: boolean })[],
+): Promise<void> {
+  const unitIds = items.flatMap(({ unitId }) => unitId ?? []);
+  const units = await work.db
+    .from('units')
+    .selectAll()
+    .where('id', '=', anyOf(unitIds))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  const isBack = units.find(({ status }) => status !== 'sold');
+  if (isBack) throw new Problem('unit_already_in_stock', { subject: codesOf(isBack)[0] });
+
+  for (const item of items) {
+    const { storeId, cost, faulty } = item;
+    updateUnitsOf(work, [item], { storeId, cost, status: faulty ? 'faulty' : 'in_stock' });
+  }
+  moveStock(
+    work,
+    { reason: 'return', refId, happenedAt: work.now },
+    items.map(({ cost, ...item }) => ({ ...item, value: cost })),
   );
 }

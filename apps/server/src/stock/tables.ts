@@ -8,6 +8,7 @@ export interface LevelRow {
   storeId: string;
   qty: number;
   reserved: number;
+  faulty: number;
   value: Fen;
 }
 
@@ -18,11 +19,13 @@ export interface Movement {
   unitId: string | null;
   qty: number;
   value: Fen;
+  /** It counts toward the faulty goods rather than those that can be sold. */
+  faulty?: boolean;
 }
 
 export interface MovementCause {
-  reason: 'receipt' | 'sale';
-  /** The receipt or order. */
+  reason: 'receipt' | 'sale' | 'return';
+  /** The receipt, order or refund. */
   refId: string;
   happenedAt: string;
 }

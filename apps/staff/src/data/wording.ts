@@ -55,6 +55,7 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   unit_unknown: msg`This IMEI is not in stock. Receive it first.`,
   unit_wrong_product: msg`This IMEI belongs to another product.`,
   unit_sold: msg`This phone has been sold. Take another.`,
+  unit_faulty: msg`This phone came back faulty and cannot be sold. Take another.`,
   unit_elsewhere: msg`This phone is in another store's stock. Take another.`,
   unit_reserved: msg`Another order is being paid for this phone. Take another.`,
   short_stock: msg`There is not enough in stock.`,
@@ -71,6 +72,9 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   payment_code_invalid: msg`That is not a payment code. Ask the customer to show their payment code.`,
   provider_not_set_up: msg`This way to pay is not set up. Use another, or ask the owner to set it up.`,
   provider_key_invalid: msg`This key cannot be used. Copy it again from the provider.`,
+
+  already_returned: msg`This has been returned already, or a return is waiting for approval.`,
+  order_not_refundable: msg`This order has nothing to refund in that way. Check its status.`,
 
   logo_too_large: msg`The picture is too large. Use one under 5 MB and 25 megapixels.`,
   logo_not_an_image: msg`That file is not a picture. Use a PNG, JPEG or WebP.`,

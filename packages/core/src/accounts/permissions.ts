@@ -5,6 +5,8 @@ export const PERMISSIONS = [
   'sales.takings',
   /** Deciding requests within the role's own limit, and selling under a floor price. */
   'discounts.approve',
+  /** Deciding requests for a refund, and refunding without one. */
+  'refunds.approve',
   'flags.settle',
   'stock.view',
   'stock.receive',
@@ -39,6 +41,7 @@ const MANAGER: Permission[] = [
   ...ASSISTANT,
   'sales.takings',
   'discounts.approve',
+  'refunds.approve',
   'flags.settle',
   'stock.receive',
   'cost.view',

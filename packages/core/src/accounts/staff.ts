@@ -45,7 +45,8 @@ export const Colleague = z.object({
   allStores: z.boolean(),
   active: z.boolean(),
   hasPin: z.boolean(),
-  approvesDiscounts: z.boolean(),
+  /** The types of request that they decide. */
+  approves: z.array(z.enum(['discount', 'refund'])),
 });
 export type Colleague = z.output<typeof Colleague>;
 

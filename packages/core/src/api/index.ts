@@ -4,6 +4,7 @@ import { approvalRoutes } from '../approvals/api';
 import { catalogRoutes } from '../catalog/api';
 import { paymentRoutes } from '../payments/api';
 import { printingRoutes } from '../printing/api';
+import { returnRoutes } from '../returns/api';
 import { salesRoutes } from '../sales/api';
 import { stockRoutes } from '../stock/api';
 import { syncRoutes } from '../sync/api';
@@ -17,6 +18,7 @@ export const api = {
   ...approvalRoutes,
   ...paymentRoutes,
   ...salesRoutes,
+  ...returnRoutes,
   ...printingRoutes,
   ...syncRoutes,
 };

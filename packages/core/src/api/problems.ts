@@ -55,6 +55,7 @@ export const PROBLEM_STATUS = {
   unit_unknown: 409,
   unit_wrong_product: 409,
   unit_sold: 409,
+  unit_faulty: 409,
   unit_elsewhere: 409,
   unit_reserved: 409,
   short_stock: 409,
@@ -72,6 +73,10 @@ export const PROBLEM_STATUS = {
   payment_code_invalid: 422,
   provider_not_set_up: 409,
   provider_key_invalid: 422,
+
+  // Returns
+  already_returned: 409,
+  order_not_refundable: 409,
 
   // Printing
   logo_too_large: 413,

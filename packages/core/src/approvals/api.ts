@@ -2,10 +2,11 @@ import * as z from 'zod';
 import { PinProof } from '../accounts/sessions';
 import { Id, Instant, PageQuery, pageOf, text } from '../api/fields';
 import { route } from '../api/route';
+import { RefundRequest } from '../returns/refund';
 import { DiscountRequest } from '../sales/discounts';
 
 /** What is asked for, as it stood when it was asked. Each type of approval adds its shape here. */
-export const ApprovalDetail = z.discriminatedUnion('type', [DiscountRequest]);
+export const ApprovalDetail = z.discriminatedUnion('type', [DiscountRequest, RefundRequest]);
 export type ApprovalDetail = z.output<typeof ApprovalDetail>;
 export type ApprovalType = ApprovalDetail['type'];
 
@@ -13,7 +14,7 @@ export const ApprovalStatus = z.enum(['pending', 'approved', 'rejected', 'withdr
 
 export const Approval = z.object({
   id: Id,
-  type: z.enum(['discount']),
+  type: z.enum(['discount', 'refund']),
   refId: Id,
   storeId: Id,
   requesterId: Id,

@@ -3,8 +3,19 @@ import { Amount, Code, Done, Id, Instant, pageOf, requiredText } from '../api/fi
 import { route } from '../api/route';
 import { secret } from '../api/visibility';
 
-export const PaymentMethod = z.enum(['cash', 'alipay', 'wechat']);
+/** `outside` is money taken past this system: the shop's own QR code, a card terminal, a transfer. */
+export const InHandMethod = z.enum(['cash', 'outside']);
+export type InHandMethod = z.output<typeof InHandMethod>;
+
+export const PaymentMethod = z.enum([...InHandMethod.options, 'alipay', 'wechat']);
 export type PaymentMethod = z.output<typeof PaymentMethod>;
+
+/** Whether the cashier vouches for the money, with no provider to ask. */
+export const isInHand = (method: PaymentMethod): method is InHandMethod =>
+  method === 'cash' || method === 'outside';
+
+/** How to find a payment taken outside in the shop's own records. */
+export const Reference = requiredText(60);
 
 export const PaymentFailure = z.enum([
   'code_invalid',
@@ -13,6 +24,8 @@ export const PaymentFailure = z.enum([
   'merchant_setup',
   'closed',
   'cancelled',
+  'merchant_balance',
+  'refund_refused',
 ]);
 export type PaymentFailure = z.output<typeof PaymentFailure>;
 
@@ -28,6 +41,7 @@ export const Payment = z.object({
   /** A cancel has been asked for and the provider has not yet confirmed it. */
   cancelling: z.boolean(),
   providerRef: z.string().nullable(),
+  reference: z.string().nullable(),
   takenBy: Id,
   at: Instant,
 });
@@ -39,6 +53,7 @@ export const NewPayment = z.object({
   method: PaymentMethod,
   amount: Amount,
   tendered: Amount.optional(),
+  reference: Reference.optional(),
   authCode: secret(Code.optional()),
 });
 export type NewPayment = z.output<typeof NewPayment>;

@@ -16,7 +16,7 @@ export const OrderSubmission = OrderRequest.extend({
 });
 export type OrderSubmission = z.output<typeof OrderSubmission>;
 
-const Takings = z.object({ orders: z.int(), total: z.int() });
+const Takings = z.object({ orders: z.int(), total: z.int(), refunded: z.int() });
 
 export const salesRoutes = {
   createOrder: route({

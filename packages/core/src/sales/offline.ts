@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { Amount, Id, Instant, LIMITS, Price, requiredText } from '../api/fields';
+import { Id, Instant, LIMITS, Price, requiredText } from '../api/fields';
+import { InHandMethod, NewPayment } from '../payments/api';
 import { LineRequest, OrderRequest, ReceiptNumber } from './order';
 import { isUnitViolation, Violation } from './violations';
 
@@ -26,9 +27,7 @@ export const QueuedSale = QueuedOrder.extend({
     .max(LIMITS.lines),
   /** They add up to the total. Their ids tell a resent sale from a new one. */
   payments: z
-    .array(
-      z.object({ id: Id, method: z.enum(['cash']), amount: Amount, tendered: Amount.optional() }),
-    )
+    .array(NewPayment.omit({ authCode: true }).extend({ id: Id, method: InHandMethod }))
     .min(1)
     .max(10),
 });

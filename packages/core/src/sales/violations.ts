@@ -6,6 +6,7 @@ export const UNIT_VIOLATIONS = [
   'unit_unknown',
   'unit_wrong_product',
   'unit_sold',
+  'unit_faulty',
   'unit_elsewhere',
   'unit_reserved',
 ] as const;
@@ -47,6 +48,7 @@ export interface SalePlace {
 
 /** Why this order cannot sell this unit, if it cannot. */
 export function unitViolation(unit: UnitFacts, place: SalePlace): UnitViolation | null {
+  if (unit.status === 'faulty') return 'unit_faulty';
   if (unit.status !== 'in_stock') return 'unit_sold';
   if (unit.storeId !== place.storeId) return 'unit_elsewhere';
   if (unit.reservedBy !== null && unit.reservedBy !== place.orderId) return 'unit_reserved';

@@ -11,6 +11,8 @@ export const StockLevel = z.object({
   qty: z.int(),
   /** The part of `qty` held for orders that are being paid. */
   reserved: z.int(),
+  /** Returned as faulty. Not part of `qty`. */
+  faulty: z.int(),
   /** The average cost of one. */
   cost: restricted('cost.view', z.int()),
 });
@@ -24,7 +26,7 @@ export const Unit = z.object({
   id: Id,
   productId: Id,
   storeId: Id,
-  status: z.enum(['in_stock', 'sold']),
+  status: z.enum(['in_stock', 'sold', 'faulty']),
   imei: z.string().nullable(),
   imei2: z.string().nullable(),
   sn: z.string().nullable(),

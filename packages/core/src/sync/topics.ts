@@ -20,6 +20,7 @@ export const Topic = z.enum([
   'orders',
   'approvals',
   'flags',
+  'refunds',
   'paymentAccounts',
   'prints',
 ]);

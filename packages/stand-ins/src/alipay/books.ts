@@ -15,6 +15,15 @@ export interface AlipayTrade {
   amount: string;
 }
 
+export interface AlipayRefund {
+  outTradeNo: string;
+  outRequestNo: string;
+  /** In yuan. */
+  amount: string;
+}
+
+const toFen = (yuan: string) => Number(yuan.replace('.', ''));
+
 export interface BookedTrade extends AlipayTrade {
   subject: string;
   notifyUrl: string | undefined;
@@ -45,6 +54,9 @@ export const describeTrade = (trade: BookedTrade): Fields => ({
 export class AlipayBooks {
   mode: AlipayMode = 'SUCCESS';
   readonly trades = new Map<string, BookedTrade>();
+  readonly refunds: AlipayRefund[] = [];
+  /** The most, in yuan, that the merchant's balance can refund. Null is no limit. */
+  balance: string | null = null;
   private readonly usedCodes = new Set<string>();
   private readonly cancelledNumbers = new Set<string>();
 
@@ -108,6 +120,38 @@ export class AlipayBooks {
     if (trade.status === 'PENDING') trade.status = 'CLOSED';
     const action = trade.status === 'REFUNDED' ? 'refund' : 'close';
     return { ...done, trade_no: trade.tradeNo, action };
+  }
+
+  refund({
+    out_trade_no: outTradeNo = '',
+    out_request_no: outRequestNo = '',
+    refund_amount: amount = '',
+  }: Fields): Fields {
+    const trade = this.trades.get(outTradeNo);
+    if (!trade) return businessFailure('ACQ.TRADE_NOT_EXIST');
+    if (!/^\d{1,9}\.\d\d$/.test(amount) || !outRequestNo)
+      return businessFailure('ACQ.INVALID_PARAMETER');
+
+    const earlier = this.refunds.filter((refund) => refund.outTradeNo === outTradeNo);
+    const same = earlier.find((refund) => refund.outRequestNo === outRequestNo);
+    if (same?.amount === amount) return { ...OK, ...identify(trade), fund_change: 'N' };
+    if (same) return businessFailure('ACQ.DISCORDANT_REPEAT_REQUEST');
+    if (trade.status !== 'SUCCESS') return businessFailure('ACQ.TRADE_NOT_ALLOW_REFUND');
+
+    const left = earlier.reduce((rest, refund) => rest - toFen(refund.amount), toFen(trade.amount));
+    if (toFen(amount) > left) return businessFailure('ACQ.REFUND_AMT_NOT_EQUAL_TOTAL');
+    if (this.balance !== null && toFen(amount) > toFen(this.balance))
+      return businessFailure('ACQ.SELLER_BALANCE_NOT_ENOUGH');
+    this.refunds.push({ outTradeNo, outRequestNo, amount });
+    if (toFen(amount) === left) trade.status = 'REFUNDED';
+    return { ...OK, ...identify(trade), fund_change: 'Y' };
+  }
+
+  queryRefund({ out_trade_no = '', out_request_no = '' }: Fields): Fields {
+    const isDone = this.refunds.some(
+      (refund) => refund.outTradeNo === out_trade_no && refund.outRequestNo === out_request_no,
+    );
+    return isDone ? { ...OK, out_trade_no, out_request_no, refund_status: 'REFUND_SUCCESS' } : OK;
   }
 }
 

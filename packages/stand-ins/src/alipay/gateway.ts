@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { AlipayBooks } from './books';
 import { invalidArguments, isSignedRequest, replyBody, type Fields } from './wire';
 
-export type AlipayCall = 'pay' | 'query' | 'cancel';
+export type AlipayCall = 'pay' | 'query' | 'cancel' | 'refund' | 'queryRefund';
 
 export type AlipayFault =
   /** The request is neither carried out nor answered. */
@@ -36,6 +36,8 @@ const CALLS = new Map<string, AlipayCall>([
   ['alipay.trade.pay', 'pay'],
   ['alipay.trade.query', 'query'],
   ['alipay.trade.cancel', 'cancel'],
+  ['alipay.trade.refund', 'refund'],
+  ['alipay.trade.fastpay.refund.query', 'queryRefund'],
 ]);
 
 /** Far less than an hour, so that a timestamp in another zone is refused. */

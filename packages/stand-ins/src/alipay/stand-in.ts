@@ -1,4 +1,10 @@
-import { AlipayBooks, describeTrade, type AlipayMode, type AlipayTrade } from './books';
+import {
+  AlipayBooks,
+  describeTrade,
+  type AlipayMode,
+  type AlipayRefund,
+  type AlipayTrade,
+} from './books';
 import type { AlipayCall, AlipayFault } from './gateway';
 import { randomDigits } from './payment-codes';
 import { createServer } from './server';
@@ -11,6 +17,9 @@ export interface AlipayStandIn {
   account: { appId: string; privateKey: string; alipayPublicKey: string };
   setMode(mode: AlipayMode): void;
   trades(): AlipayTrade[];
+  refunds(): AlipayRefund[];
+  /** Refunds above this many yuan are refused for want of money. Null lifts the limit. */
+  setBalance(yuan: string | null): void;
   /** The buyer finishes typing, on one pending trade or on all of them, and the merchant is told. */
   settle(outTradeNo?: string, status?: 'SUCCESS' | 'FAIL'): Promise<void>;
   /** Spoils the next `times` calls of one kind. Faults queue up in order. */
@@ -112,6 +121,10 @@ export async function startAlipayStandIn({
       books.mode = mode;
     },
     trades: () => books.list(),
+    refunds: () => [...books.refunds],
+    setBalance(yuan) {
+      books.balance = yuan;
+    },
     settle,
     injectFault(call, fault, times = 1) {
       faults.push({ call, fault, times });

@@ -23,7 +23,9 @@ export async function startPrinterStandIn({ port = 0, pagePort = 0 } = {}) {
       'load-paper': () => set({ paper: 'ok' }),
     } satisfies Record<PrinterButton, () => unknown>),
   );
-  const press = async (button?: string) => void (await buttons.get(button)?.());
+  const press = async (button?: string) => {
+    await buttons.get(button)?.();
+  };
 
   const page = Fastify({ forceCloseConnections: true }).register(formBody);
   page.get('/', (_, reply) => reply.type('text/html; charset=utf-8').send(printerPage(device)));

@@ -77,7 +77,7 @@ export class PipelinedConnection implements DatabaseConnection {
       // Given a settings object, pg would make a slow copy of it for every statement.
       const query = new pg.Query<Record<string, unknown>>(
         text,
-        parameters as unknown[],
+        [...parameters],
         (error, result) => {
           if (error) reject((this.failure ??= error));
           else resolve(result);

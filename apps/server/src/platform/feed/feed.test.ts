@@ -38,7 +38,9 @@ test('one sale sends its level and its unit, not the catalogue, and no cost to a
     stock: [
       {
         id: shop.phone.id,
-        levels: [{ productId: shop.phone.id, storeId: shop.storeA, qty: 1, reserved: 0 }],
+        levels: [
+          { productId: shop.phone.id, storeId: shop.storeA, qty: 1, reserved: 0, faulty: 0 },
+        ],
       },
     ],
   });

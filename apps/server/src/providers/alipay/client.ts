@@ -10,6 +10,8 @@ const replySchema = z.object({
   total_amount: z.string().optional(),
   retry_flag: z.string().optional(),
   action: z.string().optional(),
+  fund_change: z.string().optional(),
+  refund_status: z.string().optional(),
 });
 
 export type AlipayReply = z.infer<typeof replySchema>;

@@ -2,7 +2,14 @@ import { toYuan } from '@phone-retail/core';
 import type { ChargeOutcome, PaymentGateway } from '../gateway';
 import type { AlipayAccount } from './account';
 import { createAlipayClient, type AlipayClientOptions } from './client';
-import { cancelOutcome, payOutcome, queryOutcome, tradeOutcome, UNKNOWN } from './outcomes';
+import {
+  cancelOutcome,
+  payOutcome,
+  queryOutcome,
+  refundOutcome,
+  tradeOutcome,
+  UNKNOWN,
+} from './outcomes';
 
 export const ALIPAY_GATEWAY_URL = 'https://openapi.alipay.com/gateway.do';
 
@@ -56,6 +63,17 @@ export async function createAlipayGateway(
 
     async cancel(tradeNo) {
       return cancelOutcome(await client.call('alipay.trade.cancel', { out_trade_no: tradeNo }));
+    },
+
+    async refund({ tradeNo, refundNo, amount }) {
+      const refund = { out_trade_no: tradeNo, out_request_no: refundNo };
+      const outcome = refundOutcome(
+        await client.call('alipay.trade.refund', { ...refund, refund_amount: toYuan(amount) }),
+      );
+      if (outcome.status === 'paid') return outcome;
+      // Even a refusal may be about a repeat of a call that went through.
+      const record = await client.call('alipay.trade.fastpay.refund.query', refund);
+      return record?.refund_status === 'REFUND_SUCCESS' ? { status: 'paid' } : outcome;
     },
 
     readNotification(fields) {

@@ -1,5 +1,5 @@
 import { parseYuan } from '@phone-retail/core';
-import type { CancelOutcome, ChargeOutcome, DeclineReason } from '../gateway';
+import type { CancelOutcome, ChargeOutcome, DeclineReason, RefundOutcome } from '../gateway';
 import { ACCEPTED, type AlipayReply } from './client';
 
 export const UNKNOWN: ChargeOutcome = { status: 'unknown', waitingForBuyer: false };
@@ -72,4 +72,23 @@ export const queryOutcome = (reply: AlipayReply | null): ChargeOutcome =>
 export function cancelOutcome(reply: AlipayReply | null): CancelOutcome {
   if (reply?.code !== ACCEPTED || reply.retry_flag === 'Y') return { status: 'unknown' };
   return { status: 'cancelled', moneyReturned: reply.action === 'refund' };
+}
+
+const REFUND_REFUSALS = new Set<string | undefined>([
+  'ACQ.INVALID_PARAMETER',
+  'ACQ.TRADE_NOT_EXIST',
+  'ACQ.TRADE_HAS_FINISHED',
+  'ACQ.TRADE_NOT_ALLOW_REFUND',
+  'ACQ.REASON_TRADE_BEEN_FREEZEN',
+  'ACQ.REFUND_AMT_NOT_EQUAL_TOTAL',
+]);
+
+/** Only `fund_change` proves that this call moved money. A repeat of one that did is not marked so. */
+export function refundOutcome(reply: AlipayReply | null): RefundOutcome {
+  if (reply?.code === ACCEPTED && reply.fund_change === 'Y') return { status: 'paid' };
+  if (reply?.sub_code === 'ACQ.SELLER_BALANCE_NOT_ENOUGH')
+    return { status: 'failed', reason: 'merchant_balance' };
+  const isRefused =
+    reply && (GATEWAY_REFUSALS.has(reply.code) || REFUND_REFUSALS.has(reply.sub_code));
+  return isRefused ? { status: 'failed', reason: 'refund_refused' } : { status: 'unknown' };
 }

@@ -35,6 +35,7 @@ import {
   useAction,
 } from '@/ui';
 import { ApprovalBadge } from './ApprovalBadge';
+import { RefundSummary } from './RefundSummary';
 
 interface ApprovalDetailProps {
   approvalId: string;
@@ -43,19 +44,23 @@ interface ApprovalDetailProps {
 
 export function ApprovalDetail({ approvalId, onDecided }: ApprovalDetailProps) {
   const query = useApi(api.getApproval, { approvalId });
-  const decides = useCan('discounts.approve');
+  const decides = { discount: useCan('discounts.approve'), refund: useCan('refunds.approve') };
   return (
     <Loaded query={query}>
       {(approval) => (
         <Pane
           footer={
-            decides &&
+            decides[approval.type] &&
             approval.status === 'pending' && (
               <DecisionKeys approval={approval} onDecided={onDecided} />
             )
           }
         >
-          <Discount request={approval.detail} />
+          {approval.detail.type === 'discount' ? (
+            <Discount request={approval.detail} />
+          ) : (
+            <RefundSummary request={approval.detail} />
+          )}
           <Particulars approval={approval} />
         </Pane>
       )}
@@ -107,6 +112,7 @@ function Discount({ request }: { request: DiscountRequest }) {
 function Particulars({ approval }: { approval: Approval }) {
   const { t } = useLingui();
   const nameOf = useNames('colleagues');
+  const { detail } = approval;
   const storeName = useNames('stores');
   const dateTime = useDateTime();
   return (
@@ -117,8 +123,13 @@ function Particulars({ approval }: { approval: Approval }) {
         value={`${nameOf(approval.requesterId)} · ${storeName(approval.storeId)}`}
       />
       <KeyValue label={t`Time`} value={dateTime(approval.at)} />
-      <KeyValue label={t`Order number`} value={approval.detail.number} />
-      {!!approval.detail.note && <KeyValue label={t`Note`} value={approval.detail.note} />}
+      <KeyValue
+        label={t`Order number`}
+        value={detail.type === 'discount' ? detail.number : detail.orderNumber}
+      />
+      {detail.type === 'discount' && !!detail.note && (
+        <KeyValue label={t`Note`} value={detail.note} />
+      )}
       {approval.approverId && (
         <KeyValue label={t`Decided by`} value={nameOf(approval.approverId)} />
       )}
@@ -132,7 +143,9 @@ function DecisionKeys({ approval, onDecided }: { approval: Approval; onDecided: 
   const { role } = useWorkplace();
   const [note, setNote] = useState('');
   const { busy, run } = useAction();
-  const isBeyondMe = discountViolations(approval.detail.need, role).length > 0;
+  const isBeyondMe =
+    approval.detail.type === 'discount' &&
+    discountViolations(approval.detail.need, role).length > 0;
 
   const decide = (status: Decision['status']) => () =>
     run(async () => {

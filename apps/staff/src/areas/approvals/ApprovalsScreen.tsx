@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, formatMoney } from '@phone-retail/core';
+import { api, formatMoney, type Approval } from '@phone-retail/core';
 import { useState } from 'react';
 import { useApiPages, useDateTime, useNames } from '@/data';
 import { EmptyState, PagedList, Pane, Screen, Segmented, SplitView, useLayout } from '@/ui';
@@ -16,7 +16,13 @@ export function ApprovalsScreen() {
   const pages = useApiPages(api.listApprovals, { status });
   const close = () => setChosenId(null);
 
-  const titleOf = (name: string, amount: string) => t`${name} asks for ${amount} off`;
+  function titleOf({ requesterId, detail }: Approval) {
+    const name = nameOf(requesterId);
+    const amount = formatMoney(detail.type === 'discount' ? detail.discount : detail.amount);
+    return detail.type === 'discount'
+      ? t`${name} asks for ${amount} off`
+      : t`${name} asks to refund ${amount}`;
+  }
   const filters = [
     { value: 'pending' as const, label: t`Waiting` },
     { value: undefined, label: t`All` },
@@ -36,7 +42,7 @@ export function ApprovalsScreen() {
               pages={pages}
               selectedKey={chosenId}
               row={(approval) => ({
-                title: titleOf(nameOf(approval.requesterId), formatMoney(approval.detail.discount)),
+                title: titleOf(approval),
                 subtitle: `${dateTime(approval.at).slice(5)} · ${approval.detail.lines[0]?.name ?? ''}`,
                 trailing: <ApprovalBadge status={approval.status} />,
               })}
@@ -45,7 +51,7 @@ export function ApprovalsScreen() {
                 <EmptyState
                   icon="stamp"
                   title={t`No requests`}
-                  message={t`A discount beyond someone's limit appears here at once.`}
+                  message={t`Discounts and refunds that need a manager appear here at once.`}
                 />
               }
             />

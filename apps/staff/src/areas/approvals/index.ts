@@ -1,1 +1,3 @@
 export { ApprovalsScreen } from './ApprovalsScreen';
+export { ApproveByPin } from './ApproveByPin';
+export { RefundSummary } from './RefundSummary';

@@ -28,8 +28,9 @@ export function TodayDisplay() {
         </Text>
       )}
       {data ? (
-        <Row gap="xl">
+        <Row gap="xl" wrap>
           <Figure label={t`Orders paid`} value={String(data.orders)} />
+          {data.refunded > 0 && <Figure label={t`Refunds`} value={formatMoney(data.refunded)} />}
           <Figure label={t`Yesterday`} value={formatMoney(data.dayBefore.total)} />
         </Row>
       ) : (

@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { api, can, type Permission } from '@phone-retail/core';
+import { api, can, sum, type Permission } from '@phone-retail/core';
 import { useApi, useCan, useWorkplace } from '@/data';
 import type { IconName } from '@/ui';
 
@@ -37,6 +37,7 @@ const PLACES: Place[] = [
     group: TRADE,
     tab: true,
   },
+  { label: msg`Returns`, icon: 'undo-2', href: '/refunds', permission: 'sales.view', group: TRADE },
   {
     label: msg`Stock`,
     icon: 'package',
@@ -85,10 +86,15 @@ export function usePlaces(places: readonly Place[]) {
 export function useMenu() {
   const approvals = useApi(api.listApprovals, { status: 'pending', limit: 100 }).data;
   const flags = useApi(api.listFlags, useCan('flags.settle') ? { limit: 100 } : null).data;
-  const waiting: Record<string, number | undefined> = {
-    '/approvals': approvals?.items.length,
-    '/flags': flags?.items.length,
-    '/more': (approvals?.items.length ?? 0) + (flags?.items.length ?? 0),
+  const owed = useApi(
+    api.listRefunds,
+    useCan('sales.view') ? { status: 'owed', limit: 100 } : null,
+  ).data;
+  const waiting: Record<string, number> = {
+    '/approvals': approvals?.items.length ?? 0,
+    '/flags': flags?.items.length ?? 0,
+    '/refunds': owed?.items.length ?? 0,
   };
+  waiting['/more'] = sum(Object.values(waiting));
   return usePlaces(PLACES).map((place) => ({ ...place, badge: waiting[place.href] }));
 }

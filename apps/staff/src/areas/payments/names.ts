@@ -3,7 +3,12 @@ import type { PaymentFailure, PaymentMethod } from '@phone-retail/core';
 
 export function useMethodNames(): Record<PaymentMethod, string> {
   const { t } = useLingui();
-  return { cash: t`Cash`, alipay: t`Alipay`, wechat: t`WeChat Pay` };
+  return {
+    cash: t`Cash`,
+    outside: t`Paid outside the system`,
+    alipay: t`Alipay`,
+    wechat: t`WeChat Pay`,
+  };
 }
 
 export function useFailureAdvice(): Record<PaymentFailure, string> {
@@ -14,6 +19,8 @@ export function useFailureAdvice(): Record<PaymentFailure, string> {
     buyer_refused: t`The wallet refused the payment. Scan again, or use another method.`,
     merchant_setup: t`The shop's merchant account refused it. Use another method, and tell the owner.`,
     closed: t`The payment was closed. Scan again.`,
+    merchant_balance: t`The shop's merchant balance is too low. Top it up, then retry.`,
+    refund_refused: t`The provider refused the refund. Look in the merchant account, then retry.`,
     cancelled: t`The payment was cancelled. Anything the customer paid has gone back.`,
   };
 }

@@ -12,12 +12,12 @@ import {
   toOrderRequest,
   toQueuedSale,
   QUEUE_FORMAT,
-  type Fen,
   type NewPayment,
   type Order,
   type OrderIdentity,
   type OrderRequest,
   type Product,
+  type QueuedSale,
 } from '@phone-retail/core';
 import {
   command,
@@ -30,6 +30,8 @@ import {
 } from '@/data';
 import { confirm } from '@/ui';
 import type { TicketHandle } from './ticket';
+
+export type InHand = Omit<QueuedSale['payments'][number], 'id'>;
 
 // After this long the till carries on by itself rather than keep the customer waiting.
 const QUICK = { deadlineMs: 2.5 * SECOND };
@@ -64,27 +66,24 @@ export class Counter {
     await this.handle.dispatch({ type: 'checked_out', order });
   }
 
-  async takeCash(amount: Fen, tendered: Fen): Promise<void> {
+  /** Cash, or money taken outside the system. */
+  async takeInHand(money: InHand): Promise<void> {
     const { read, dispatch } = this.handle;
     const ticket = read();
     const { started, order } = ticket;
+    const { method, amount } = money;
     const isRepeat =
-      started?.amount === amount &&
-      (started.queued || paymentInDoubt(ticket)) &&
-      started.method === 'cash';
-    const payment = {
-      id: isRepeat ? started.id : newId(),
-      method: 'cash',
-      amount,
-      tendered,
-    } as const;
+      started?.method === method &&
+      started.amount === amount &&
+      (started.queued || paymentInDoubt(ticket));
+    const payment = { ...money, id: isRepeat ? started.id : newId() };
     if (!mayQueueCash(ticket, amount)) return this.payOnline(payment);
 
     const identity = await this.identity();
     const sale = toQueuedSale(ticket, { ...identity, ...this.authorship(), payments: [payment] });
     await dispatch({
       type: 'payment_started',
-      payment: { id: payment.id, method: 'cash', amount, queued: true },
+      payment: { id: payment.id, method, amount, queued: true },
     });
     // With the money in hand, a shortage in the books is a flag rather than a refusal.
     const confirmOnline = () =>

@@ -46,9 +46,15 @@ function StockDetail({ product, unit: scanned }: Match) {
   const levels = stock.levelsOf(product.id);
 
   function notesOn(id: string) {
-    const { reserved = 0, cost, qty = 0 } = levels.find((level) => level.storeId === id) ?? {};
+    const {
+      reserved = 0,
+      faulty = 0,
+      cost,
+      qty = 0,
+    } = levels.find((level) => level.storeId === id) ?? {};
     const averageCost = formatMoney(cost ?? 0);
     const notes = [
+      faulty > 0 && t`${faulty} faulty`,
       reserved > 0 && t`${reserved} being paid for`,
       cost !== undefined && qty > 0 && t`Cost ${averageCost}`,
     ];
@@ -65,6 +71,13 @@ function StockDetail({ product, unit: scanned }: Match) {
       </ProductHeading>
       {scanned?.status === 'sold' && (
         <Banner tone="warning" title={codesOf(scanned)[0]} message={t`This phone has been sold.`} />
+      )}
+      {scanned?.status === 'faulty' && (
+        <Banner
+          tone="warning"
+          title={codesOf(scanned)[0]}
+          message={t`This phone came back faulty.`}
+        />
       )}
       <Section title={t`By store`}>
         {stores.map(({ id, name }) => (

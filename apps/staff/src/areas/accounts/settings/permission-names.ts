@@ -7,6 +7,7 @@ export const PERMISSION_NAMES: Record<Permission, MessageDescriptor> = {
   'sales.view': msg`See the store's orders`,
   'sales.takings': msg`See the store's takings`,
   'discounts.approve': msg`Approve discounts`,
+  'refunds.approve': msg`Approve refunds`,
   'flags.settle': msg`Settle flagged sales`,
   'stock.view': msg`Look up stock`,
   'stock.receive': msg`Receive goods`,

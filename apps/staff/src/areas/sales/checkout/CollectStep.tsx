@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import {
   api,
   formatMoney,
+  holdsMoney,
   likelyTenders,
   normalizeCode,
   ticketDue,
@@ -9,6 +10,7 @@ import {
   type Fen,
   type PaymentMethod,
 } from '@phone-retail/core';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useFailureAdvice, useMethodNames } from '@/areas/payments';
 import { SampleCodes, ScanSheet, usePaymentSamples, Viewfinder } from '@/areas/scanning';
@@ -19,6 +21,8 @@ import { Banner, Button, LoadingState, Pane, Row, Text, useAction, useLayout } f
 import { useTicket } from '../ticket';
 import { useCounter } from '../useCounter';
 import { CashSheet } from './CashSheet';
+import { OutsideSheet } from './OutsideSheet';
+import { ServeNext } from './WaitingSteps';
 
 const WALLETS = ['wechat', 'alipay'] as const;
 
@@ -44,7 +48,7 @@ export function CollectStep() {
   const advice = useFailureAdvice();
   const samples = usePaymentSamples();
   const accounts = useApi(api.listPaymentAccounts, {}).data?.items;
-  const [sheet, setSheet] = useState<'scan' | 'cash' | null>(null);
+  const [sheet, setSheet] = useState<'scan' | 'cash' | 'outside' | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
   const [hasCamera, setHasCamera] = useState(true);
   const { busy, run } = useAction(refuse);
@@ -52,7 +56,8 @@ export function CollectStep() {
 
   const takesCash = useHasSettled() && !busy;
   const due = ticketDue(ticket);
-  const lastFailure = ticket.order?.payments.at(-1)?.failure;
+  const { order } = ticket;
+  const lastFailure = order?.payments.at(-1)?.failure;
 
   function refuse(reason: string) {
     playFeedback('refused');
@@ -86,7 +91,7 @@ export function CollectStep() {
     if (!obstacle) setSheet('scan');
   }
   const takeCash = (tendered: Fen) =>
-    pay(() => counter.takeCash(Math.min(tendered, due), tendered));
+    pay(() => counter.takeInHand({ method: 'cash', amount: Math.min(tendered, due), tendered }));
 
   const cashKeys = (
     <>
@@ -146,6 +151,23 @@ export function CollectStep() {
               />
             ))}
           </Row>
+          <Button
+            icon="credit-card"
+            label={t`Paid outside the system`}
+            disabled={due === 0}
+            onPress={() => setSheet('outside')}
+          />
+          {order && holdsMoney(order.payments) && (
+            <Row>
+              <ServeNext />
+              <Button
+                grow
+                variant="danger"
+                label={t`Void and refund`}
+                onPress={() => router.push(`/return/${order.id}`)}
+              />
+            </Row>
+          )}
           {showsCamera && (
             <Viewfinder
               onCode={(code) => isPaymentCode(code) && takeCode(code)}
@@ -163,6 +185,13 @@ export function CollectStep() {
         prefer={isPaymentCode}
         samples={samples}
       />
+      {sheet === 'outside' && (
+        <OutsideSheet
+          due={due}
+          onTake={(money) => pay(() => counter.takeInHand({ ...money, method: 'outside' }))}
+          onClose={() => setSheet(null)}
+        />
+      )}
       {sheet === 'cash' && <CashSheet due={due} onTake={takeCash} onClose={() => setSheet(null)} />}
     </Pane>
   );

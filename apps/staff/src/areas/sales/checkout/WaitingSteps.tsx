@@ -1,14 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, pendingPayment, type PinProof } from '@phone-retail/core';
-import { useState } from 'react';
-import { PinSheet } from '@/areas/accounts';
+import { api, pendingPayment } from '@phone-retail/core';
+import { ApproveByPin } from '@/areas/approvals';
 import { command, useApi, useOnline } from '@/data';
 import { Button, confirm, EmptyState, Pane, toast, useAction } from '@/ui';
 import { useTicket } from '../ticket';
 import { useCounter } from '../useCounter';
 
 /** Leaves the order as it is on the server, to be taken up again from Resume. */
-function ServeNext() {
+export function ServeNext() {
   const { t } = useLingui();
   const { dispatch } = useTicket();
   function leave() {
@@ -22,20 +21,11 @@ export function ApprovalStep() {
   const { t } = useLingui();
   const approvalId = useTicket().ticket.order?.approvalId ?? '';
   const online = useOnline();
-  const [asksPin, setAsksPin] = useState(false);
-  const approve = (approver: PinProof) =>
-    command(api.decideApprovalByPin, { approvalId, status: 'approved', approver });
 
   const keys = (
     <>
       <ServeNext />
-      <Button
-        variant="primary"
-        size="large"
-        icon="key-round"
-        label={t`Approve here by PIN`}
-        onPress={() => setAsksPin(true)}
-      />
+      <ApproveByPin approvalId={approvalId} type="discount" />
     </>
   );
   return (
@@ -49,13 +39,6 @@ export function ApprovalStep() {
             ? t`The manager has the request. This goes on by itself once it is decided.`
             : t`Approval needs a connection. Lower the discount, or park the order.`
         }
-      />
-      <PinSheet
-        open={asksPin}
-        title={t`Approve here by PIN`}
-        onClose={() => setAsksPin(false)}
-        eligible={(person) => person.approvesDiscounts}
-        onPin={approve}
       />
     </Pane>
   );

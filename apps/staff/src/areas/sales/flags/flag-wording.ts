@@ -9,7 +9,7 @@ interface FlagWording {
 }
 
 const REBIND = {
-  advice: msg`The money is booked, but no phone has left stock. Find out which one the customer really took.`,
+  advice: msg`The money is booked, but no phone has left stock. Find out which one the customer really took, or refund the sale.`,
   action: msg`Rebind the IMEI`,
 };
 const ACCEPT_PRICE = {
@@ -20,6 +20,7 @@ const CHECKED = msg`Mark as checked`;
 
 export const FLAG_WORDING: Record<FlagKind, FlagWording> = {
   unit_sold: { title: msg`IMEI already sold`, ...REBIND },
+  unit_faulty: { title: msg`IMEI booked as faulty`, ...REBIND },
   unit_reserved: { title: msg`IMEI held by another order`, ...REBIND },
   unit_elsewhere: { title: msg`IMEI booked at another store`, ...REBIND },
   unit_unknown: { title: msg`IMEI never received`, ...REBIND },

@@ -1,23 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, holdsMoney, isOpen, type Order, type Payment } from '@phone-retail/core';
+import { api, holdsMoney, type Order, type Payment } from '@phone-retail/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMethodNames } from '@/areas/payments';
-import { command, useApi, useCan, useDateTime, useNames, useWorkplace } from '@/data';
-import {
-  Badge,
-  Button,
-  confirm,
-  goBack,
-  KeyValue,
-  ListRow,
-  Loaded,
-  Money,
-  Row,
-  Screen,
-  Section,
-  useAction,
-} from '@/ui';
+import { RefundBadge } from '@/areas/returns';
+import { useApi, useDateTime, useNames } from '@/data';
+import { Badge, KeyValue, ListRow, Loaded, Money, Screen, Section } from '@/ui';
 import { Bill } from './Bill';
+import { OrderActions } from './OrderActions';
 import { OrderBadge } from './order-row';
 
 export function OrderScreen() {
@@ -30,13 +19,17 @@ export function OrderScreen() {
     <Screen
       title={t`Order`}
       subtitle={data?.number}
-      footer={data && data.status !== 'void' && <OrderActions order={data} />}
+      footer={
+        data &&
+        (data.status !== 'void' || holdsMoney(data.payments)) && <OrderActions order={data} />
+      }
     >
       <Loaded query={query}>
         {(order) => (
           <>
             <Bill bill={order} />
             {order.payments.length > 0 && <Payments payments={order.payments} />}
+            <Refunds orderId={order.id} />
             <Particulars order={order} />
           </>
         )}
@@ -58,17 +51,42 @@ function Payments({ payments }: { payments: readonly Payment[] }) {
 
   return (
     <Section title={t`Payments`}>
-      {payments.map(({ id, method, amount, status, at, providerRef }) => (
+      {payments.map(({ id, method, amount, status, at, providerRef, reference }) => (
         <ListRow
           key={id}
           title={names[method]}
-          subtitle={providerRef ?? dateTime(at)}
+          subtitle={providerRef ?? reference ?? dateTime(at)}
           trailing={
             <>
               <Money bold fen={amount} />
               <Badge {...badges[status]} />
             </>
           }
+        />
+      ))}
+    </Section>
+  );
+}
+
+function Refunds({ orderId }: { orderId: string }) {
+  const { t } = useLingui();
+  const dateTime = useDateTime();
+  const refunds = useApi(api.listRefunds, { orderId, limit: 200 }).data?.items ?? [];
+  if (refunds.length === 0) return null;
+  return (
+    <Section title={t`Refunds`}>
+      {refunds.map(({ id, reason, createdAt, amount, status }) => (
+        <ListRow
+          key={id}
+          title={reason || t`Refund`}
+          subtitle={dateTime(createdAt)}
+          trailing={
+            <>
+              <Money bold fen={-amount} />
+              <RefundBadge status={status} />
+            </>
+          }
+          onPress={() => router.push(`/refunds/${id}`)}
         />
       ))}
     </Section>
@@ -92,53 +110,5 @@ function Particulars({ order }: { order: Order }) {
       )}
       {!!order.note && <KeyValue label={t`Note`} value={order.note} />}
     </Section>
-  );
-}
-
-function OrderActions({ order }: { order: Order }) {
-  const { t } = useLingui();
-  const { userId, storeId } = useWorkplace();
-  const mayChange = useCan('sales.sell') && order.storeId === storeId;
-  const { run } = useAction();
-  const orderId = order.id;
-
-  async function remove() {
-    if (!(await confirm({ title: t`Delete this draft?`, confirmLabel: t`Delete`, danger: true })))
-      return;
-    await command(api.deleteDraft, { orderId });
-    goBack('/orders');
-  }
-  async function makeVoid() {
-    if (await confirm({ title: t`Void this order?`, confirmLabel: t`Void`, danger: true }))
-      await command(api.voidOrder, { orderId });
-  }
-
-  if (!isOpen(order.status)) {
-    return (
-      <Button
-        variant="primary"
-        icon="printer"
-        label={t`Print receipt`}
-        onPress={() => router.push(`/receipt/${orderId}`)}
-      />
-    );
-  }
-  const isOwnDraft = order.status === 'draft' && order.staffId === userId;
-  return (
-    <Row>
-      <Button
-        variant="danger"
-        label={isOwnDraft ? t`Delete` : t`Void`}
-        disabled={!mayChange || holdsMoney(order.payments)}
-        onPress={() => run(isOwnDraft ? remove : makeVoid)}
-      />
-      <Button
-        grow
-        variant="primary"
-        label={t`Continue this order`}
-        disabled={!mayChange}
-        onPress={() => router.dismissTo(`/sell?orderId=${orderId}`)}
-      />
-    </Row>
   );
 }

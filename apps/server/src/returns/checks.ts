@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import { noRows } from '../platform';
+
+export const returnChecks = [
+  noRows(
+    'A refund differs from its payouts',
+    sql`
+      select refunds.id, refunds.status, refunds.amount, sum(payments.amount) as payouts
+      from refunds left join payments on subject_id = refunds.id
+      group by refunds.id, refunds.status, refunds.amount, granted_at
+      having coalesce(sum(payments.amount), 0) <> case when granted_at is null then 0 else refunds.amount end
+        or (refunds.status = 'owed') <> coalesce(bool_or(payments.status <> 'paid'), false)`,
+  ),
+  noRows(
+    'More has gone back than a payment brought in',
+    sql`
+      select paid.id, paid.amount, sum(payout.amount) as payouts
+      from payments paid join payments payout on payout.reverses = paid.id
+      group by paid.id, paid.amount
+      having sum(payout.amount) > paid.amount`,
+  ),
+  noRows(
+    'A void order holds money that nobody has asked to refund',
+    sql`
+      select number from orders
+      where status = 'void'
+        and id in (select subject_id from payments where status = 'paid')
+        and id not in (select order_id from refunds)`,
+  ),
+  noRows(
+    "A day's refunds differ from its total",
+    sql`
+      select store_id, day, sum(refunded) as refunded_over
+      from (
+        select store_id, day, refunded from daily_totals
+        union all
+        select store_id, (granted_at at time zone time_zone)::date, -amount
+        from refunds join companies using (company_id)
+        where granted_at is not null and order_id in (select id from orders where paid_at is not null)
+      ) entries
+      group by store_id, day
+      having sum(refunded) <> 0`,
+  ),
+];

@@ -1,0 +1,97 @@
+import { amountFor, sum } from '@phone-retail/core';
+import type { ApprovalKind } from '../approvals';
+import type { PaymentSubject, Payouts } from '../payments';
+import { found, type Command, type Work } from '../platform';
+import { closeFlagsOf, deductFromTakings, storeOrder } from '../sales';
+import { takeBack } from '../stock';
+import { lockRefund, updateRefund, type LockedRefund } from './refunds';
+
+/** The goods come back at the cost at which they left. */
+async function restock(work: Work, { order, refund, refunds }: LockedRefund): Promise<void> {
+  const back = refunds.filter(({ grantedAt }) => grantedAt).flatMap(({ lines }) => lines);
+  const items = refund.lines.flatMap((returned) => {
+    const line = found(order.lines.find(({ id }) => id === returned.orderLineId));
+    const before = sum(
+      back.filter(({ orderLineId }) => orderLineId === line.id).map(({ qty }) => qty),
+    );
+    back.push(returned);
+    // A phone that never got its unit took no stock, and with its money back it needs none.
+    if (!line.movesStock) {
+      closeFlagsOf(work, order, line.id, refund.requestedBy);
+      return [];
+    }
+    const costOfFirst = (qty: number) => amountFor(qty, { qty: line.qty, amount: line.cost });
+    const cost = costOfFirst(before + returned.qty) - costOfFirst(before);
+    const { productId, unitId } = line;
+    return {
+      productId,
+      unitId,
+      storeId: order.storeId,
+      qty: returned.qty,
+      faulty: returned.faulty,
+      cost,
+    };
+  });
+  await takeBack(work, refund.id, items);
+}
+
+/** A refund is done when all its money is back, and an order when all its lines are. */
+function noteProgress(work: Work, { order, refund, refunds }: LockedRefund): void {
+  const isPaidOut = refund.payouts.every(({ status }) => status === 'paid');
+  updateRefund(work, refund, { status: isPaidOut ? 'refunded' : 'owed' });
+
+  const done = refunds.filter(({ status }) => status === 'refunded').flatMap(({ lines }) => lines);
+  if (sum(done.map(({ qty }) => qty)) === sum(order.lines.map(({ qty }) => qty))) {
+    order.status = 'refunded';
+    storeOrder(work, order);
+  }
+}
+
+export async function grant(work: Work, payouts: Payouts, locked: LockedRefund): Promise<void> {
+  const { order, refund } = locked;
+  await restock(work, locked);
+  updateRefund(work, refund, { grantedAt: work.now });
+
+  const context = {
+    subjectType: 'refund',
+    subjectId: refund.id,
+    storeId: refund.storeId,
+    takenBy: refund.requestedBy,
+    at: work.now,
+  } as const;
+  refund.payouts = await payouts.open(work, context, order.payments, refund.amount);
+  noteProgress(work, locked);
+  // The parts paid toward an order that was never a sale were never takings.
+  if (order.paidAt) await deductFromTakings(work, order, refund.amount);
+}
+
+export async function retryRefund(
+  command: Command,
+  payouts: Payouts,
+  { refundId }: { refundId: string },
+) {
+  const { refund } = await lockRefund(command, refundId);
+  command.stores.require(refund.storeId);
+  command.changed('refunds', refund.id, refund.storeId);
+  const retried = refund.payouts.map((payout) =>
+    payout.status === 'paid' ? payout : payouts.retry(command, payout),
+  );
+  return { ...refund, payouts: retried };
+}
+
+export const refundApproval = (payouts: Payouts): ApprovalKind<'refund'> => ({
+  raisedWith: 'sales.sell',
+  decidedWith: 'refunds.approve',
+  covers: () => true,
+  lock: lockRefund,
+  async decided(work, { refId, status }) {
+    const locked = await lockRefund(work, refId);
+    if (status === 'approved') await grant(work, payouts, locked);
+    else updateRefund(work, locked.refund, { status: 'rejected' });
+  },
+});
+
+export const refundPayouts: PaymentSubject = {
+  lock: lockRefund,
+  paymentChanged: async (work, refundId) => noteProgress(work, await lockRefund(work, refundId)),
+};

@@ -1,0 +1,100 @@
+import {
+  amountFor,
+  amountPaid,
+  can,
+  pendingPayment,
+  Problem,
+  returnable,
+  sum,
+  type Api,
+  type ParsedInputOf,
+  type RefundLine,
+} from '@phone-retail/core';
+import { requestApproval } from '../approvals';
+import type { Payouts } from '../payments';
+import { found, newId, type Command } from '../platform';
+import { lockOwnOrder, voidPartPaid, type OpenedOrder } from '../sales';
+import { grant } from './granting';
+import { refundsOf, type OpenedRefund } from './refunds';
+
+type Request = ParsedInputOf<Api['createRefund']>;
+
+function priceLines(
+  order: OpenedOrder,
+  earlier: readonly OpenedRefund[],
+  asked: Request['lines'],
+): RefundLine[] {
+  const lines: RefundLine[] = [];
+  for (const { orderLineId, qty, faulty = false } of asked) {
+    const line = found(order.lines.find(({ id }) => id === orderLineId));
+    // A line may be named twice, for its sellable and its faulty pieces.
+    const left = returnable(line, [...earlier, { status: 'owed', lines }]);
+    if (qty > left.qty) throw new Problem('already_returned', { subject: line.name });
+    lines.push({
+      orderLineId,
+      name: line.name,
+      imei: line.imei,
+      qty,
+      faulty,
+      amount: amountFor(qty, left),
+    });
+  }
+  return lines;
+}
+
+/** The customer has gone after paying a part. The order is void at once; the money waits for approval. */
+function giveUp(command: Command, order: OpenedOrder, earlier: readonly OpenedRefund[]) {
+  if (pendingPayment(order.payments)) throw new Problem('payment_pending');
+  const amount = amountPaid(order.payments);
+  const isUnderWay = earlier.some(({ status }) => status !== 'rejected');
+  if (order.paidAt || amount === 0 || isUnderWay) throw new Problem('order_not_refundable');
+  voidPartPaid(command, order);
+  return amount;
+}
+
+export async function createRefund(command: Command, payouts: Payouts, input: Request) {
+  const order = await lockOwnOrder(command, input.orderId);
+  const earlier = await refundsOf(command, order.id);
+  const repeated = earlier.find(({ id }) => id === input.id);
+  if (repeated) return repeated;
+  if (input.lines.length > 0 && !order.paidAt) throw new Problem('order_not_refundable');
+
+  const lines = priceLines(order, earlier, input.lines);
+  const amount =
+    lines.length > 0 ? sum(lines.map((line) => line.amount)) : giveUp(command, order, earlier);
+  const { reason = '', id = newId() } = input;
+  const { storeId, number: orderNumber } = order;
+  const requesterId = command.actor.userId;
+  const approvalId = can(command.actor, 'refunds.approve')
+    ? null
+    : requestApproval(command, {
+        refId: id,
+        storeId,
+        requesterId,
+        detail: { type: 'refund', orderNumber, amount, reason, lines },
+      });
+
+  const row = {
+    id,
+    orderId: order.id,
+    orderNumber,
+    storeId,
+    status: 'awaiting_approval' as const,
+    amount,
+    reason,
+    requestedBy: requesterId,
+    approvalId,
+    createdAt: command.now,
+    grantedAt: null,
+  };
+  command.db.insert('refunds', [row]);
+  command.db.insert(
+    'refundLines',
+    lines.map((line, position) => ({ ...line, refundId: id, position })),
+  );
+  command.changed('refunds', id, storeId);
+
+  const refund: OpenedRefund = { ...row, lines, payouts: [] };
+  if (!approvalId) await grant(command, payouts, { order, refund, refunds: [...earlier, refund] });
+  return refund;
+}

@@ -1,0 +1,32 @@
+import { useLingui } from '@lingui/react/macro';
+import { api, type ApprovalType } from '@phone-retail/core';
+import { useState } from 'react';
+import { PinSheet } from '@/areas/accounts';
+import { command } from '@/data';
+import { Button } from '@/ui';
+
+/** The key for a manager who is standing at the till. */
+export function ApproveByPin({ approvalId, type }: { approvalId: string; type: ApprovalType }) {
+  const { t } = useLingui();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="primary"
+        size="large"
+        icon="key-round"
+        label={t`Approve here by PIN`}
+        onPress={() => setOpen(true)}
+      />
+      <PinSheet
+        open={isOpen}
+        title={t`Approve here by PIN`}
+        onClose={() => setOpen(false)}
+        eligible={(person) => person.approves.includes(type)}
+        onPin={(approver) =>
+          command(api.decideApprovalByPin, { approvalId, status: 'approved', approver })
+        }
+      />
+    </>
+  );
+}

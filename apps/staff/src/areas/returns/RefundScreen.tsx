@@ -1,0 +1,100 @@
+import { useLingui } from '@lingui/react/macro';
+import { api, formatMoney, type Payment, type Refund } from '@phone-retail/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { ApproveByPin, RefundSummary } from '@/areas/approvals';
+import { useFailureAdvice, useMethodNames } from '@/areas/payments';
+import { command, useApi, useDateTime, useNames } from '@/data';
+import { Banner, Button, KeyValue, ListRow, Loaded, Screen, Section, useAction } from '@/ui';
+import { RefundBadge } from './RefundBadge';
+
+export function RefundScreen() {
+  const { t } = useLingui();
+  const { refundId } = useLocalSearchParams<{ refundId: string }>();
+  const query = useApi(api.getRefund, { refundId });
+  const { busy, run } = useAction();
+  const { status, approvalId, payouts = [] } = query.data ?? {};
+
+  function mainAction() {
+    if (status === 'awaiting_approval' && approvalId)
+      return <ApproveByPin approvalId={approvalId} type="refund" />;
+    const isRefused = payouts.some((payout) => payout.status === 'failed');
+    return (
+      isRefused && (
+        <Button
+          variant="primary"
+          size="large"
+          label={t`Retry the refund`}
+          loading={busy}
+          onPress={() => run(() => command(api.retryRefund, { refundId }))}
+        />
+      )
+    );
+  }
+  return (
+    <Screen title={t`Refund`} subtitle={query.data?.orderNumber} footer={mainAction()}>
+      <Loaded query={query}>{(refund) => <RefundDetail refund={refund} />}</Loaded>
+    </Screen>
+  );
+}
+
+function RefundDetail({ refund }: { refund: Refund }) {
+  const { t } = useLingui();
+  const nameOf = useNames('colleagues');
+  const dateTime = useDateTime();
+  return (
+    <>
+      {refund.status === 'awaiting_approval' && (
+        <Banner
+          tone="warning"
+          icon="stamp"
+          message={t`Give no money back until it is approved. The result shows here by itself.`}
+        />
+      )}
+      {refund.payouts.map((payout) => (
+        <PayoutNotice key={payout.id} payout={payout} />
+      ))}
+      <RefundSummary request={refund} />
+      <Section>
+        <KeyValue label={t`Status`} value={<RefundBadge status={refund.status} />} />
+        <KeyValue label={t`Asked by`} value={nameOf(refund.requestedBy)} />
+        <KeyValue label={t`Time`} value={dateTime(refund.createdAt)} />
+        <ListRow
+          icon="receipt-text"
+          title={refund.orderNumber}
+          onPress={() => router.push(`/orders/${refund.orderId}`)}
+        />
+      </Section>
+    </>
+  );
+}
+
+function PayoutNotice({ payout }: { payout: Payment }) {
+  const { t } = useLingui();
+  const method = useMethodNames()[payout.method];
+  const advice = useFailureAdvice();
+  const amount = formatMoney(payout.amount);
+
+  if (payout.failure)
+    return (
+      <Banner
+        tone="danger"
+        title={t`${amount} is still owed by ${method}`}
+        message={advice[payout.failure]}
+      />
+    );
+  if (payout.status === 'pending')
+    return (
+      <Banner tone="warning" icon="clock" message={t`${amount} is on its way back by ${method}.`} />
+    );
+  if (payout.method === 'cash')
+    return <Banner tone="success" icon="banknote" message={t`Hand back ${amount} in cash.`} />;
+  if (payout.method === 'outside')
+    return (
+      <Banner
+        tone="success"
+        title={payout.reference ?? undefined}
+        message={t`Give back ${amount} the way it was paid.`}
+      />
+    );
+  return <Banner tone="success" message={t`${amount} has gone back by ${method}.`} />;
+}

@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { Id, Instant } from '../api/fields';
+import { sum, type Fen } from '../money';
+import { Payment } from '../payments/api';
+
+export const RefundLine = z.object({
+  orderLineId: Id,
+  name: z.string(),
+  imei: z.string().nullable(),
+  qty: z.int(),
+  /** It comes back as faulty stock, which cannot be sold. */
+  faulty: z.boolean(),
+  amount: z.int(),
+});
+export type RefundLine = z.output<typeof RefundLine>;
+
+/** `owed`: the goods are back, and some of the money is not yet. */
+export const RefundStatus = z.enum(['awaiting_approval', 'rejected', 'owed', 'refunded']);
+export type RefundStatus = z.output<typeof RefundStatus>;
+
+export const Refund = z.object({
+  id: Id,
+  orderId: Id,
+  orderNumber: z.string(),
+  storeId: Id,
+  status: RefundStatus,
+  amount: z.int(),
+  reason: z.string(),
+  requestedBy: Id,
+  approvalId: Id.nullable(),
+  createdAt: Instant,
+  /** When it was granted, which is the day it counts on. */
+  grantedAt: Instant.nullable(),
+  lines: z.array(RefundLine),
+  /** One for each payment that it draws on. A failed one is still owed. */
+  payouts: z.array(Payment),
+});
+export type Refund = z.output<typeof Refund>;
+
+export const RefundRequest = Refund.pick({
+  orderNumber: true,
+  amount: true,
+  reason: true,
+  lines: true,
+}).extend({
+  type: z.literal('refund'),
+});
+export type RefundRequest = z.output<typeof RefundRequest>;
+
+interface Portion {
+  qty: number;
+  amount: Fen;
+}
+
+/** What is left to return of a line. A request that is still waiting holds its part. */
+export function returnable(
+  line: { id: string; qty: number; total: Fen },
+  refunds: readonly Pick<Refund, 'status' | 'lines'>[],
+): Portion {
+  const taken = refunds
+    .filter(({ status }) => status !== 'rejected')
+    .flatMap(({ lines }) => lines.filter(({ orderLineId }) => orderLineId === line.id));
+  return {
+    qty: line.qty - sum(taken.map(({ qty }) => qty)),
+    amount: line.total - sum(taken.map(({ amount }) => amount)),
+  };
+}
+
+/** Rounded down, and the last piece takes what is left, so the pieces add up to what was paid. */
+export const amountFor = (qty: number, left: Portion): Fen =>
+  qty === 0 ? 0 : Number((BigInt(left.amount) * BigInt(qty)) / BigInt(left.qty));
+
+/** Splits a refund over what each payment still holds, the latest first. */
+export function drawOn<Source extends { left: Fen }>(sources: readonly Source[], amount: Fen) {
+  let wanted = amount;
+  return [...sources].reverse().flatMap((source) => {
+    const drawn = Math.min(source.left, wanted);
+    wanted -= drawn;
+    return drawn > 0 ? { source, amount: drawn } : [];
+  });
+}
