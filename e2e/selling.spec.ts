@@ -1,6 +1,6 @@
 import { api } from '@phone-retail/core';
 import { I1, I2, I4, PASSWORD } from '@phone-retail/server/testing';
-import { samplePaymentCode } from '@phone-retail/stand-ins';
+import { samplePaymentCode, sampleWechatCode } from '@phone-retail/stand-ins';
 import { expect, test } from './support/fixtures';
 
 const PHONE = '华为 Mate 70';
@@ -93,7 +93,7 @@ test('a cash sale takes three taps and shows the change', async ({ shop, signedI
   await till.sees(/^库存 9/);
 });
 
-test('a failed code, then part cash, then a customer typing the password', async ({
+test('@payments a failed code, then part cash, then a WeChat customer typing the password', async ({
   shop,
   server,
   signedIn,
@@ -109,16 +109,19 @@ test('a failed code, then part cash, then a customer typing the password', async
   await till.tap('先收部分现金');
   await expect(till.figure('display')).toHaveText('¥1,999.00');
 
-  server.alipay.setMode('PENDING');
-  await till.scan(samplePaymentCode());
+  await till.scan(sampleWechatCode());
   await till.sees('等待顾客输入密码');
   await till.page.reload();
   await till.sees('等待顾客输入密码');
-  await server.alipay.settle();
+  server.wechat.settle();
   await till.sees('收款成功');
 });
 
-test('a pending payment is cancelled before cash is taken', async ({ shop, server, signedIn }) => {
+test('@payments a pending payment is cancelled before cash is taken', async ({
+  shop,
+  server,
+  signedIn,
+}) => {
   const till = await signedIn(shop.assistant, '/sell');
   server.alipay.setMode('PENDING');
   await till.scan(I1);

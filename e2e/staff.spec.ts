@@ -91,3 +91,29 @@ test('a colleague takes over the till by PIN, and the last user leaves no cost b
   expect(await stored()).toContain('299900');
   expect(await stored()).not.toContain('265000');
 });
+
+test('@payments the owner gives a store its own WeChat account, and tests the connection', async ({
+  shop,
+  server,
+  signedIn,
+}) => {
+  const owner = await signedIn(shop.owner, '/settings/payments');
+  await owner.tap(/门店自己的微信支付/);
+  await owner.page.getByRole('combobox', { name: '适用门店' }).click();
+  await owner.page.getByRole('radio', { name: 'Store B' }).click();
+  const { appId, mchId, apiKey, certificate, privateKey } = server.wechat.account;
+  await owner.fill({
+    'App ID': appId,
+    商户号: mchId,
+    'APIv2 密钥': apiKey,
+    商户证书: certificate,
+    证书私钥: 'wrong',
+  });
+  await owner.tap('保存');
+  await owner.sees(/^这个密钥无法使用/);
+  await owner.fill({ 证书私钥: privateKey });
+  await owner.tap('保存');
+  await expect(owner.button('测试连接')).toHaveCount(3);
+  await owner.button('测试连接').nth(1).click();
+  await owner.sees('连接正常，密钥有效。');
+});

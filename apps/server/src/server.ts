@@ -20,7 +20,7 @@ import {
   type HttpOptions,
   type Services,
 } from './platform';
-import { ALIPAY_GATEWAY_URL } from './providers';
+import { ALIPAY_GATEWAY_URL, WECHAT_URL, type WechatEndpoint } from './providers';
 
 export interface ServiceOptions {
   databaseUrl: string;
@@ -31,6 +31,7 @@ export interface ServiceOptions {
   lanUrl?: string | undefined;
   openSignup?: boolean | undefined;
   alipayGateway?: string | undefined;
+  wechat?: WechatEndpoint | undefined;
   clock?: Clock | undefined;
   demo?: DemoGuide | undefined;
 }
@@ -64,6 +65,7 @@ export async function openServices(options: ServiceOptions): Promise<Services> {
       openSignup: options.openSignup ?? false,
       setupCode: randomCode(8),
       alipayGateway: options.alipayGateway ?? ALIPAY_GATEWAY_URL,
+      wechat: options.wechat ?? { url: WECHAT_URL },
       demo: options.demo ?? null,
     },
   };

@@ -1,2 +1,3 @@
 export * from './alipay';
 export * from './printer';
+export * from './wechat';

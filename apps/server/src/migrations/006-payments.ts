@@ -3,6 +3,7 @@ create table payment_accounts (
   company_id uuid references companies,
   id uuid,
   provider text not null,
+  store_id uuid,
   merchant_id text not null,
   credentials bytea not null,
   -- A replaced account is kept, since its attempts must be queried with its own keys.
@@ -10,7 +11,8 @@ create table payment_accounts (
   updated_at timestamptz not null,
   primary key (company_id, id)
 );
-create unique index payment_account_in_use on payment_accounts (company_id, provider) where active;
+create unique index payment_account_in_use on payment_accounts (company_id, provider, store_id)
+  nulls not distinct where active;
 call protect('payment_accounts');
 
 create table payments (
@@ -30,6 +32,7 @@ create table payments (
   trade_no text,
   provider_ref text,
   reference text,
+  instalments integer,
   -- On a payout: the payment whose money it gives back.
   reverses uuid,
   taken_by uuid not null,
@@ -40,7 +43,8 @@ create table payments (
 create index payments_of_subject on payments (subject_id, company_id);
 create unique index payments_by_trade_no on payments (trade_no, company_id)
   where trade_no is not null;
-create index payments_unresolved on payments (company_id, at) where status = 'pending' or cancelling;
+create index payments_unresolved on payments (company_id, at)
+  where status = 'pending' or cancelling or failure = 'cancelled';
 create index payouts_of_payment on payments (reverses, company_id) where reverses is not null;
 call protect('payments', 'select, insert, update');
 

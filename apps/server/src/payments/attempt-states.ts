@@ -11,7 +11,9 @@ type Change = Partial<Pick<PaymentRow, 'status' | 'failure' | 'cancelling' | 'pr
 
 function afterProviderSaid(payment: PaymentRow, outcome: ChargeOutcome): Change | null {
   // Once a cancel may have been sent, only its answer says where the money is.
-  if (payment.cancelling || outcome.status === 'unknown') return null;
+  if (payment.cancelling) return null;
+  if (outcome.status === 'unknown')
+    return outcome.needsCancel && payment.status === 'pending' ? { cancelling: true } : null;
   if (outcome.status === 'failed') {
     return payment.status === 'pending' ? { status: 'failed', failure: outcome.reason } : null;
   }

@@ -1,6 +1,6 @@
-import { MINUTE, SECOND, type NewPayment } from '@phone-retail/core';
+import { DAY, MINUTE, SECOND, type NewPayment } from '@phone-retail/core';
 import { sql } from 'kysely';
-import { runWork, type Chore, type Job, type Services, type Work } from '../platform';
+import { after, runWork, type Chore, type Job, type Services, type Work } from '../platform';
 import { changeAfter, type AttemptEvent } from './attempt-states';
 import {
   loadPayment,
@@ -30,9 +30,17 @@ const QUICK_QUERIES_FOR = 2 * MINUTE;
 // A provider cancels only on the day of the payment, and nobody waits this long at a counter.
 const GIVE_UP_AFTER = 30 * MINUTE;
 // A request still on its way to the provider can overtake its own cancel.
-const LAST_QUERY_AFTER = 2 * MINUTE;
+const GIVEN_UP_QUERY_EVERY = 2 * MINUTE;
+
+const queryInterval = (age: number) => (age < QUICK_QUERIES_FOR ? 2 * SECOND : 15 * SECOND);
+
+const isGivenUp = (payment: PaymentRow) =>
+  payment.status === 'failed' && payment.failure === 'cancelled';
 
 const isUnresolved = (payment: PaymentRow) => payment.status === 'pending' || payment.cancelling;
+
+const ageOf = (payment: PaymentRow, { services }: AttemptRef) =>
+  services.clock.now().getTime() - Date.parse(payment.at);
 
 /** Outside calls: stored first, made with no transaction open, and watched until they are known. */
 export class Attempts {
@@ -58,6 +66,7 @@ export class Attempts {
         amount: payment.amount,
         authCode: asked.authCode ?? '',
         subject: description,
+        instalments: asked.instalments,
         ...(notifyUrl && { notifyUrl: `${notifyUrl}/api/notifications/alipay/${companyId}` }),
       });
       await this.apply(ref, { type: 'provider_said', outcome });
@@ -91,7 +100,7 @@ export class Attempts {
       if (change.status === 'refunded') postMoney(work, payment, -payment.amount, work.now);
       if (change.cancelling) this.watchAfter(work, payment, FIRST_QUERY_AFTER);
       if (change.status === 'failed' && change.failure === 'cancelled') {
-        this.watchAfter(work, payment, LAST_QUERY_AFTER);
+        this.watchAfter(work, payment, GIVEN_UP_QUERY_EVERY);
       }
       await subject.paymentChanged(work, subjectId);
       return payment;
@@ -105,7 +114,12 @@ export class Attempts {
         .from('payments')
         .select('id')
         .where('direction', '=', 'in')
-        .where(sql<boolean>`(status = 'pending' or cancelling)`)
+        .where(sql<boolean>`(status = 'pending' or cancelling or failure = 'cancelled')`)
+        .where((eb) =>
+          eb('status', '=', 'pending')
+            .or('cancelling', '=', true)
+            .or('at', '>', after(work.now, -DAY)),
+        )
         .execute();
       for (const payment of unresolved) this.watchAfter(work, payment, 0);
     });
@@ -116,11 +130,11 @@ export class Attempts {
 
   private async watch(ref: AttemptRef): Promise<void> {
     const payment = await this.askProvider(ref);
-    if (!isUnresolved(payment)) return;
+    const age = ageOf(payment, ref);
+    if (!isUnresolved(payment) && !(isGivenUp(payment) && age < GIVE_UP_AFTER)) return;
 
-    const age = ref.services.clock.now().getTime() - Date.parse(payment.at);
     if (age > GIVE_UP_AFTER) await this.apply(ref, { type: 'cancel_asked' });
-    const delayMs = age < QUICK_QUERIES_FOR ? 2 * SECOND : 15 * SECOND;
+    const delayMs = isUnresolved(payment) ? queryInterval(age) : GIVEN_UP_QUERY_EVERY;
     await runWork(ref.services, ref.companyId, (work) => this.watchAfter(work, payment, delayMs));
   }
 
@@ -128,13 +142,13 @@ export class Attempts {
   private async askProvider(ref: AttemptRef): Promise<PaymentRow> {
     const { payment, provider } = await runWork(ref.services, ref.companyId, async (work) => {
       const payment = await loadPayment(work, ref.paymentId);
-      const givenUp = payment.status === 'failed' && payment.failure === 'cancelled';
-      const inDoubt = isUnresolved(payment) || givenUp;
+      const inDoubt = isUnresolved(payment) || isGivenUp(payment);
       return { payment, provider: inDoubt ? await providerSide(work, payment) : null };
     });
     if (!provider) return payment;
 
     const { gateway, tradeNo } = provider;
+    if (payment.cancelling && ageOf(payment, ref) < gateway.cancelAfterMs) return payment;
     return payment.cancelling
       ? this.apply(ref, { type: 'cancel_answered', outcome: await gateway.cancel(tradeNo) })
       : this.apply(ref, { type: 'provider_said', outcome: await gateway.query(tradeNo) });

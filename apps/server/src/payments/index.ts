@@ -2,7 +2,13 @@ import { api, Problem } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { FollowUp, handle, noRows, type Area } from '../platform';
 import type { Attempts } from './attempts';
-import { listAccounts, saveAlipayAccount } from './merchant-accounts';
+import {
+  listAccounts,
+  retireAccount,
+  saveAlipayAccount,
+  saveWechatAccount,
+  testAccount,
+} from './merchant-accounts';
 import { serveNotifications } from './notifications';
 import type { Payouts } from './payouts';
 import { loadPayment } from './records';
@@ -30,6 +36,9 @@ export const paymentsArea = (attempts: Attempts, payouts: Payouts): Area => ({
   handlers: [
     handle(api.listPaymentAccounts, listAccounts),
     handle(api.saveAlipayAccount, saveAlipayAccount),
+    handle(api.saveWechatAccount, saveWechatAccount),
+    handle(api.testPaymentAccount, testAccount),
+    handle(api.retirePaymentAccount, retireAccount),
     handle(api.cancelPayment, async (command, { paymentId }) => {
       const payment = await loadPayment(command, paymentId);
       command.stores.require(payment.storeId);

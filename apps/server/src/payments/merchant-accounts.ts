@@ -1,55 +1,116 @@
 import {
+  accountFor,
+  can,
   DONE,
   Problem,
   type Api,
   type ParsedInputOf,
+  type PaymentAccount,
   type PaymentMethod,
 } from '@phone-retail/core';
 import { LRUCache } from 'lru-cache';
-import { newId, type Work } from '../platform';
-import { alipayAccountFault, createAlipayGateway, type PaymentGateway } from '../providers';
+import { FollowUp, found, newId, randomCode, type Command, type Work } from '../platform';
+import {
+  alipayAccountFault,
+  createAlipayGateway,
+  createWechatGateway,
+  wechatAccountFault,
+  type AlipayAccount,
+  type PaymentGateway,
+  type WechatAccount,
+} from '../providers';
 
-type AlipayAccount = ParsedInputOf<Api['saveAlipayAccount']>;
-
-const accountsInUse = ({ db }: Work) => db.from('paymentAccounts').where('active', '=', true);
+const accountsInUse = ({ db }: Work) =>
+  db
+    .from('paymentAccounts')
+    .select(['id', 'provider', 'storeId', 'merchantId', 'updatedAt'])
+    .where('active', '=', true);
 
 export async function listAccounts(work: Work) {
-  const items = await accountsInUse(work).select(['provider', 'merchantId', 'updatedAt']).execute();
-  return { items, nextCursor: null };
+  return { items: await accountsInUse(work).orderBy('id').execute(), nextCursor: null };
 }
 
-export async function saveAlipayAccount(work: Work, account: AlipayAccount) {
-  const fault = alipayAccountFault(account);
-  if (fault) {
-    const field = fault === 'private_key' ? 'privateKey' : 'alipayPublicKey';
-    throw new Problem('provider_key_invalid', { field, detail: fault });
-  }
+/** The company's own account takes every store's money, so it is for someone who has every store. */
+function assertMayConfigure({ actor, stores }: Command, storeId: string | null): void {
+  stores.covering(storeId ?? undefined);
+  if (!storeId && !can(actor, 'stores.all')) throw new Problem('forbidden');
+}
 
-  const { db } = work;
-  const id = newId();
-  await db
-    .update('paymentAccounts')
-    .set({ active: false })
-    .where('provider', '=', 'alipay')
-    .execute();
+async function loadOwnAccount(command: Command, id: string) {
+  const account = found(await accountsInUse(command).where('id', '=', id).executeTakeFirst());
+  assertMayConfigure(command, account.storeId);
+  return account;
+}
+
+function saveAccount(
+  command: Command,
+  fields: Pick<PaymentAccount, 'provider' | 'storeId' | 'merchantId'>,
+  keys: object,
+): PaymentAccount {
+  const { db, services, companyId, now } = command;
+  assertMayConfigure(command, fields.storeId);
+  const account = { ...fields, id: newId(), updatedAt: now };
+  db.send(
+    db
+      .update('paymentAccounts')
+      .set({ active: false })
+      .where('provider', '=', fields.provider)
+      .where('storeId', 'is not distinct from', fields.storeId),
+  );
   db.insert('paymentAccounts', [
-    {
-      id,
-      provider: 'alipay',
-      merchantId: account.appId,
-      credentials: work.services.vault.seal(work.companyId, account),
-      active: true,
-      updatedAt: work.now,
-    },
+    { ...account, active: true, credentials: services.vault.seal(companyId, keys) },
   ]);
-  work.changed('paymentAccounts', id);
+  command.changed('paymentAccounts', account.id);
+  return account;
+}
+
+export function saveAlipayAccount(
+  command: Command,
+  { storeId = null, ...keys }: ParsedInputOf<Api['saveAlipayAccount']>,
+) {
+  const fault = alipayAccountFault(keys);
+  if (fault)
+    throw new Problem('provider_key_invalid', {
+      field: fault === 'private_key' ? 'privateKey' : 'alipayPublicKey',
+      detail: fault,
+    });
+  return saveAccount(command, { provider: 'alipay', storeId, merchantId: keys.appId }, keys);
+}
+
+export function saveWechatAccount(
+  command: Command,
+  { storeId = null, ...keys }: ParsedInputOf<Api['saveWechatAccount']>,
+) {
+  const field = wechatAccountFault(keys);
+  if (field) throw new Problem('provider_key_invalid', { field });
+  return saveAccount(command, { provider: 'wechat', storeId, merchantId: keys.mchId }, keys);
+}
+
+/** Its keys are kept, since its payments can still be refunded. */
+export async function retireAccount(command: Command, { accountId }: { accountId: string }) {
+  await loadOwnAccount(command, accountId);
+  command.db.send(
+    command.db.update('paymentAccounts').set({ active: false }).where('id', '=', accountId),
+  );
+  command.changed('paymentAccounts', accountId);
   return DONE;
 }
 
-/** The account that new attempts by this method go to. */
-export async function accountIdFor(work: Work, method: PaymentMethod): Promise<string> {
-  const accounts = await accountsInUse(work).select(['id', 'provider']).execute();
-  const account = accounts.find(({ provider }) => provider === method);
+export async function testAccount(command: Command, { accountId }: { accountId: string }) {
+  await loadOwnAccount(command, accountId);
+  const gateway = await gatewayOf(command, accountId);
+  return new FollowUp({ works: false }, async () => ({
+    works: await gateway.accepts(randomCode(32)),
+  }));
+}
+
+/** The account that a store's new attempts by this method go to. */
+export async function accountIdFor(
+  work: Work,
+  method: PaymentMethod,
+  storeId: string,
+): Promise<string> {
+  const account = accountFor(await accountsInUse(work).execute(), method, storeId);
   if (!account) throw new Problem('provider_not_set_up');
   return account.id;
 }
@@ -57,25 +118,30 @@ export async function accountIdFor(work: Work, method: PaymentMethod): Promise<s
 // An account never changes once it is saved, so its gateway can be kept.
 const gateways = new LRUCache<string, PaymentGateway>({ max: 500 });
 
-/** Uses the merchant's newest keys: mending a wrong key must also settle what it left pending. */
-export async function gatewayOf(work: Work, accountId: string): Promise<PaymentGateway> {
-  const { db, services } = work;
-  const { id, credentials } = await db
-    .from('paymentAccounts')
-    .select(['id', 'credentials'])
-    .where(
-      'merchantId',
-      '=',
-      db.from('paymentAccounts').select('merchantId').where('id', '=', accountId),
-    )
+/** Uses the newest keys of that merchant and store: mending a wrong key must also settle what it left pending. */
+export async function gatewayOf(
+  { db, services, companyId }: Work,
+  accountId: string,
+): Promise<PaymentGateway> {
+  const accounts = db.from('paymentAccounts').selectAll();
+  const { provider, merchantId, storeId } = await accounts
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow();
+  const { id, credentials } = await accounts
+    .where('provider', '=', provider)
+    .where('merchantId', '=', merchantId)
+    .where('storeId', 'is not distinct from', storeId)
     .orderBy('id', 'desc')
     .executeTakeFirstOrThrow();
 
-  let gateway = gateways.get(id);
-  if (!gateway) {
-    const account = services.vault.open(work.companyId, credentials) as AlipayAccount;
-    gateway = await createAlipayGateway(account, { gatewayUrl: services.settings.alipayGateway });
-    gateways.set(id, gateway);
-  }
+  const known = gateways.get(id);
+  if (known) return known;
+  const keys = services.vault.open(companyId, credentials);
+  const { alipayGateway, wechat } = services.settings;
+  const gateway =
+    provider === 'alipay'
+      ? await createAlipayGateway(keys as AlipayAccount, { gatewayUrl: alipayGateway })
+      : await createWechatGateway(keys as WechatAccount, wechat);
+  gateways.set(id, gateway);
   return gateway;
 }

@@ -102,8 +102,9 @@ export class Payouts {
     const call = await runWork(services, companyId, async (work) => {
       const { status, reverses, tradeNo: refundNo, amount } = await loadPayment(work, paymentId);
       if (status !== 'pending' || !reverses || !refundNo) return null;
-      const { gateway, tradeNo } = await providerSide(work, await loadPayment(work, reverses));
-      return () => gateway.refund({ tradeNo, refundNo, amount });
+      const original = await loadPayment(work, reverses);
+      const { gateway, tradeNo } = await providerSide(work, original);
+      return () => gateway.refund({ tradeNo, refundNo, amount, total: original.amount });
     });
     if (!call) return;
     const outcome = await call();

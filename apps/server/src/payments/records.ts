@@ -1,4 +1,10 @@
-import { Problem, walletOf, type Fen, type NewPayment } from '@phone-retail/core';
+import {
+  MIN_FOR_INSTALMENTS,
+  Problem,
+  walletOf,
+  type Fen,
+  type NewPayment,
+} from '@phone-retail/core';
 import { anyOf, found, newId, randomCode, type Work } from '../platform';
 import { accountIdFor, gatewayOf } from './merchant-accounts';
 import type { PaymentRow } from './tables';
@@ -52,6 +58,7 @@ function newPayment(context: PaymentContext, { id, method, amount }: NewPayment)
     tradeNo: null,
     providerRef: null,
     reference: null,
+    instalments: null,
     reverses: null,
   };
 }
@@ -72,14 +79,23 @@ export function recordInHand(work: Work, context: PaymentContext, asked: NewPaym
 
 /** Stores an attempt under a new random number. The provider is called only after the commit. */
 export async function recordAttempt(work: Work, context: PaymentContext, asked: NewPayment) {
-  const accountId = await accountIdFor(work, asked.method);
+  const accountId = await accountIdFor(work, asked.method, context.storeId);
   const wallet = walletOf(asked.authCode ?? '');
   if (wallet !== asked.method) {
     throw new Problem('payment_code_invalid');
   }
   if (asked.amount === 0) throw new Problem('payment_mismatch');
 
-  const payment: PaymentRow = { ...newPayment(context, asked), accountId, tradeNo: randomCode(32) };
+  const { instalments = null } = asked;
+  if (instalments && (wallet !== 'alipay' || asked.amount < MIN_FOR_INSTALMENTS))
+    throw new Problem('instalments_unavailable');
+
+  const payment: PaymentRow = {
+    ...newPayment(context, asked),
+    instalments,
+    accountId,
+    tradeNo: randomCode(32),
+  };
   work.db.insert('payments', [payment]);
   return payment;
 }

@@ -21,6 +21,7 @@ export interface Settings {
   /** Asked of a caller from another machine who creates the first company. */
   setupCode: string;
   alipayGateway: string;
+  wechat: { url: string; ca?: string | undefined };
   demo: DemoGuide | null;
 }
 

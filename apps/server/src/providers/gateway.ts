@@ -4,7 +4,7 @@ import type { Fen } from '@phone-retail/core';
 export type ChargeOutcome =
   | { status: 'paid'; providerRef: string; amount: Fen }
   | { status: 'failed'; reason: DeclineReason }
-  | { status: 'unknown'; waitingForBuyer: boolean };
+  | { status: 'unknown'; waitingForBuyer: boolean; needsCancel?: true };
 
 export type DeclineReason =
   'code_invalid' | 'insufficient_funds' | 'buyer_refused' | 'merchant_setup' | 'closed';
@@ -18,17 +18,27 @@ export type RefundOutcome =
 
 /** One merchant's account with one provider. No method throws: any doubt is an unknown outcome. */
 export interface PaymentGateway {
+  /** How long after a charge the provider first takes a cancel. */
+  cancelAfterMs: number;
   charge(attempt: {
     tradeNo: string;
     amount: Fen;
     authCode: string;
     subject: string;
+    instalments?: number | undefined;
     notifyUrl?: string;
   }): Promise<ChargeOutcome>;
   query(tradeNo: string): Promise<ChargeOutcome>;
   cancel(tradeNo: string): Promise<CancelOutcome>;
   /** Pays at most once for a `refundNo`, however often it is called. */
-  refund(refund: { tradeNo: string; refundNo: string; amount: Fen }): Promise<RefundOutcome>;
+  refund(refund: {
+    tradeNo: string;
+    refundNo: string;
+    amount: Fen;
+    total: Fen;
+  }): Promise<RefundOutcome>;
+  /** Whether the provider, over its signature, says that it has no such trade. That proves the keys. */
+  accepts(unusedTradeNo: string): Promise<boolean>;
   /** Null unless the provider signed it for this merchant. */
   readNotification(
     fields: Record<string, string>,

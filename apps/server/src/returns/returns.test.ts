@@ -3,7 +3,7 @@ import { samplePaymentCode } from '@phone-retail/stand-ins';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { I1 } from '../testing';
-import { cash, expectRefusal, line, statusOf, useShop } from '../testing/fixtures';
+import { cash, eventually, expectRefusal, line, statusOf, useShop } from '../testing/fixtures';
 
 let shop, server;
 useShop(async (opened, running) => {
@@ -34,8 +34,6 @@ const refund = (order, lines, person = shop.manager) =>
 const read = ({ id }) => shop.manager.call(api.getRefund, { refundId: id });
 const levelOf = async (product) =>
   (await shop.owner.call(api.listStock, { productId: product.id })).items[0];
-const eventually = (get) =>
-  expect.poll(() => server.hurryJobs().then(get), { timeout: 15_000, interval: 100 });
 const refundedByAlipay = () =>
   server.alipay
     .refunds()
@@ -118,12 +116,12 @@ test('money that the provider refuses stays owed, and a retry pays it once', asy
   );
   const payouts = async () =>
     Object.fromEntries((await read(asked)).payouts.map(({ method, status }) => [method, status]));
-  await eventually(payouts).toEqual({ cash: 'paid', alipay: 'failed' });
+  await eventually(server, payouts).toEqual({ cash: 'paid', alipay: 'failed' });
   expect([(await read(asked)).status, await statusOf(shop.owner, order)]).toEqual(['owed', 'paid']);
 
   server.alipay.setBalance(null);
   await Promise.all([1, 2].map(() => shop.assistant.call(api.retryRefund, { refundId: asked.id })));
-  await eventually(() => statusOf(shop.owner, order)).toBe('refunded');
+  await eventually(server, () => statusOf(shop.owner, order)).toBe('refunded');
   expect(refundedByAlipay()).toEqual(['2000.00']);
 });
 
@@ -134,7 +132,7 @@ test('two equal refunds get two numbers, and a lost reply doubles neither', asyn
     await refund(order, [piece(order, 0)]),
     await refund(order, [piece(order, 0)]),
   ]) {
-    await eventually(() => read(asked)).toMatchObject({ status: 'refunded' });
+    await eventually(server, () => read(asked)).toMatchObject({ status: 'refunded' });
   }
   expect(refundedByAlipay()).toEqual(['49.00', '49.00']);
 });
@@ -144,7 +142,7 @@ test('an old success and a closed notice after a full refund change nothing', as
   const { outTradeNo } = server.alipay.trades().at(-1);
   const success = server.alipay.notification(outTradeNo);
   await refund(order, [piece(order, 0, { qty: 4 })]);
-  await eventually(() => statusOf(shop.owner, order)).toBe('refunded');
+  await eventually(server, () => statusOf(shop.owner, order)).toBe('refunded');
   for (const fields of [success, server.alipay.notification(outTradeNo)]) {
     await fetch(`${server.url}/api/notifications/alipay/${shop.company.id}`, {
       method: 'POST',

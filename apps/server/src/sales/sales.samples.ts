@@ -20,6 +20,12 @@ async function flagId(world: World) {
   return { flagId: (await world.owner.call(api.listFlags, {})).items[0].id };
 }
 
+const accountId = async ({ owner, server, storeA }: World) => ({
+  accountId: (
+    await owner.call(api.saveWechatAccount, { ...server.wechat.account, storeId: storeA })
+  ).id,
+});
+
 const queued = ({ storeA, film, assistant }: World) => ({
   format: 1 as const,
   id: randomUUID(),
@@ -70,4 +76,7 @@ export default {
   },
   listPaymentAccounts: () => ({}),
   saveAlipayAccount: ({ server }) => server.alipay.account,
+  saveWechatAccount: ({ server, storeA }) => ({ ...server.wechat.account, storeId: storeA }),
+  testPaymentAccount: accountId,
+  retirePaymentAccount: accountId,
 } satisfies Samples;

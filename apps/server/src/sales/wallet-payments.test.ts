@@ -2,7 +2,7 @@ import { api, MINUTE } from '@phone-retail/core';
 import { samplePaymentCode } from '@phone-retail/stand-ins';
 import { expect, test } from 'vitest';
 import { I1, I2, I3 } from '../testing';
-import { cash, expectRefusal, line, statusOf, useShop } from '../testing/fixtures';
+import { cash, eventually, expectRefusal, line, statusOf, useShop } from '../testing/fixtures';
 
 let shop, server, order;
 useShop(async (opened, running) => {
@@ -28,8 +28,6 @@ const notify = async (fields) => {
   const url = `${server.url}/api/notifications/alipay/${shop.company.id}`;
   return (await fetch(url, { method: 'POST', body: new URLSearchParams(fields) })).text();
 };
-const eventually = (read) =>
-  expect.poll(() => server.hurryJobs().then(read), { timeout: 15_000, interval: 100 });
 
 test("the order is paid on Alipay's word, and stock falls from 3 to 2", async () => {
   const paid = await scan('SUCCESS');
@@ -54,13 +52,13 @@ test('a customer typing the password is pending, blocks other attempts, and is f
     await server.sql('delete from graphile_worker._private_jobs');
     await server.alipay.settle();
   });
-  await eventually(() => statusOf(shop.assistant, order)).toBe('paid');
+  await eventually(server, () => statusOf(shop.assistant, order)).toBe('paid');
 });
 
 test('a lost reply is pending, never failed', async () => {
   server.alipay.injectFault('pay', 'lost_reply');
   expect((await scan('SUCCESS')).payments[0].status).not.toBe('failed');
-  await eventually(() => statusOf(shop.assistant, order)).toBe('paid');
+  await eventually(server, () => statusOf(shop.assistant, order)).toBe('paid');
 });
 
 test('cash is allowed only once the provider confirms the cancel', async () => {
@@ -68,7 +66,7 @@ test('cash is allowed only once the provider confirms the cancel', async () => {
   server.alipay.injectFault('cancel', 'cancel_retry');
   expect(await cancel()).toMatchObject({ status: 'pending', cancelling: true });
   await expectRefusal(pay(cash(299900)), 'payment_pending');
-  await eventually(payments).toMatchObject([{ status: 'failed', failure: 'cancelled' }]);
+  await eventually(server, payments).toMatchObject([{ status: 'failed', failure: 'cancelled' }]);
   expect((await pay(cash(299900))).status).toBe('paid');
 });
 
@@ -84,7 +82,7 @@ test('a success that crosses a cancel does not pay the order, and the money goes
   await cancel();
   await server.alipay.settle();
   await notify(server.alipay.notification(trade().outTradeNo));
-  await eventually(payments).toMatchObject([{ status: 'refunded' }]);
+  await eventually(server, payments).toMatchObject([{ status: 'refunded' }]);
   expect([trade().status, await statusOf(shop.assistant, order)]).toEqual([
     'REFUNDED',
     'awaiting_payment',
@@ -94,7 +92,7 @@ test('a success that crosses a cancel does not pay the order, and the money goes
 test('an attempt that nobody finishes is cancelled in the end', async () => {
   await scan('PENDING');
   server.clock.advance(31 * MINUTE);
-  await eventually(payments).toMatchObject([{ status: 'failed', failure: 'cancelled' }]);
+  await eventually(server, payments).toMatchObject([{ status: 'failed', failure: 'cancelled' }]);
 });
 
 test('repeated notifications pay once, and a forged one not at all', async () => {

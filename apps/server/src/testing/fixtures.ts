@@ -15,6 +15,7 @@ export function useShop(ready: (shop: Shop, server: TestServer) => unknown): voi
     server.clock.set(Date.now());
     server.alipay.setMode('SUCCESS');
     server.alipay.clearFaults();
+    server.wechat.clearFaults();
     shop = await openShop(server);
     await ready(shop, server);
   });
@@ -30,3 +31,7 @@ export const expectRefusal = (call: Promise<unknown>, code: string) =>
 
 export const statusOf = async (person: Person, order: { id: string }) =>
   (await person.call(api.getOrder, { orderId: order.id })).status;
+
+/** Polls for what a job will bring about, hurrying the jobs meanwhile. */
+export const eventually = (server: TestServer, read: () => unknown) =>
+  expect.poll(() => server.hurryJobs().then(read), { timeout: 15_000, interval: 100 });

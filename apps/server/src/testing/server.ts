@@ -1,4 +1,4 @@
-import { startAlipayStandIn } from '@phone-retail/stand-ins';
+import { startAlipayStandIn, startWechatStandIn } from '@phone-retail/stand-ins';
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { MovableClock } from '../platform';
@@ -23,7 +23,7 @@ export async function createScratchDatabase(): Promise<string> {
 
 /** The real server on a database of its own, with open sign-up, a movable clock and stand-ins. */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
-  const alipay = await startAlipayStandIn({});
+  const [alipay, wechat] = await Promise.all([startAlipayStandIn(), startWechatStandIn()]);
   const clock = new MovableClock();
   const options: ServerOptions = {
     databaseUrl: overrides.databaseUrl ?? (await createScratchDatabase()),
@@ -33,6 +33,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     logLevel: process.env.LOG_LEVEL ?? 'error',
     openSignup: true,
     alipayGateway: alipay.gatewayUrl,
+    wechat: wechat.endpoint,
     clock,
     ...overrides,
   };
@@ -43,6 +44,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     url,
     clock,
     alipay,
+    wechat,
     options,
     get services() {
       return running.services;
@@ -67,7 +69,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     },
     async stop() {
       await running.stop();
-      await alipay.stop();
+      await Promise.all([alipay.stop(), wechat.stop()]);
     },
   };
 }

@@ -112,11 +112,12 @@ export async function openCompany(server: TestServer) {
   };
 }
 
-/** `openCompany` with Alipay set up and four products, none of them in stock yet. */
+/** `openCompany` with both wallets set up and four products, none of them in stock yet. */
 export async function openShop(server: TestServer) {
   const people = await openCompany(server);
   const { owner, storeA } = people;
   await owner.call(api.saveAlipayAccount, server.alipay.account);
+  await owner.call(api.saveWechatAccount, server.wechat.account);
   const add = (key: keyof typeof PRODUCTS) =>
     owner.call(api.createProduct, { ...PRODUCTS[key], serialTracked: key === 'phone' });
 

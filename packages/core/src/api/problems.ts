@@ -71,6 +71,7 @@ export const PROBLEM_STATUS = {
   payment_mismatch: 422,
   tendered_too_little: 422,
   payment_code_invalid: 422,
+  instalments_unavailable: 422,
   provider_not_set_up: 409,
   provider_key_invalid: 422,
 

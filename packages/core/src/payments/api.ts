@@ -29,6 +29,11 @@ export const PaymentFailure = z.enum([
 ]);
 export type PaymentFailure = z.output<typeof PaymentFailure>;
 
+/** 花呗 instalments. The buyer pays the fee. */
+export const Instalments = z.literal([3, 6, 12]);
+export type Instalments = z.output<typeof Instalments>;
+export const MIN_FOR_INSTALMENTS = 10_000;
+
 export const Payment = z.object({
   id: Id,
   method: PaymentMethod,
@@ -42,6 +47,7 @@ export const Payment = z.object({
   cancelling: z.boolean(),
   providerRef: z.string().nullable(),
   reference: z.string().nullable(),
+  instalments: Instalments.nullable(),
   takenBy: Id,
   at: Instant,
 });
@@ -54,19 +60,45 @@ export const NewPayment = z.object({
   amount: Amount,
   tendered: Amount.optional(),
   reference: Reference.optional(),
+  instalments: Instalments.optional(),
   authCode: secret(Code.optional()),
 });
 export type NewPayment = z.output<typeof NewPayment>;
 
 export const PaymentAccount = z.object({
-  provider: z.enum(['alipay']),
+  id: Id,
+  provider: z.enum(['alipay', 'wechat']),
+  /** Null for the account of every store that has none of its own. */
+  storeId: Id.nullable(),
   /** The merchant's public id with the provider. Keys are never sent back. */
   merchantId: z.string(),
   updatedAt: Instant,
 });
 export type PaymentAccount = z.output<typeof PaymentAccount>;
 
-export const AlipayAccountFields = z.object({
+export function accountFor(
+  accounts: readonly PaymentAccount[],
+  method: PaymentMethod,
+  storeId: string,
+) {
+  const ofMethod = accounts.filter(({ provider }) => provider === method);
+  return (
+    ofMethod.find((account) => account.storeId === storeId) ??
+    ofMethod.find((account) => account.storeId === null)
+  );
+}
+
+const WechatAccountFields = z.object({
+  storeId: Id.nullish(),
+  appId: requiredText(32).regex(/^\w+$/),
+  mchId: requiredText(32).regex(/^\d+$/),
+  apiKey: secret(requiredText(32).length(32)),
+  certificate: secret(requiredText(8000)),
+  privateKey: secret(requiredText(8000)),
+});
+
+const AlipayAccountFields = z.object({
+  storeId: Id.nullish(),
   appId: requiredText(32).regex(/^\d+$/),
   privateKey: secret(requiredText(8000)),
   alipayPublicKey: secret(requiredText(8000)),
@@ -93,10 +125,36 @@ export const paymentRoutes = {
   saveAlipayAccount: route({
     method: 'PUT',
     path: '/api/payment-accounts/alipay',
-    summary: "Set up or replace the company's Alipay keys",
+    summary: 'Set up or replace the Alipay keys of the company or of one store',
     access: 'payments.configure',
-    scope: 'company',
+    scope: 'own-stores',
     input: AlipayAccountFields,
+    reply: PaymentAccount,
+  }),
+  saveWechatAccount: route({
+    method: 'PUT',
+    path: '/api/payment-accounts/wechat',
+    summary: 'Set up or replace the WeChat Pay keys of the company or of one store',
+    access: 'payments.configure',
+    scope: 'own-stores',
+    input: WechatAccountFields,
+    reply: PaymentAccount,
+  }),
+  testPaymentAccount: route({
+    method: 'POST',
+    path: '/api/payment-accounts/{accountId}/test',
+    summary:
+      'Ask the provider about a trade that does not exist, to see whether it accepts the keys',
+    access: 'payments.configure',
+    scope: 'own-stores',
+    reply: z.object({ works: z.boolean() }),
+  }),
+  retirePaymentAccount: route({
+    method: 'DELETE',
+    path: '/api/payment-accounts/{accountId}',
+    summary: 'Take no more payments on an account',
+    access: 'payments.configure',
+    scope: 'own-stores',
     reply: Done,
   }),
 };

@@ -27,7 +27,12 @@ export const QueuedSale = QueuedOrder.extend({
     .max(LIMITS.lines),
   /** They add up to the total. Their ids tell a resent sale from a new one. */
   payments: z
-    .array(NewPayment.omit({ authCode: true }).extend({ id: Id, method: InHandMethod }))
+    .array(
+      NewPayment.omit({ authCode: true, instalments: true }).extend({
+        id: Id,
+        method: InHandMethod,
+      }),
+    )
     .min(1)
     .max(10),
 });

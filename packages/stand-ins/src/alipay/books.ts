@@ -13,6 +13,7 @@ export interface AlipayTrade {
   status: AlipayMode | 'CLOSED' | 'REFUNDED';
   /** In yuan: "2999.00". */
   amount: string;
+  instalments?: string | undefined;
 }
 
 export interface AlipayRefund {
@@ -64,12 +65,15 @@ export class AlipayBooks {
   constructor(private readonly onPendingSample: (outTradeNo: string) => void) {}
 
   list(): AlipayTrade[] {
-    return [...this.trades.values()].map(({ tradeNo, status, amount, outTradeNo }) => ({
-      tradeNo,
-      status,
-      amount,
-      outTradeNo,
-    }));
+    return [...this.trades.values()].map(
+      ({ tradeNo, status, amount, outTradeNo, instalments }) => ({
+        ...(instalments && { instalments }),
+        tradeNo,
+        status,
+        amount,
+        outTradeNo,
+      }),
+    );
   }
 
   pay(content: Fields, notifyUrl: string | undefined): Fields {
@@ -95,7 +99,8 @@ export class AlipayBooks {
     const kind = sampleKindOf(code);
     const status = kind ? SAMPLE_STATUS[kind] : this.mode;
     const tradeNo = `${beijingTime().slice(0, 10).replaceAll('-', '')}22001${randomDigits(15)}`;
-    const trade = { tradeNo, outTradeNo, status, amount, subject, notifyUrl };
+    const instalments = (content.extend_params as Partial<Fields> | undefined)?.hb_fq_num;
+    const trade = { tradeNo, outTradeNo, status, amount, subject, notifyUrl, instalments };
     this.trades.set(outTradeNo, trade);
     if (kind === 'pending') this.onPendingSample(outTradeNo);
 

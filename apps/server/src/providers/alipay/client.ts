@@ -25,7 +25,7 @@ export interface AlipayClient {
   /** Null unless Alipay's signed answer about this trade came back. */
   call(
     method: string,
-    content: { out_trade_no: string } & Record<string, string>,
+    content: { out_trade_no: string } & Record<string, string | object>,
     notifyUrl?: string,
   ): Promise<AlipayReply | null>;
   isSignedNotification(fields: Record<string, string>): boolean;

@@ -43,9 +43,12 @@ export async function createAlipayGateway(
   }
 
   return {
+    cancelAfterMs: 0,
     query,
+    accepts: async (unusedTradeNo) =>
+      (await askAbout(unusedTradeNo))?.sub_code === 'ACQ.TRADE_NOT_EXIST',
 
-    async charge({ tradeNo, amount, authCode, subject, notifyUrl }) {
+    async charge({ tradeNo, amount, authCode, subject, instalments, notifyUrl }) {
       const content = {
         out_trade_no: tradeNo,
         product_code: 'FACE_TO_FACE_PAYMENT',
@@ -53,6 +56,9 @@ export async function createAlipayGateway(
         auth_code: authCode,
         subject: toSubject(subject),
         total_amount: toYuan(amount),
+        ...(instalments && {
+          extend_params: { hb_fq_num: String(instalments), hb_fq_seller_percent: '0' },
+        }),
       };
       const reply = await client.call('alipay.trade.pay', content, notifyUrl);
       const outcome = reply ? payOutcome(reply) : UNKNOWN;

@@ -32,9 +32,9 @@ const PAGES: Place[] = [
   },
   { label: msg`Sign in a staff phone`, icon: 'qr-code', href: '/settings/phone', group: COMPANY },
   {
-    label: msg`Alipay`,
+    label: msg`Payment providers`,
     icon: 'wallet',
-    href: '/settings/alipay',
+    href: '/settings/payments',
     permission: 'payments.configure',
     group: COUNTER,
   },

@@ -1,6 +1,6 @@
 import { guarded } from '@/areas/accounts';
-import { AlipaySettingsScreen } from './AlipaySettingsScreen';
+import { PaymentAccountsScreen } from './PaymentAccountsScreen';
 
 export { useFailureAdvice, useMethodNames } from './names';
 
-export const AlipaySettings = guarded('payments.configure', AlipaySettingsScreen);
+export const PaymentAccounts = guarded('payments.configure', PaymentAccountsScreen);

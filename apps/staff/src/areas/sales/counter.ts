@@ -105,8 +105,8 @@ export class Counter {
     }
   }
 
-  chargeWallet(method: NewPayment['method'], authCode: string): Promise<void> {
-    return this.payOnline({ id: newId(), method, amount: ticketDue(this.handle.read()), authCode });
+  chargeWallet(scan: Pick<NewPayment, 'method' | 'authCode' | 'instalments'>): Promise<void> {
+    return this.payOnline({ ...scan, id: newId(), amount: ticketDue(this.handle.read()) });
   }
 
   async backToCart(): Promise<void> {

@@ -1,6 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import {
+  accountFor,
   api,
+  MIN_FOR_INSTALMENTS,
+  type Instalments,
   formatMoney,
   holdsMoney,
   likelyTenders,
@@ -14,13 +17,14 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useFailureAdvice, useMethodNames } from '@/areas/payments';
 import { SampleCodes, ScanSheet, usePaymentSamples, Viewfinder } from '@/areas/scanning';
-import { describeProblem, useApi, useOnline } from '@/data';
+import { describeProblem, useApi, useOnline, useWorkplace } from '@/data';
 import { playFeedback } from '@/device/feedback';
 import { useScannerGun } from '@/device/scanner';
 import { Banner, Button, LoadingState, Pane, Row, Text, useAction, useLayout } from '@/ui';
 import { useTicket } from '../ticket';
 import { useCounter } from '../useCounter';
 import { CashSheet } from './CashSheet';
+import { InstalmentChoice } from './InstalmentChoice';
 import { OutsideSheet } from './OutsideSheet';
 import { ServeNext } from './WaitingSteps';
 
@@ -50,6 +54,8 @@ export function CollectStep() {
   const accounts = useApi(api.listPaymentAccounts, {}).data?.items;
   const [sheet, setSheet] = useState<'scan' | 'cash' | 'outside' | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
+  const [instalments, setInstalments] = useState<Instalments | undefined>(undefined);
+  const { storeId } = useWorkplace();
   const [hasCamera, setHasCamera] = useState(true);
   const { busy, run } = useAction(refuse);
   const gunField = useScannerGun(takeCode);
@@ -65,7 +71,7 @@ export function CollectStep() {
   }
   function obstacleTo(wallet: PaymentMethod): string | null {
     if (!online) return t`Payment needs a connection`;
-    return accounts?.every(({ provider }) => provider !== wallet)
+    return accounts && !accountFor(accounts, wallet, storeId)
       ? describeProblem('provider_not_set_up', names[wallet])
       : null;
   }
@@ -83,7 +89,7 @@ export function CollectStep() {
       return refuse(t`UnionPay codes are not accepted. Ask for WeChat Pay or Alipay.`);
     const obstacle = obstacleTo(wallet);
     if (obstacle) refuse(obstacle);
-    else pay(() => counter.chargeWallet(wallet, code));
+    else pay(() => counter.chargeWallet({ method: wallet, authCode: code, instalments }));
   }
   function chooseWallet(wallet: PaymentMethod) {
     const obstacle = obstacleTo(wallet);
@@ -157,6 +163,9 @@ export function CollectStep() {
             disabled={due === 0}
             onPress={() => setSheet('outside')}
           />
+          {due >= MIN_FOR_INSTALMENTS && !obstacleTo('alipay') && (
+            <InstalmentChoice value={instalments} onChange={setInstalments} />
+          )}
           {order && holdsMoney(order.payments) && (
             <Row>
               <ServeNext />

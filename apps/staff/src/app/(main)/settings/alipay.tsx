@@ -1,1 +1,0 @@
-export { AlipaySettings as default } from '@/areas/payments';

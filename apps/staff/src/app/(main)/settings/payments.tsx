@@ -1,0 +1,1 @@
+export { PaymentAccounts as default } from '@/areas/payments';
