@@ -72,6 +72,7 @@ function PayoutNotice({ payout }: { payout: Payment }) {
   const { t } = useLingui();
   const method = useMethodNames()[payout.method];
   const advice = useFailureAdvice();
+  const dateTime = useDateTime();
   const amount = formatMoney(payout.amount);
 
   if (payout.failure)
@@ -87,7 +88,14 @@ function PayoutNotice({ payout }: { payout: Payment }) {
       <Banner tone="warning" icon="clock" message={t`${amount} is on its way back by ${method}.`} />
     );
   if (payout.method === 'cash')
-    return <Banner tone="success" icon="banknote" message={t`Hand back ${amount} in cash.`} />;
+    return (
+      <Banner
+        tone="success"
+        icon="banknote"
+        title={dateTime(payout.at)}
+        message={t`Hand back ${amount} in cash.`}
+      />
+    );
   if (payout.method === 'outside')
     return (
       <Banner

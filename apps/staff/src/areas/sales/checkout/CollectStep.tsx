@@ -144,6 +144,12 @@ export function CollectStep() {
           <Text variant="secondary" muted>
             {online ? t`Scan the customer's payment code` : t`Offline: cash only`}
           </Text>
+          {showsCamera && (
+            <Viewfinder
+              onCode={(code) => isPaymentCode(code) && takeCode(code)}
+              onFault={() => setHasCamera(false)}
+            />
+          )}
           <SampleCodes samples={samples} onScan={takeCode} />
           <Row>
             {WALLETS.map((wallet) => (
@@ -176,12 +182,6 @@ export function CollectStep() {
                 onPress={() => router.push(`/return/${order.id}`)}
               />
             </Row>
-          )}
-          {showsCamera && (
-            <Viewfinder
-              onCode={(code) => isPaymentCode(code) && takeCode(code)}
-              onFault={() => setHasCamera(false)}
-            />
           )}
         </>
       )}
