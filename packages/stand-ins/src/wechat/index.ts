@@ -5,7 +5,7 @@ import { createServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { TLSSocket } from 'node:tls';
+import { TLSSocket } from 'node:tls';
 import { generate } from 'selfsigned';
 import { randomDigits } from '../alipay/payment-codes';
 import { WechatBooks, type WechatMode } from './books';
@@ -84,8 +84,8 @@ export async function startWechatStandIn({ buyerDelayMs = 4000 } = {}) {
   async function answer(request: IncomingMessage): Promise<Fields | null> {
     const call = Object.entries(CALLS).find(([path]) => path === request.url)?.[1];
     const fields = readXml(await text(request));
-    if (!call || (request.url?.startsWith('/secapi/') && !(request.socket as TLSSocket).authorized))
-      return null;
+    const hasCertificate = request.socket instanceof TLSSocket && request.socket.authorized;
+    if (!call || (request.url?.startsWith('/secapi/') && !hasCertificate)) return null;
     const isMerchant =
       fields.mch_id === mchId &&
       fields.appid === account.appId &&
