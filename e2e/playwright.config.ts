@@ -3,7 +3,10 @@ import { CHROMIUM } from './support/chromium';
 
 // Acceptance checks and the tour run at both sizes. The rest run once, to keep the suite short.
 const BOTH_SIZES = /check \d+:|@tour/;
-const ON_A_COMPUTER = /(offline|printing|staff|updating)\.spec|a gun/;
+const DESK_FILES = '(offline|printing|staff|updating)\\.spec';
+const ON_A_COMPUTER = new RegExp(`${DESK_FILES}|a gun`);
+// Whatever is left, so that a new file cannot go unrun.
+const ON_A_PHONE = new RegExp(`^(?!.*${DESK_FILES})`);
 
 export default defineConfig({
   testDir: '.',
@@ -26,7 +29,7 @@ export default defineConfig({
   projects: [
     {
       name: 'phone',
-      grep: [BOTH_SIZES, /(camera|first-run|returns|selling)\.spec/],
+      grep: [BOTH_SIZES, ON_A_PHONE],
       use: { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true },
     },
     {
