@@ -73,6 +73,14 @@ function priceConcerns(order: OpenedOrder, goods: Goods): Concern[] {
   );
 }
 
+/** The device names its own list prices, so equal terms alone do not vouch for them. */
+function pricedAlike(earlier: OpenedOrder, order: OpenedOrder): boolean {
+  return (
+    sameTerms(earlier.lines, order.lines) &&
+    order.lines.every(({ listPrice }, line) => listPrice === earlier.lines[line]?.listPrice)
+  );
+}
+
 /** Whether the server's order can become this sale: it is open, and holds no one else's money. */
 function continues(order: OpenedOrder, sale: QueuedSale): boolean {
   const others = order.payments.filter(({ id }) => !sale.payments.some((own) => own.id === id));
@@ -105,8 +113,7 @@ export async function uploadSale(upload: Upload, sale: QueuedSale) {
   if (amountDue(order) !== 0) throw new Problem('payment_mismatch');
 
   const concerns: Concern[] = [];
-  if (!earlier || !sameTerms(earlier.lines, order.lines))
-    concerns.push(...priceConcerns(order, goods));
+  if (!earlier || !pricedAlike(earlier, order)) concerns.push(...priceConcerns(order, goods));
   if ((await carryOverApproval(upload, order, earlier)) !== 'granted') {
     dropApproval(upload, order);
     concerns.push(...discountViolations(need, rights).map((kind) => ({ kind })));
