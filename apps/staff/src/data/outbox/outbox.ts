@@ -117,12 +117,16 @@ export class Outbox {
   /** Sets aside delivered sales that the cache now shows. They are kept in case of a restore. */
   async archive(entries: readonly Entry[]): Promise<void> {
     if (entries.length === 0) return;
-    await this.host.storage.write(
-      entries.flatMap((entry) => [
-        { remove: keyOf(entry) },
-        { put: sentPrefix(entry.companyCode) + nameOf(entry), value: entry },
-      ]),
-    );
+    for (const entry of entries) {
+      await this.host.storage.update<Entry>(keyOf(entry), (stored) => {
+        // A restore noticed meanwhile has queued it again.
+        if (!stored || isUnsent(stored)) return [];
+        return [
+          { remove: keyOf(entry) },
+          { put: sentPrefix(entry.companyCode) + nameOf(entry), value: stored },
+        ];
+      });
+    }
     await this.announce();
   }
 
