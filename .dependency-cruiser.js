@@ -1,9 +1,9 @@
 /** The server's areas, top first. An area imports only from the rows below its own. */
 const SERVER_LAYERS = [
-  ['mall', 'reports', 'commission', 'deals'],
-  ['returns', 'invoices', 'shifts', 'printing', 'messages'],
+  ['mall', 'reports', 'commission', 'deals', 'imports'],
+  ['returns', 'invoices', 'shifts', 'reconciliation', 'printing', 'messages'],
   ['sales'],
-  ['coupons', 'purchasing', 'payments'],
+  ['coupons', 'purchasing', 'transfers', 'adjustments', 'stocktakes', 'payments'],
   ['stock', 'customers', 'balances'],
   ['catalog', 'approvals', 'tasks'],
   ['accounts', 'migrations'],

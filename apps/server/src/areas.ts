@@ -5,22 +5,47 @@ import { Attempts, paymentsArea, Payouts } from './payments';
 import { feedArea, type Area } from './platform';
 import { printingArea } from './printing';
 import { refundApproval, refundPayouts, returnsArea } from './returns';
-import { discountApproval, orderPayments, salesArea } from './sales';
+import { discountApproval, orderPayments, salesArea, takingsEffect } from './sales';
 import { stockArea } from './stock';
+import { purchasingArea } from './purchasing';
+import { transfersArea, transferApproval, transferLossApproval } from './transfers';
+import { adjustmentsArea, adjustmentApproval } from './adjustments';
+import { stocktakesArea, stocktakeApproval } from './stocktakes';
+import { importsArea } from './imports';
+import { invoiceEffect, invoicesArea } from './invoices';
+import { shiftsArea } from './shifts';
+import { reconciliationArea } from './reconciliation';
 
-const attempts = new Attempts(orderPayments);
+/** What follows from a sale and is undone by its refunds. The totals are locked last. */
+const effects = [invoiceEffect, takingsEffect];
+const attempts = new Attempts(orderPayments(effects));
 const payouts = new Payouts(refundPayouts);
 
 /** From the bottom up. Here the lower ones are handed what they need from the higher. */
 const businessAreas: Area[] = [
   accountsArea,
   catalogArea,
-  approvalsArea({ discount: discountApproval, refund: refundApproval(payouts) }),
+  approvalsArea({
+    discount: discountApproval,
+    refund: refundApproval({ payouts, effects }),
+    transfer: transferApproval,
+    transfer_loss: transferLossApproval,
+    adjustment: adjustmentApproval,
+    stocktake: stocktakeApproval,
+  }),
   stockArea,
+  purchasingArea,
+  transfersArea,
+  adjustmentsArea,
+  stocktakesArea,
   paymentsArea(attempts, payouts),
-  salesArea(attempts),
-  returnsArea(payouts),
+  salesArea({ attempts, effects }),
+  returnsArea({ payouts, effects }),
   printingArea,
+  invoicesArea,
+  shiftsArea,
+  reconciliationArea,
+  importsArea,
 ];
 
 export const areas: Area[] = [...businessAreas, feedArea(businessAreas)];

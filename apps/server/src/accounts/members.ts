@@ -1,6 +1,8 @@
 import {
   BUILT_IN_ROLES,
+  ApprovalType,
   can,
+  DECIDED_WITH,
   Problem,
   type Colleague,
   type Rights,
@@ -73,7 +75,7 @@ export const colleagueCollection: Collection<'colleagues'> = {
       ...row,
       hasPin: row.pinHash !== null,
       allStores: can(row, 'stores.all'),
-      approves: (['discount', 'refund'] as const).filter((type) => can(row, `${type}s.approve`)),
+      approves: ApprovalType.options.filter((type) => can(row, DECIDED_WITH[type])),
     }));
   },
 };

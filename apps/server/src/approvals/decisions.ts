@@ -1,4 +1,11 @@
-import { can, Problem, type Approval, type Decision, type Rights } from '@phone-retail/core';
+import {
+  can,
+  DECIDED_WITH,
+  Problem,
+  type Approval,
+  type Decision,
+  type Rights,
+} from '@phone-retail/core';
 import { found, type Command } from '../platform';
 import type { ApprovalKind, ApprovalKinds } from './kinds';
 import { findApproval } from './requests';
@@ -12,8 +19,8 @@ interface Decider extends Rights {
 export async function readApproval(command: Command, kinds: ApprovalKinds, id: string) {
   const approval = found(await findApproval(command, id));
   command.stores.require(approval.storeId);
-  const { raisedWith, decidedWith } = kinds[approval.type];
-  if (!can(command.actor, raisedWith) && !can(command.actor, decidedWith)) {
+  const { raisedWith } = kinds[approval.type];
+  if (!can(command.actor, raisedWith) && !can(command.actor, DECIDED_WITH[approval.type])) {
     throw new Problem('forbidden');
   }
   return approval;
@@ -27,7 +34,7 @@ export async function decide(
 ): Promise<Approval> {
   const request = await readApproval(command, kinds, approvalId);
   const kind = kinds[request.type] as ApprovalKind;
-  if (!can(decider, kind.decidedWith) || !decider.storeIds.includes(request.storeId)) {
+  if (!can(decider, DECIDED_WITH[request.type]) || !decider.storeIds.includes(request.storeId)) {
     throw new Problem('forbidden');
   }
   if (status === 'approved' && !kind.covers(decider, request.detail)) {

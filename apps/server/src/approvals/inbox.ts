@@ -1,15 +1,12 @@
-import { can, type Api, type ApprovalType, type ParsedInputOf } from '@phone-retail/core';
+import { can, DECIDED_WITH, type Api, ApprovalType, type ParsedInputOf } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { anyOf, newestFirst, readPage, type Command } from '../platform';
-import type { ApprovalKinds } from './kinds';
 
 export function listApprovals(
   { db, actor, stores }: Command,
-  kinds: ApprovalKinds,
   input: ParsedInputOf<Api['listApprovals']>,
 ) {
-  const types = Object.keys(kinds) as ApprovalType[];
-  const decidable = types.filter((type) => can(actor, kinds[type].decidedWith));
+  const decidable = ApprovalType.options.filter((type) => can(actor, DECIDED_WITH[type]));
   let query = db
     .from('approvals')
     .selectAll()

@@ -10,7 +10,7 @@ export { findApproval, requestApproval, withdrawApproval } from './requests';
 
 export const approvalsArea = (kinds: ApprovalKinds): Area => ({
   handlers: [
-    handle(api.listApprovals, (command, input) => listApprovals(command, kinds, input)),
+    handle(api.listApprovals, listApprovals),
     handle(api.getApproval, (command, { approvalId }) => readApproval(command, kinds, approvalId)),
     handle(api.decideApproval, (command, input) =>
       decide(command, kinds, { ...command.actor, id: command.actor.userId }, input),

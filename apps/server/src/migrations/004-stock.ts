@@ -6,6 +6,7 @@ create table stock_levels (
   qty bigint not null,
   reserved bigint not null,
   faulty bigint not null,
+  incoming bigint not null,
   -- The cost of all that can be sold.
   value bigint not null,
   primary key (company_id, product_id, store_id),
@@ -60,18 +61,7 @@ create table stock_movements (
   recorded_at timestamptz not null,
   primary key (company_id, id)
 );
+create index movements_of_level on stock_movements (product_id, store_id, company_id, happened_at, id);
+create index movements_of_unit on stock_movements (unit_id, company_id) where unit_id is not null;
 call protect_ledger('stock_movements');
-
-create table stock_receipts (
-  company_id uuid,
-  id uuid,
-  store_id uuid not null,
-  received_by uuid not null,
-  note text not null,
-  created_at timestamptz not null,
-  primary key (company_id, id),
-  foreign key (company_id, store_id) references stores,
-  foreign key (company_id, received_by) references users
-);
-call protect('stock_receipts');
 `;

@@ -13,6 +13,7 @@ create table orders (
   order_discount bigint not null,
   total bigint not null check (total >= 0 and total = subtotal - discount),
   approval_id uuid,
+  invoice_status text not null,
   accepts_short_stock boolean not null,
   -- Set while the order holds its goods.
   held_until timestamptz,

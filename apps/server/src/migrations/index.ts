@@ -8,6 +8,14 @@ import payments from './006-payments';
 import sales from './007-sales';
 import printing from './008-printing';
 import returns from './009-returns';
+import invoices from './010-invoices';
+import shifts from './011-shifts';
+import reconciliation from './012-reconciliation';
+import purchasing from './013-purchasing';
+import transfers from './014-transfers';
+import adjustments from './015-adjustments';
+import stocktakes from './016-stocktakes';
+import imports from './017-imports';
 
 export const migrations: Migration[] = [
   { name: '001-platform', sql: platform },
@@ -19,4 +27,12 @@ export const migrations: Migration[] = [
   { name: '007-sales', sql: sales },
   { name: '008-printing', sql: printing },
   { name: '009-returns', sql: returns },
+  { name: '010-invoices', sql: invoices },
+  { name: '011-shifts', sql: shifts },
+  { name: '012-reconciliation', sql: reconciliation },
+  { name: '013-purchasing', sql: purchasing },
+  { name: '014-transfers', sql: transfers },
+  { name: '015-adjustments', sql: adjustments },
+  { name: '016-stocktakes', sql: stocktakes },
+  { name: '017-imports', sql: imports },
 ];

@@ -2,9 +2,15 @@ import { amountFor, sum } from '@phone-retail/core';
 import type { ApprovalKind } from '../approvals';
 import type { PaymentSubject, Payouts } from '../payments';
 import { found, type Command, type Work } from '../platform';
-import { closeFlagsOf, deductFromTakings, storeOrder } from '../sales';
+import { closeFlagsOf, storeOrder, type SaleEffect } from '../sales';
 import { takeBack } from '../stock';
 import { lockRefund, updateRefund, type LockedRefund } from './refunds';
+
+/** What returns are handed at start-up. */
+export interface Refunding {
+  payouts: Payouts;
+  effects: readonly SaleEffect[];
+}
 
 /** The goods come back at the cost at which they left. */
 async function restock(work: Work, { order, refund, refunds }: LockedRefund): Promise<void> {
@@ -47,7 +53,11 @@ function noteProgress(work: Work, { order, refund, refunds }: LockedRefund): voi
   }
 }
 
-export async function grant(work: Work, payouts: Payouts, locked: LockedRefund): Promise<void> {
+export async function grant(
+  work: Work,
+  { payouts, effects }: Refunding,
+  locked: LockedRefund,
+): Promise<void> {
   const { order, refund } = locked;
   await restock(work, locked);
   updateRefund(work, refund, { grantedAt: work.now });
@@ -62,7 +72,8 @@ export async function grant(work: Work, payouts: Payouts, locked: LockedRefund):
   refund.payouts = await payouts.open(work, context, order.payments, refund.amount);
   noteProgress(work, locked);
   // The parts paid toward an order that was never a sale were never takings.
-  if (order.paidAt) await deductFromTakings(work, order, refund.amount);
+  if (!order.paidAt) return;
+  for (const effect of effects) await effect.reverse(work, order, refund);
 }
 
 export async function retryRefund(
@@ -79,14 +90,13 @@ export async function retryRefund(
   return { ...refund, payouts: retried };
 }
 
-export const refundApproval = (payouts: Payouts): ApprovalKind<'refund'> => ({
+export const refundApproval = (refunding: Refunding): ApprovalKind<'refund'> => ({
   raisedWith: 'sales.sell',
-  decidedWith: 'refunds.approve',
   covers: () => true,
   lock: lockRefund,
   async decided(work, { refId, status }) {
     const locked = await lockRefund(work, refId);
-    if (status === 'approved') await grant(work, payouts, locked);
+    if (status === 'approved') await grant(work, refunding, locked);
     else updateRefund(work, locked.refund, { status: 'rejected' });
   },
 });

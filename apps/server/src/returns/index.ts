@@ -1,17 +1,16 @@
 import { api } from '@phone-retail/core';
-import type { Payouts } from '../payments';
 import { handle, type Area } from '../platform';
 import { returnChecks } from './checks';
-import { retryRefund } from './granting';
+import { retryRefund, type Refunding } from './granting';
 import { getRefund, listRefunds } from './refunds';
 import { createRefund } from './requesting';
 
 export { refundApproval, refundPayouts } from './granting';
 
-export const returnsArea = (payouts: Payouts): Area => ({
+export const returnsArea = (refunding: Refunding): Area => ({
   handlers: [
-    handle(api.createRefund, (command, input) => createRefund(command, payouts, input)),
-    handle(api.retryRefund, (command, input) => retryRefund(command, payouts, input)),
+    handle(api.createRefund, (command, input) => createRefund(command, refunding, input)),
+    handle(api.retryRefund, (command, input) => retryRefund(command, refunding.payouts, input)),
     handle(api.listRefunds, listRefunds),
     handle(api.getRefund, getRefund),
   ],

@@ -11,10 +11,9 @@ import {
   type RefundLine,
 } from '@phone-retail/core';
 import { requestApproval } from '../approvals';
-import type { Payouts } from '../payments';
 import { found, newId, type Command } from '../platform';
 import { lockOwnOrder, voidPartPaid, type OpenedOrder } from '../sales';
-import { grant } from './granting';
+import { grant, type Refunding } from './granting';
 import { refundsOf, type OpenedRefund } from './refunds';
 
 type Request = ParsedInputOf<Api['createRefund']>;
@@ -52,7 +51,7 @@ function giveUp(command: Command, order: OpenedOrder, earlier: readonly OpenedRe
   return amount;
 }
 
-export async function createRefund(command: Command, payouts: Payouts, input: Request) {
+export async function createRefund(command: Command, refunding: Refunding, input: Request) {
   const order = await lockOwnOrder(command, input.orderId);
   const earlier = await refundsOf(command, order.id);
   const repeated = earlier.find(({ id }) => id === input.id);
@@ -95,6 +94,7 @@ export async function createRefund(command: Command, payouts: Payouts, input: Re
   command.changed('refunds', id, storeId);
 
   const refund: OpenedRefund = { ...row, lines, payouts: [] };
-  if (!approvalId) await grant(command, payouts, { order, refund, refunds: [...earlier, refund] });
+  if (!approvalId)
+    await grant(command, refunding, { order, refund, refunds: [...earlier, refund] });
   return refund;
 }

@@ -1,15 +1,16 @@
 import { dayOf } from '@phone-retail/core';
 import type { Work } from '../platform';
 import { handOver } from '../stock';
+import type { SaleEffect } from './effects';
 import { raiseFlags } from './flags';
 import { bindLines, lockGoods, stockItemsOf, type Goods } from './goods';
 import { releaseGoods } from './holds';
 import { storeOrder, type OpenedOrder } from './orders';
-import { addToTakings } from './takings';
 
 interface Completion {
   paidAt: string;
   timeZone: string;
+  effects: readonly SaleEffect[];
   /** The order's goods, if this transaction has locked them already. */
   goods?: Goods | undefined;
 }
@@ -19,7 +20,7 @@ interface Completion {
  * more, since the customer has paid: whatever is wrong with the goods is flagged.
  */
 export async function completeSale(work: Work, order: OpenedOrder, completion: Completion) {
-  const { paidAt, timeZone } = completion;
+  const { paidAt, timeZone, effects } = completion;
   releaseGoods(work, order);
   const goods = completion.goods ?? (await lockGoods(work, order, order.lines));
   bindLines(order, goods);
@@ -33,5 +34,6 @@ export async function completeSale(work: Work, order: OpenedOrder, completion: C
     goods.violations.map(({ code, line }) => ({ kind: code, line })),
   );
   handOver(work, { refId: order.id, happenedAt: paidAt }, stockItemsOf(order));
-  addToTakings(work, order, dayOf(paidAt, timeZone));
+  const day = dayOf(paidAt, timeZone);
+  for (const effect of effects) await effect.post(work, order, day);
 }

@@ -62,6 +62,7 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     orderDiscount: price.orderDiscount,
     total: price.total,
     approvalId: earlier?.approvalId ?? null,
+    invoiceStatus: 'none',
     acceptsShortStock: asked.acceptShortStock ?? false,
     heldUntil: null,
     deviceTime: null,

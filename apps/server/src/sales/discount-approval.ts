@@ -52,7 +52,6 @@ export function askForDiscount(work: Work, order: OpenedOrder, need: DiscountNee
 
 export const discountApproval: ApprovalKind<'discount'> = {
   raisedWith: 'sales.sell',
-  decidedWith: 'discounts.approve',
   covers: (rights, { need }) => discountViolations(need, rights).length === 0,
   lock: lockOrder,
   async decided(work, approval) {

@@ -1,8 +1,8 @@
 import { api } from '@phone-retail/core';
-import type { Attempts } from '../payments';
 import { handle, handleDevice, type Area } from '../platform';
 import { salesChecks } from './checks';
 import { deleteDraft, saveOrder, voidOrder } from './editing';
+import type { Checkout } from './effects';
 import { listFlags, settleFlag } from './flags';
 import { releaseIdleOrder } from './holds';
 import { getOrder, listOrders } from './lookups';
@@ -11,17 +11,18 @@ import { getTakings } from './takings';
 import { uploadDraft, uploadSale } from './uploads';
 
 export { discountApproval } from './discount-approval';
+export type { Checkout, Reversal, SaleEffect } from './effects';
 export { voidPartPaid } from './editing';
 export { closeFlagsOf } from './flags';
-export { lockOrder, lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
+export { findOrder, lockOrder, lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
 export { orderPayments } from './paying';
-export { deductFromTakings } from './takings';
+export { companyTimeZone, takingsEffect } from './takings';
 
-export const salesArea = (attempts: Attempts): Area => ({
+export const salesArea = (checkout: Checkout): Area => ({
   handlers: [
-    handle(api.createOrder, (command, input) => createOrder(command, attempts, input)),
+    handle(api.createOrder, (command, input) => createOrder(command, checkout, input)),
     handle(api.saveOrder, saveOrder),
-    handle(api.payOrder, (command, input) => payOrder(command, attempts, input)),
+    handle(api.payOrder, (command, input) => payOrder(command, checkout, input)),
     handle(api.voidOrder, voidOrder),
     handle(api.deleteDraft, deleteDraft),
     handle(api.getOrder, getOrder),
@@ -29,7 +30,7 @@ export const salesArea = (attempts: Attempts): Area => ({
     handle(api.getTakings, getTakings),
     handle(api.listFlags, listFlags),
     handle(api.settleFlag, settleFlag),
-    handleDevice(api.uploadSale, uploadSale),
+    handleDevice(api.uploadSale, (upload, sale) => uploadSale(upload, checkout, sale)),
     handleDevice(api.uploadDraft, uploadDraft),
   ],
   jobs: [releaseIdleOrder],

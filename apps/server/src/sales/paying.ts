@@ -8,11 +8,12 @@ import {
   type NewPayment,
   type ParsedInputOf,
 } from '@phone-retail/core';
-import { recordInHand, type Attempts, type PaymentContext, type PaymentSubject } from '../payments';
+import { recordInHand, type PaymentContext, type PaymentSubject } from '../payments';
 import { FollowUp, found, newId, runWork, type Command } from '../platform';
 import { companyTimeZone } from './takings';
 import { completeSale } from './complete';
 import { submitOrder } from './editing';
+import type { Checkout, SaleEffect } from './effects';
 import { bindLines, lockGoods, refuseViolations, type Goods } from './goods';
 import { holdGoods } from './holds';
 import { findOrder, lockOrder, lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
@@ -40,7 +41,7 @@ function assertPayable(order: OpenedOrder, payments: readonly NewPayment[]): voi
 /** `goods` is absent when the order holds its goods from an earlier attempt. */
 async function takePayments(
   command: Command,
-  attempts: Attempts,
+  { attempts, effects }: Checkout,
   { order, goods }: { order: OpenedOrder; goods?: Goods },
   payments: readonly NewPayment[],
 ) {
@@ -55,7 +56,7 @@ async function takePayments(
   if (attempt) order.payments.push(attempt.payment);
 
   if (amountDue(order) === 0) {
-    await completeSale(command, order, { paidAt: now, timeZone: actor.timeZone, goods });
+    await completeSale(command, order, { paidAt: now, timeZone: actor.timeZone, effects, goods });
     return order;
   }
   holdGoods(command, order);
@@ -75,7 +76,7 @@ function describe({ lines, number }: OpenedOrder): string {
 
 export async function createOrder(
   command: Command,
-  attempts: Attempts,
+  checkout: Checkout,
   { id, payments = [], ...asked }: ParsedInputOf<Api['createOrder']>,
 ) {
   if (id && (await lockOrder(command, id))) throw new Problem('already_exists');
@@ -86,33 +87,34 @@ export async function createOrder(
     return order;
   }
   assertPayable(order, payments);
-  return takePayments(command, attempts, submitted, payments);
+  return takePayments(command, checkout, submitted, payments);
 }
 
 export async function payOrder(
   command: Command,
-  attempts: Attempts,
+  checkout: Checkout,
   { orderId, acceptShortStock, ...payment }: ParsedInputOf<Api['payOrder']>,
 ) {
   const order = await lockOwnOrder(command, orderId);
   if (order.payments.some(({ id }) => id === payment.id)) return order;
   assertPayable(order, [payment]);
-  if (order.heldUntil) return takePayments(command, attempts, { order }, [payment]);
+  if (order.heldUntil) return takePayments(command, checkout, { order }, [payment]);
 
   const goods = await lockGoods(command, order, order.lines);
   order.acceptsShortStock ||= acceptShortStock ?? false;
   refuseViolations(order, goods);
   bindLines(order, goods);
-  return takePayments(command, attempts, { order, goods }, [payment]);
+  return takePayments(command, checkout, { order, goods }, [payment]);
 }
 
-export const orderPayments: PaymentSubject = {
+export const orderPayments = (effects: readonly SaleEffect[]): PaymentSubject => ({
   lock: lockOrder,
   async paymentChanged(work, orderId) {
     const order = found(await findOrder(work, orderId));
     if (order.status === 'awaiting_payment' && order.heldUntil) {
       if (amountDue(order) === 0) {
         return completeSale(work, order, {
+          effects,
           paidAt: work.now,
           timeZone: await companyTimeZone(work),
         });
@@ -121,4 +123,4 @@ export const orderPayments: PaymentSubject = {
     }
     storeOrder(work, order);
   },
-};
+});

@@ -1,14 +1,6 @@
-import {
-  addDays,
-  can,
-  dayOf,
-  sum,
-  type Api,
-  type Fen,
-  type ParsedInputOf,
-} from '@phone-retail/core';
+import { addDays, can, dayOf, sum, type Api, type ParsedInputOf } from '@phone-retail/core';
 import { anyOf, statement, type Command, type Tables, type Work } from '../platform';
-import type { OrderRow } from './tables';
+import type { SaleEffect } from './effects';
 
 type Increment = Omit<Tables['dailyTotals'], 'companyId'>;
 
@@ -29,24 +21,17 @@ export async function companyTimeZone({ db }: Work): Promise<string> {
   return (await db.from('companies').select('timeZone').executeTakeFirstOrThrow()).timeZone;
 }
 
-export function addToTakings(
-  { db }: Work,
-  { storeId, salespersonId, total }: OrderRow,
-  day: string,
-): void {
-  db.send(addToDay(db, { storeId, salespersonId, day, orders: 1, total, refunded: 0 }));
-}
-
-/** A refund counts on its own day, so that no closed day changes. */
-export async function deductFromTakings(
-  work: Work,
-  { id, storeId, salespersonId }: OrderRow,
-  refunded: Fen,
-): Promise<void> {
-  const day = dayOf(work.now, await companyTimeZone(work));
-  work.db.send(addToDay(work.db, { storeId, salespersonId, day, orders: 0, total: 0, refunded }));
-  work.changed('orders', id, storeId);
-}
+export const takingsEffect: SaleEffect = {
+  post({ db }, { storeId, salespersonId, total }, day) {
+    db.send(addToDay(db, { storeId, salespersonId, day, orders: 1, total, refunded: 0 }));
+  },
+  /** A refund counts on its own day, so that no closed day changes. */
+  async reverse(work, { id, storeId, salespersonId }, { amount: refunded }) {
+    const day = dayOf(work.now, await companyTimeZone(work));
+    work.db.send(addToDay(work.db, { storeId, salespersonId, day, orders: 0, total: 0, refunded }));
+    work.changed('orders', id, storeId);
+  },
+};
 
 export async function getTakings(
   { db, actor, now }: Command,

@@ -14,10 +14,12 @@ import { hasSignedInOn, loadStaffMember } from '../accounts';
 import { createProduct, holdProducts } from '../catalog';
 import { findPayments, recordInHand } from '../payments';
 import { newId, type Command, type DeviceActor, type Work } from '../platform';
+import { allowForLateSale } from '../stocktakes';
 import { completeSale } from './complete';
 import { composeOrder } from './compose';
 import { carryOverApproval, dropApproval } from './discount-approval';
 import { worksAt } from './editing';
+import type { Checkout } from './effects';
 import { raiseFlags, type Concern } from './flags';
 import type { Goods } from './goods';
 import { lockOrder, storeOrder, type OpenedOrder } from './orders';
@@ -88,7 +90,7 @@ function continues(order: OpenedOrder, sale: QueuedSale): boolean {
 }
 
 /** Cash taken is never dropped: the sale is booked as its receipt shows it, and doubts are flagged. */
-export async function uploadSale(upload: Upload, sale: QueuedSale) {
+export async function uploadSale(upload: Upload, { effects }: Checkout, sale: QueuedSale) {
   const { rights, allowed, ...seller } = await identifySeller(upload, sale);
   const onFile = await lockOrder(upload, sale.id);
   const booked = await findPayments(
@@ -101,11 +103,11 @@ export async function uploadSale(upload: Upload, sale: QueuedSale) {
   const earlier = onFile && continues(onFile, sale) ? onFile : undefined;
   const conflicts = onFile !== earlier;
   await reviveMissingProducts(upload, sale.lines);
-  const asked = { ...sale, ...seller, id: conflicts ? newId() : sale.id };
-  const { order, goods, need } = await composeOrder(upload, asked, earlier);
-
   const soldAt = believedTime(upload, sale.deviceTime);
   const paidAt = soldAt ?? upload.now;
+  await allowForLateSale(upload, { storeId: sale.storeId, happenedAt: paidAt, lines: sale.lines });
+  const asked = { ...sale, ...seller, id: conflicts ? newId() : sale.id };
+  const { order, goods, need } = await composeOrder(upload, asked, earlier);
   order.deviceTime = new Date(sale.deviceTime).toISOString();
   order.createdAt = earlier?.createdAt ?? paidAt;
   for (const cash of unbooked)
@@ -123,7 +125,7 @@ export async function uploadSale(upload: Upload, sale: QueuedSale) {
   if (conflicts) concerns.push({ kind: 'order_conflict' });
 
   raiseFlags(upload, order, concerns);
-  await completeSale(upload, order, { paidAt, timeZone: upload.actor.timeZone, goods });
+  await completeSale(upload, order, { paidAt, timeZone: upload.actor.timeZone, effects, goods });
   return { orderId: order.id };
 }
 

@@ -34,7 +34,7 @@ export const stockChecks = [
     sql`
       select unit_id, store_id, sum(qty) as qty_over
       from (
-        select id as unit_id, store_id, 1 as qty from units where status <> 'sold'
+        select id as unit_id, store_id, 1 as qty from units where status in ('in_stock', 'faulty')
         union all
         select unit_id, store_id, -qty from stock_movements where unit_id is not null
       ) entries

@@ -2,7 +2,6 @@ import { api } from '@phone-retail/core';
 import { handle, type Area } from '../platform';
 import { stockChecks } from './checks';
 import { listStock, listUnits, lookUpCode, stockCollection, unitCollection } from './lookups';
-import { receiveStock } from './receiving';
 
 export {
   handOver,
@@ -13,15 +12,15 @@ export {
   type Shelf,
   type StockItem,
 } from './shelf';
-export type { UnitRow } from './tables';
-export { findUnit, lockUnits } from './units';
+export { bringIn, incrementLevels, moveStock } from './ledger';
+export type { Movement, MovementCause, UnitRow } from './tables';
+export { findUnit, lockUnits, lockUnitsByCode, lockUnitsById, updateUnits } from './units';
 
 export const stockArea: Area = {
   handlers: [
     handle(api.listStock, listStock),
     handle(api.listUnits, listUnits),
     handle(api.lookUpCode, lookUpCode),
-    handle(api.receiveStock, receiveStock),
   ],
   collections: [unitCollection, stockCollection],
   checks: stockChecks,

@@ -14,7 +14,7 @@ import { findUnit } from './units';
 const levels = ({ db }: Work) =>
   db
     .from('stockLevels')
-    .select(['productId', 'storeId', 'qty', 'reserved', 'faulty', 'value'])
+    .select(['productId', 'storeId', 'qty', 'reserved', 'faulty', 'incoming', 'value'])
     .select(
       db
         .from('products')

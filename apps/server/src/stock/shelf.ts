@@ -1,9 +1,9 @@
-import { codesOf, costOfTaking, Problem, type Fen } from '@phone-retail/core';
+import { codesOf, costOfTaking, hasLeft, Problem, type Fen } from '@phone-retail/core';
 import type { ProductRow } from '../catalog';
 import { anyOf, statement, type Work } from '../platform';
-import { incrementLevels, moveStock } from './ledger';
+import { bringIn, incrementLevels, moveStock } from './ledger';
 import type { MovementCause, UnitRow } from './tables';
-import { lockUnits, updateUnits } from './units';
+import { lockUnits, lockUnitsById, updateUnits } from './units';
 
 interface Wanted {
   productId: string;
@@ -13,7 +13,7 @@ interface Wanted {
 const lockedLevels = statement((db, values: { storeId: string; productIds: string[] }) =>
   db
     .from('stockLevels')
-    .select(['productId', 'qty', 'reserved', 'value'])
+    .select(['productId', 'qty', 'reserved', 'faulty', 'value'])
     .where('storeId', '=', values.storeId)
     .where('productId', '=', anyOf(values.productIds))
     .orderBy('productId')
@@ -29,10 +29,12 @@ export async function lockShelf(work: Work, storeId: string, wanted: readonly Wa
     work.db.all(lockedLevels(work.db, { storeId, productIds })),
   ]);
   const levels = new Map(rows.map((level) => [level.productId, level]));
-  const levelOf = (productId: string) => levels.get(productId) ?? { qty: 0, reserved: 0, value: 0 };
+  const levelOf = (productId: string) =>
+    levels.get(productId) ?? { qty: 0, reserved: 0, faulty: 0, value: 0 };
 
   return {
     unitOf,
+    levelOf,
     available(productId: string): number {
       const { qty, reserved } = levelOf(productId);
       return qty - reserved;
@@ -96,22 +98,18 @@ export async function takeBack(
   refId: string,
   items: readonly (StockItem & { cost: Fen; faulty: boolean })[],
 ): Promise<void> {
-  const unitIds = items.flatMap(({ unitId }) => unitId ?? []);
-  const units = await work.db
-    .from('units')
-    .selectAll()
-    .where('id', '=', anyOf(unitIds))
-    .orderBy('id')
-    .forUpdate()
-    .execute();
-  const isBack = units.find(({ status }) => status !== 'sold');
+  const units = await lockUnitsById(
+    work,
+    items.flatMap(({ unitId }) => unitId ?? []),
+  );
+  const isBack = units.find((unit) => !hasLeft(unit));
   if (isBack) throw new Problem('unit_already_in_stock', { subject: codesOf(isBack)[0] });
 
   for (const item of items) {
     const { storeId, cost, faulty } = item;
     updateUnitsOf(work, [item], { storeId, cost, status: faulty ? 'faulty' : 'in_stock' });
   }
-  moveStock(
+  await bringIn(
     work,
     { reason: 'return', refId, happenedAt: work.now },
     items.map(({ cost, ...item }) => ({ ...item, value: cost })),

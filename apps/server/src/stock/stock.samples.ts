@@ -5,8 +5,4 @@ export default {
   listStock: ({ phone }) => ({ productId: phone.id }),
   listUnits: ({ phone }) => ({ productId: phone.id }),
   lookUpCode: () => ({ code: I1 }),
-  receiveStock: ({ storeA, film }) => ({
-    storeId: storeA,
-    lines: [{ productId: film.id, qty: 1 }],
-  }),
 } satisfies Samples;

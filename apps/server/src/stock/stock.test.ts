@@ -75,7 +75,14 @@ test("an assistant sees another store's quantity but no cost", async () => {
   await shop.receive(shop.phone, [I1], shop.storeB);
   const ask = async (person) =>
     (await person.call(api.listStock, { productId: shop.phone.id })).items;
-  const level = { productId: shop.phone.id, storeId: shop.storeB, qty: 1, reserved: 0, faulty: 0 };
+  const level = {
+    productId: shop.phone.id,
+    storeId: shop.storeB,
+    qty: 1,
+    reserved: 0,
+    faulty: 0,
+    incoming: 0,
+  };
   expect(await ask(shop.assistant)).toEqual([level]);
   expect(await ask(shop.manager)).toEqual([{ ...level, cost: 265000 }]);
 });

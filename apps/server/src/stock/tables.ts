@@ -1,4 +1,4 @@
-import type { Fen, StockReceipt, Unit } from '@phone-retail/core';
+import type { Fen, MovementReason, Unit } from '@phone-retail/core';
 import type { CompanyRow } from '../platform';
 
 export type UnitRow = Unit & { cost: Fen };
@@ -9,6 +9,7 @@ export interface LevelRow {
   qty: number;
   reserved: number;
   faulty: number;
+  incoming: number;
   value: Fen;
 }
 
@@ -24,8 +25,8 @@ export interface Movement {
 }
 
 export interface MovementCause {
-  reason: 'receipt' | 'sale' | 'return';
-  /** The receipt, order or refund. */
+  reason: MovementReason;
+  /** The receipt, order, refund, transfer or other document behind it. */
   refId: string;
   happenedAt: string;
 }
@@ -36,6 +37,5 @@ declare module '../platform/database/tables' {
     units: CompanyRow & UnitRow;
     unitCodes: CompanyRow & { code: string; unitId: string };
     stockMovements: CompanyRow & Movement & MovementCause & { id: string; recordedAt: string };
-    stockReceipts: CompanyRow & Omit<StockReceipt, 'lines'>;
   }
 }

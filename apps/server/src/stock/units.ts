@@ -39,6 +39,9 @@ export async function lockUnits(work: Work, scans: readonly string[]) {
   return (scanned: string) => firstMatch(byCode, scanned);
 }
 
+export const lockUnitsById = ({ db }: Work, ids: readonly string[]): Promise<UnitRow[]> =>
+  db.from('units').selectAll().where('id', '=', anyOf(ids)).orderBy('id').forUpdate().execute();
+
 export function updateUnits(
   work: Work,
   units: readonly { id: string; storeId: string }[],

@@ -23,6 +23,19 @@ export const PERMISSIONS = [
   /** Every store, present and future, whichever the user is assigned to. */
   'stores.all',
   'payments.configure',
+  'sales.correct',
+  'invoices.issue',
+  'invoices.reverse',
+  'invoices.configure',
+  'payments.reconcile',
+  'stock.transfer',
+  'stock.count',
+  'stock.approve',
+  'purchasing.manage',
+  'purchasing.pay',
+  'data.import',
+  'data.export',
+  'devices.manage',
 ] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];
@@ -36,7 +49,14 @@ export interface Rights {
   maxDiscountPct: number;
 }
 
-const ASSISTANT: Permission[] = ['sales.sell', 'sales.view', 'stock.view'];
+const ASSISTANT: Permission[] = [
+  'sales.sell',
+  'sales.view',
+  'stock.view',
+  'invoices.issue',
+  'stock.transfer',
+  'stock.count',
+];
 const MANAGER: Permission[] = [
   ...ASSISTANT,
   'sales.takings',
@@ -48,6 +68,11 @@ const MANAGER: Permission[] = [
   'wholesale.view',
   'templates.edit',
   'staff.passwords',
+  'sales.correct',
+  'invoices.reverse',
+  'stock.approve',
+  'purchasing.manage',
+  'data.export',
 ];
 
 /** A new company's roles. The owner's is fixed; the other two can be edited. */
@@ -66,6 +91,15 @@ const NEEDS: Partial<Record<Permission, Permission[]>> = {
   'sales.takings': ['sales.view'],
   'flags.settle': ['sales.view', 'stock.view'],
   'stock.receive': ['stock.view'],
+  'sales.correct': ['sales.view', 'stock.view'],
+  'invoices.issue': ['sales.view'],
+  'invoices.reverse': ['invoices.issue', 'sales.view'],
+  'stock.transfer': ['stock.view'],
+  'stock.count': ['stock.view'],
+  'stock.approve': ['stock.view'],
+  'purchasing.manage': ['stock.receive', 'stock.view', 'cost.view'],
+  'purchasing.pay': ['cost.view'],
+  'data.import': ['products.edit', 'stock.receive', 'stock.view', 'cost.view'],
   'staff.manage': ['staff.passwords'],
 };
 

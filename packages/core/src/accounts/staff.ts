@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { Done, Id, PageQuery, pageOf, Percent, requiredText, text } from '../api/fields';
+import { ApprovalType } from '../approvals/types';
 import { route } from '../api/route';
 import { secret } from '../api/visibility';
 import { normalizeCode } from '../scan/codes';
@@ -46,7 +47,7 @@ export const Colleague = z.object({
   active: z.boolean(),
   hasPin: z.boolean(),
   /** The types of request that they decide. */
-  approves: z.array(z.enum(['discount', 'refund'])),
+  approves: z.array(ApprovalType),
 });
 export type Colleague = z.output<typeof Colleague>;
 

@@ -8,6 +8,14 @@ import { returnRoutes } from '../returns/api';
 import { salesRoutes } from '../sales/api';
 import { stockRoutes } from '../stock/api';
 import { syncRoutes } from '../sync/api';
+import { invoiceRoutes } from '../invoices/api';
+import { shiftRoutes } from '../shifts/api';
+import { reconciliationRoutes } from '../reconciliation/api';
+import { purchasingRoutes } from '../purchasing/api';
+import { transferRoutes } from '../transfers/api';
+import { adjustmentRoutes } from '../adjustments/api';
+import { stocktakeRoutes } from '../stocktakes/api';
+import { importRoutes } from '../imports/api';
 
 /** The route table. The server, its OpenAPI document and every client are built from it. */
 export const api = {
@@ -20,6 +28,14 @@ export const api = {
   ...salesRoutes,
   ...returnRoutes,
   ...printingRoutes,
+  ...invoiceRoutes,
+  ...shiftRoutes,
+  ...reconciliationRoutes,
+  ...purchasingRoutes,
+  ...transferRoutes,
+  ...adjustmentRoutes,
+  ...stocktakeRoutes,
+  ...importRoutes,
   ...syncRoutes,
 };
 

@@ -1,4 +1,13 @@
 import * as z from 'zod';
+import { INVOICE_PROBLEMS } from '../invoices/problems';
+import { SHIFT_PROBLEMS } from '../shifts/problems';
+import { RECONCILIATION_PROBLEMS } from '../reconciliation/problems';
+import { PURCHASING_PROBLEMS } from '../purchasing/problems';
+import { TRANSFER_PROBLEMS } from '../transfers/problems';
+import { ADJUSTMENT_PROBLEMS } from '../adjustments/problems';
+import { STOCKTAKE_PROBLEMS } from '../stocktakes/problems';
+import { IMPORT_PROBLEMS } from '../imports/problems';
+import { CATALOG_PROBLEMS } from '../catalog/problems';
 import { Violation } from '../sales/violations';
 
 /** Every reason for which the server refuses a request, with its HTTP status. The app words them. */
@@ -57,6 +66,7 @@ export const PROBLEM_STATUS = {
   unit_sold: 409,
   unit_faulty: 409,
   unit_elsewhere: 409,
+  unit_in_transit: 409,
   unit_reserved: 409,
   short_stock: 409,
   salesperson_unknown: 422,
@@ -84,6 +94,15 @@ export const PROBLEM_STATUS = {
   logo_not_an_image: 422,
   logo_blank: 422,
   pairing_code_wrong: 403,
+  ...INVOICE_PROBLEMS,
+  ...SHIFT_PROBLEMS,
+  ...RECONCILIATION_PROBLEMS,
+  ...PURCHASING_PROBLEMS,
+  ...TRANSFER_PROBLEMS,
+  ...ADJUSTMENT_PROBLEMS,
+  ...STOCKTAKE_PROBLEMS,
+  ...IMPORT_PROBLEMS,
+  ...CATALOG_PROBLEMS,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

@@ -4,17 +4,22 @@ import { Id, Instant, PageQuery, pageOf, text } from '../api/fields';
 import { route } from '../api/route';
 import { RefundRequest } from '../returns/refund';
 import { DiscountRequest } from '../sales/discounts';
+import { StockRequest } from '../stock/request';
+import { ApprovalType } from './types';
 
 /** What is asked for, as it stood when it was asked. Each type of approval adds its shape here. */
-export const ApprovalDetail = z.discriminatedUnion('type', [DiscountRequest, RefundRequest]);
+export const ApprovalDetail = z.discriminatedUnion('type', [
+  DiscountRequest,
+  RefundRequest,
+  StockRequest,
+]);
 export type ApprovalDetail = z.output<typeof ApprovalDetail>;
-export type ApprovalType = ApprovalDetail['type'];
 
 export const ApprovalStatus = z.enum(['pending', 'approved', 'rejected', 'withdrawn']);
 
 export const Approval = z.object({
   id: Id,
-  type: z.enum(['discount', 'refund']),
+  type: ApprovalType,
   refId: Id,
   storeId: Id,
   requesterId: Id,

@@ -52,6 +52,7 @@ export const Order = z.object({
   total: z.int(),
   /** The request, pending or decided, that covers the order as it stands. */
   approvalId: Id.nullable(),
+  invoiceStatus: z.enum(['none', 'requested', 'issued', 'failed']),
   /** The till's own clock, on a sale that it took offline. */
   deviceTime: Instant.nullable(),
   createdAt: Instant,

@@ -8,6 +8,7 @@ export const UNIT_VIOLATIONS = [
   'unit_sold',
   'unit_faulty',
   'unit_elsewhere',
+  'unit_in_transit',
   'unit_reserved',
 ] as const;
 export type UnitViolation = (typeof UNIT_VIOLATIONS)[number];
@@ -49,7 +50,9 @@ export interface SalePlace {
 /** Why this order cannot sell this unit, if it cannot. */
 export function unitViolation(unit: UnitFacts, place: SalePlace): UnitViolation | null {
   if (unit.status === 'faulty') return 'unit_faulty';
-  if (unit.status !== 'in_stock') return 'unit_sold';
+  if (unit.status === 'sold') return 'unit_sold';
+  if (unit.status === 'transit') return 'unit_in_transit';
+  if (unit.status !== 'in_stock') return 'unit_unknown';
   if (unit.storeId !== place.storeId) return 'unit_elsewhere';
   if (unit.reservedBy !== null && unit.reservedBy !== place.orderId) return 'unit_reserved';
   return null;

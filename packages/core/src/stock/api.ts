@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Code, Id, Instant, LIMITS, PageQuery, pageOf, Price, Qty, text } from '../api/fields';
+import { Code, Id, Instant, PageQuery, pageOf } from '../api/fields';
 import { route } from '../api/route';
 import { restricted } from '../api/visibility';
 import { Product } from '../catalog/api';
@@ -13,6 +13,8 @@ export const StockLevel = z.object({
   reserved: z.int(),
   /** Returned as faulty. Not part of `qty`. */
   faulty: z.int(),
+  /** On its way here from another store. Not part of `qty`. */
+  incoming: z.int(),
   /** The average cost of one. */
   cost: restricted('cost.view', z.int()),
 });
@@ -26,7 +28,8 @@ export const Unit = z.object({
   id: Id,
   productId: Id,
   storeId: Id,
-  status: z.enum(['in_stock', 'sold', 'faulty']),
+  /** `gone`: missing, written off or sent back. `storeId` is where it was last in stock. */
+  status: z.enum(['in_stock', 'sold', 'faulty', 'transit', 'gone']),
   imei: z.string().nullable(),
   imei2: z.string().nullable(),
   sn: z.string().nullable(),
@@ -36,6 +39,9 @@ export const Unit = z.object({
   cost: restricted('cost.view', z.int()),
 });
 export type Unit = z.output<typeof Unit>;
+
+/** Whether the company no longer holds the unit, so that it may come in again. */
+export const hasLeft = ({ status }: Pick<Unit, 'status'>) => status === 'sold' || status === 'gone';
 
 export const UnitCodes = z.object({
   imei: Code.nullish(),
@@ -47,23 +53,6 @@ export type UnitCodes = z.output<typeof UnitCodes>;
 /** Any of these finds the unit. The first is the one that receipts show. */
 export const codesOf = (unit: UnitCodes): string[] =>
   [unit.imei, unit.imei2, unit.sn].filter((code) => typeof code === 'string');
-
-export const StockReceipt = z.object({
-  id: Id,
-  storeId: Id,
-  receivedBy: Id,
-  note: z.string(),
-  createdAt: Instant,
-  lines: z.array(
-    z.object({
-      productId: Id,
-      qty: z.int(),
-      unitCost: restricted('cost.view', z.int()),
-      units: z.array(UnitCodes),
-    }),
-  ),
-});
-export type StockReceipt = z.output<typeof StockReceipt>;
 
 export const stockRoutes = {
   listStock: route({
@@ -95,30 +84,5 @@ export const stockRoutes = {
     input: z.object({ code: Code }),
     reply: z.object({ product: Product.nullable(), unit: Unit.nullable() }),
     topics: ['products', 'stock'],
-  }),
-  receiveStock: route({
-    method: 'POST',
-    path: '/api/stock-receipts',
-    summary: 'Receive goods into a store',
-    access: 'stock.receive',
-    scope: 'named-store',
-    input: z.object({
-      id: Id.optional(),
-      storeId: Id,
-      note: text(200).optional(),
-      lines: z
-        .array(
-          z.object({
-            productId: Id,
-            qty: Qty,
-            /** Left out, it is the product's usual cost. */
-            unitCost: restricted('cost.view', Price),
-            units: z.array(UnitCodes).max(LIMITS.qty).optional(),
-          }),
-        )
-        .min(1)
-        .max(LIMITS.lines),
-    }),
-    reply: StockReceipt,
   }),
 };

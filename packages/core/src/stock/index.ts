@@ -1,3 +1,4 @@
 export * from './api';
 export * from './cost';
-export * from './receipt-draft';
+export * from './request';
+export * from './movements';

@@ -23,5 +23,16 @@ export const Topic = z.enum([
   'refunds',
   'paymentAccounts',
   'prints',
+  'devices',
+  'invoices',
+  'invoiceSettings',
+  'shifts',
+  'bills',
+  'suppliers',
+  'receipts',
+  'transfers',
+  'adjustments',
+  'stocktakes',
+  'imports',
 ]);
 export type Topic = z.output<typeof Topic>;

@@ -147,3 +147,5 @@ export async function startWechatStandIn({ buyerDelayMs = 4000 } = {}) {
     },
   };
 }
+
+export type WechatStandIn = Awaited<ReturnType<typeof startWechatStandIn>>;

@@ -1,1 +1,1 @@
-export { Receiving as default } from '@/areas/stock';
+export { Receiving as default } from '@/areas/purchasing';

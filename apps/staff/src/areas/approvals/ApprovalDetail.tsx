@@ -1,21 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import {
   api,
+  can,
+  DECIDED_WITH,
   discountViolations,
   type Approval,
   type Decision,
   type DiscountRequest,
 } from '@phone-retail/core';
 import { useState } from 'react';
-import {
-  command,
-  describeProblem,
-  useApi,
-  useCan,
-  useDateTime,
-  useNames,
-  useWorkplace,
-} from '@/data';
+import { command, describeProblem, useApi, useDateTime, useNames, useWorkplace } from '@/data';
 import {
   Badge,
   Banner,
@@ -36,6 +30,7 @@ import {
 } from '@/ui';
 import { ApprovalBadge } from './ApprovalBadge';
 import { RefundSummary } from './RefundSummary';
+import { StockSummary } from './StockSummary';
 
 interface ApprovalDetailProps {
   approvalId: string;
@@ -44,28 +39,30 @@ interface ApprovalDetailProps {
 
 export function ApprovalDetail({ approvalId, onDecided }: ApprovalDetailProps) {
   const query = useApi(api.getApproval, { approvalId });
-  const decides = { discount: useCan('discounts.approve'), refund: useCan('refunds.approve') };
+  const { role } = useWorkplace();
   return (
     <Loaded query={query}>
       {(approval) => (
         <Pane
           footer={
-            decides[approval.type] &&
+            can(role, DECIDED_WITH[approval.type]) &&
             approval.status === 'pending' && (
               <DecisionKeys approval={approval} onDecided={onDecided} />
             )
           }
         >
-          {approval.detail.type === 'discount' ? (
-            <Discount request={approval.detail} />
-          ) : (
-            <RefundSummary request={approval.detail} />
-          )}
+          <Summary approval={approval} />
           <Particulars approval={approval} />
         </Pane>
       )}
     </Loaded>
   );
+}
+
+function Summary({ approval: { detail, refId } }: { approval: Approval }) {
+  if (detail.type === 'discount') return <Discount request={detail} />;
+  if (detail.type === 'refund') return <RefundSummary request={detail} />;
+  return <StockSummary request={detail} refId={refId} />;
 }
 
 function Discount({ request }: { request: DiscountRequest }) {
@@ -124,10 +121,10 @@ function Particulars({ approval }: { approval: Approval }) {
       />
       <KeyValue label={t`Time`} value={dateTime(approval.at)} />
       <KeyValue
-        label={t`Order number`}
-        value={detail.type === 'discount' ? detail.number : detail.orderNumber}
+        label={t`Document number`}
+        value={detail.type === 'refund' ? detail.orderNumber : detail.number}
       />
-      {detail.type === 'discount' && !!detail.note && (
+      {detail.type !== 'refund' && !!detail.note && (
         <KeyValue label={t`Note`} value={detail.note} />
       )}
       {approval.approverId && (

@@ -18,10 +18,24 @@ export function ApprovalsScreen() {
 
   function titleOf({ requesterId, detail }: Approval) {
     const name = nameOf(requesterId);
-    const amount = formatMoney(detail.type === 'discount' ? detail.discount : detail.amount);
-    return detail.type === 'discount'
-      ? t`${name} asks for ${amount} off`
-      : t`${name} asks to refund ${amount}`;
+    switch (detail.type) {
+      case 'discount': {
+        const amount = formatMoney(detail.discount);
+        return t`${name} asks for ${amount} off`;
+      }
+      case 'refund': {
+        const amount = formatMoney(detail.amount);
+        return t`${name} asks to refund ${amount}`;
+      }
+      case 'transfer':
+        return t`${name} asks for a transfer`;
+      case 'transfer_loss':
+        return t`${name} asks to write off goods in transit`;
+      case 'stocktake':
+        return t`${name} has submitted a stocktake`;
+      case 'adjustment':
+        return t`${name} asks for a stock adjustment`;
+    }
   }
   const filters = [
     { value: 'pending' as const, label: t`Waiting` },
@@ -51,7 +65,7 @@ export function ApprovalsScreen() {
                 <EmptyState
                   icon="stamp"
                   title={t`No requests`}
-                  message={t`Discounts and refunds that need a manager appear here at once.`}
+                  message={t`Whatever needs a manager appears here at once.`}
                 />
               }
             />

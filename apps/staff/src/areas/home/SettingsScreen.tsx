@@ -32,10 +32,38 @@ const PAGES: Place[] = [
   },
   { label: msg`Sign in a staff phone`, icon: 'qr-code', href: '/settings/phone', group: COMPANY },
   {
+    label: msg`Devices`,
+    icon: 'smartphone',
+    href: '/settings/devices',
+    permission: 'devices.manage',
+    group: COMPANY,
+  },
+  {
+    label: msg`Import from Excel`,
+    icon: 'upload',
+    href: '/imports',
+    permission: 'data.import',
+    group: COMPANY,
+  },
+  {
+    label: msg`Export to Excel`,
+    icon: 'download',
+    href: '/exports',
+    permission: 'data.export',
+    group: COMPANY,
+  },
+  {
     label: msg`Payment providers`,
     icon: 'wallet',
     href: '/settings/payments',
     permission: 'payments.configure',
+    group: COUNTER,
+  },
+  {
+    label: msg`E-invoices`,
+    icon: 'file-text',
+    href: '/settings/invoices',
+    permission: 'invoices.configure',
     group: COUNTER,
   },
   {

@@ -8,3 +8,6 @@ export const Printers = guarded('printers.manage', PrintersScreen);
 export const ReceiptPreview = guarded('sales.view', ReceiptScreen);
 export const TemplateEditor = guarded('templates.edit', TemplateEditorScreen);
 export const Templates = guarded('templates.edit', TemplatesScreen);
+
+export { SlipPreview } from './SlipPreview';
+export { usePrinting } from './usePrinting';

@@ -134,7 +134,7 @@ export class Counter {
         ...this.authorship(),
         format: QUEUE_FORMAT,
       } as const;
-      await till.outbox.queueDraft(this.workplace.company.code, draft);
+      await till.outbox.queue(this.workplace.company.code, { kind: 'draft', payload: draft });
     }
     await this.handle.dispatch({ type: 'finished' });
   }
@@ -154,9 +154,8 @@ export class Counter {
     const ticket = this.handle.read();
     if (ticket.identity?.id === orderId) return;
 
-    const draft = till.outbox.entries.find(
-      ({ kind, payload }) => kind === 'draft' && payload.id === orderId,
-    )?.payload;
+    const queued = till.outbox.entries.find(({ payload }) => payload.id === orderId);
+    const draft = queued?.kind === 'draft' ? queued.payload : undefined;
     const order = draft ? null : await till.account.call(api.getOrder, { orderId });
     const source = draft ?? order;
     if (source?.storeId !== this.workplace.storeId) throw new Problem('forbidden');

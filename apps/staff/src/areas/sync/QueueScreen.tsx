@@ -82,13 +82,23 @@ export function QueueScreen() {
   );
 }
 
+function placeOf({ kind, payload }: Entry): string {
+  switch (kind) {
+    case 'sale':
+      return `/receipt/${payload.id}`;
+    case 'draft':
+      return `/sell?orderId=${payload.id}`;
+    case 'count':
+      return `/stocktakes/${payload.stocktakeId}`;
+  }
+}
+
 function QueueRow({ entry }: { entry: Entry }) {
   const { t } = useLingui();
   const { storeId } = useWorkplace();
   const nameOf = useNames('colleagues');
   const dateTime = useDateTime();
-  const { id, number, authorId, deviceTime } = entry.payload;
-  const href = entry.kind === 'sale' ? `/receipt/${id}` : `/sell?orderId=${id}`;
+  const { number, authorId, deviceTime } = entry.payload;
 
   // Another store's sales on a shared device are counted here, but not shown.
   if (entry.payload.storeId !== storeId)
@@ -110,10 +120,10 @@ function QueueRow({ entry }: { entry: Entry }) {
         entry.kind === 'sale' ? (
           <Money bold fen={sum(entry.payload.payments.map(({ amount }) => amount))} />
         ) : (
-          <Badge label={t`Parked`} />
+          <Badge label={entry.kind === 'draft' ? t`Parked` : t`Stocktake`} />
         )
       }
-      onPress={() => router.navigate(href)}
+      onPress={() => router.navigate(placeOf(entry))}
     />
   );
 }

@@ -2,11 +2,15 @@ import {
   api,
   toRequest,
   type ProblemCode,
+  type QueuedCount,
   type QueuedDraft,
   type QueuedSale,
 } from '@phone-retail/core';
 
-export type Item = { kind: 'sale'; payload: QueuedSale } | { kind: 'draft'; payload: QueuedDraft };
+export type Item =
+  | { kind: 'sale'; payload: QueuedSale }
+  | { kind: 'draft'; payload: QueuedDraft }
+  | { kind: 'count'; payload: QueuedCount };
 
 /** An item as it is stored. Its payload carries the format version, the author and the ids. */
 export type Entry = Item & {
@@ -30,9 +34,15 @@ export const draftName = (orderId: string) => `draft/${orderId}`;
 export const nameOf = (item: Item) =>
   item.kind === 'sale'
     ? `sale/${item.payload.id}/${item.payload.payments[0]?.id}`
-    : draftName(item.payload.id);
+    : `${item.kind}/${item.payload.id}`;
 
-export const requestFor = (item: Item) =>
-  item.kind === 'sale'
-    ? toRequest(api.uploadSale, item.payload)
-    : toRequest(api.uploadDraft, item.payload);
+export function requestFor(item: Item) {
+  switch (item.kind) {
+    case 'sale':
+      return toRequest(api.uploadSale, item.payload);
+    case 'draft':
+      return toRequest(api.uploadDraft, item.payload);
+    case 'count':
+      return toRequest(api.uploadCount, item.payload);
+  }
+}

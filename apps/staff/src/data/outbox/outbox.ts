@@ -1,12 +1,4 @@
-import {
-  DAY,
-  isProblem,
-  Problem,
-  SECOND,
-  type Order,
-  type QueuedDraft,
-  type QueuedSale,
-} from '@phone-retail/core';
+import { DAY, isProblem, Problem, SECOND, type Order, type QueuedSale } from '@phone-retail/core';
 import { createStore } from 'zustand/vanilla';
 import type { Edit } from '@/device/storage/contract';
 import { isInDoubt } from '../api/client';
@@ -15,7 +7,15 @@ import { StorageFailure } from '../failures';
 import type { Host } from '../host';
 import { Repeater } from '../repeater';
 import { readRegistration } from '../session/devices';
-import { draftName, nameOf, QUEUE_PREFIX, requestFor, sentPrefix, type Entry } from './entries';
+import {
+  draftName,
+  nameOf,
+  QUEUE_PREFIX,
+  requestFor,
+  sentPrefix,
+  type Entry,
+  type Item,
+} from './entries';
 
 const HOLD_FOR = 15 * SECOND;
 const RETRY_EVERY = 15 * SECOND;
@@ -96,8 +96,9 @@ export class Outbox {
     return order;
   }
 
-  async queueDraft(companyCode: string, draft: QueuedDraft): Promise<void> {
-    await this.put({ kind: 'draft', payload: draft, companyCode, revision: this.host.newId() });
+  /** On disk when it resolves. It replaces a waiting item of the same kind and id. */
+  async queue(companyCode: string, item: Item): Promise<void> {
+    await this.put({ ...item, companyCode, revision: this.host.newId() });
     void this.send();
   }
 

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { walletOf } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { InvoiceButton } from '@/areas/invoices';
 import { useUnsent } from '@/data';
 import { playFeedback } from '@/device/feedback';
 import { useScannerGun } from '@/device/scanner';
@@ -25,6 +26,7 @@ export function PaidStep({ onGoodsScanned }: { onGoodsScanned: (code: string) =>
 
   const keys = (
     <>
+      {ticket.order?.status === 'paid' && <InvoiceButton order={ticket.order} />}
       <Button
         size="large"
         icon="printer"

@@ -23,6 +23,7 @@ export const FLAG_WORDING: Record<FlagKind, FlagWording> = {
   unit_faulty: { title: msg`IMEI booked as faulty`, ...REBIND },
   unit_reserved: { title: msg`IMEI held by another order`, ...REBIND },
   unit_elsewhere: { title: msg`IMEI booked at another store`, ...REBIND },
+  unit_in_transit: { title: msg`IMEI booked as in transit`, ...REBIND },
   unit_unknown: { title: msg`IMEI never received`, ...REBIND },
   unit_wrong_product: { title: msg`IMEI of another product`, ...REBIND },
   unit_repeated: { title: msg`IMEI twice on one order`, ...REBIND },

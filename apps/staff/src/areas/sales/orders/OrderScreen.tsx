@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, holdsMoney, type Order, type Payment } from '@phone-retail/core';
 import { router, useLocalSearchParams } from 'expo-router';
+import { OrderInvoices } from '@/areas/invoices';
 import { useMethodNames } from '@/areas/payments';
 import { RefundBadge } from '@/areas/returns';
 import { useApi, useDateTime, useNames } from '@/data';
@@ -30,6 +31,7 @@ export function OrderScreen() {
             <Bill bill={order} />
             {order.payments.length > 0 && <Payments payments={order.payments} />}
             <Refunds orderId={order.id} />
+            {order.paidAt && <OrderInvoices order={order} />}
             <Particulars order={order} />
           </>
         )}

@@ -1,7 +1,16 @@
 import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { isProblem, type ProblemCode } from '@phone-retail/core';
-import { StorageFailure, Unreachable } from './failures';
+import { StorageFailure, Unreachable } from '../failures';
+import { adjustmentWording } from './adjustments';
+import { catalogWording } from './catalog';
+import { importWording } from './imports';
+import { invoiceWording } from './invoices';
+import { purchasingWording } from './purchasing';
+import { reconciliationWording } from './reconciliation';
+import { shiftWording } from './shifts';
+import { stocktakeWording } from './stocktakes';
+import { transferWording } from './transfers';
 
 const SIGN_IN_AGAIN = msg`You have been signed out. Sign in again.`;
 const UNEXPECTED = msg`Something went wrong. Try again.`;
@@ -57,6 +66,7 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   unit_sold: msg`This phone has been sold. Take another.`,
   unit_faulty: msg`This phone came back faulty and cannot be sold. Take another.`,
   unit_elsewhere: msg`This phone is in another store's stock. Take another.`,
+  unit_in_transit: msg`This phone is in transit. Receive its transfer first.`,
   unit_reserved: msg`Another order is being paid for this phone. Take another.`,
   short_stock: msg`There is not enough in stock.`,
   salesperson_unknown: msg`That salesperson does not work in this store. Choose another.`,
@@ -81,6 +91,16 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   logo_not_an_image: msg`That file is not a picture. Use a PNG, JPEG or WebP.`,
   logo_blank: msg`The picture would print blank. Use a darker one.`,
   pairing_code_wrong: msg`The pairing code is wrong or has expired. Make a new one.`,
+
+  ...invoiceWording,
+  ...shiftWording,
+  ...reconciliationWording,
+  ...purchasingWording,
+  ...transferWording,
+  ...adjustmentWording,
+  ...stocktakeWording,
+  ...importWording,
+  ...catalogWording,
 };
 
 export function describeProblem(code: ProblemCode, subject?: string): string {

@@ -1,6 +1,6 @@
 import type { Fen } from '../money';
 import { isImei, unitCodeFault, type UnitCodeFault } from '../scan/codes';
-import { codesOf, type UnitCodes } from './api';
+import { codesOf, type UnitCodes } from '../stock/api';
 
 /** A line of a receipt that is still being scanned. */
 export interface DraftLine {

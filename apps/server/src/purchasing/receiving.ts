@@ -1,5 +1,6 @@
 import {
   codesOf,
+  hasLeft,
   MAX_FEN,
   Problem,
   sum,
@@ -10,9 +11,7 @@ import {
 } from '@phone-retail/core';
 import { holdProducts, type ProductRow } from '../catalog';
 import { found, newId, type Command, type Work } from '../platform';
-import { moveStock } from './ledger';
-import type { Movement, UnitRow } from './tables';
-import { lockUnitsByCode, updateUnits } from './units';
+import { bringIn, lockUnitsByCode, updateUnits, type Movement, type UnitRow } from '../stock';
 
 type ReceiptRequest = ParsedInputOf<Api['receiveStock']>;
 type ReceiptLine = Required<ReceiptRequest['lines'][number]>;
@@ -47,7 +46,7 @@ function returningUnit(codes: UnitCodes, productId: string, onFile: Map<string, 
   const subject = codesOf(codes).find((code) => onFile.has(code));
   const unit = onFile.get(subject ?? '');
   if (!unit) return undefined;
-  if (unit.status !== 'sold') throw new Problem('unit_already_in_stock', { subject });
+  if (!hasLeft(unit)) throw new Problem('unit_already_in_stock', { subject });
   if (unit.productId !== productId) throw new Problem('unit_wrong_product', { subject });
   if (codesOf(codes).some((code) => onFile.get(code) !== unit)) {
     throw new Problem('unit_codes_conflict', { subject });
@@ -129,6 +128,6 @@ export async function receiveStock(command: Command, input: ReceiptRequest) {
       value: qty * unitCost,
     }));
   const cause = { reason: 'receipt', refId: receipt.id, happenedAt: command.now } as const;
-  moveStock(command, cause, [...unitMovements, ...bulkMovements]);
+  await bringIn(command, cause, [...unitMovements, ...bulkMovements]);
   return { ...receipt, lines };
 }

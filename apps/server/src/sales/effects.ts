@@ -1,0 +1,24 @@
+import type { Fen, RefundLine } from '@phone-retail/core';
+import type { Attempts } from '../payments';
+import type { Work } from '../platform';
+import type { OpenedOrder } from './orders';
+
+/** The part of a sale that a granted refund undoes. */
+export interface Reversal {
+  id: string;
+  amount: Fen;
+  lines: readonly RefundLine[];
+}
+
+/** Something that follows from a sale, and is undone by its refunds. `areas.ts` lists them all. */
+export interface SaleEffect {
+  /** `day` is the day on which the sale counts, in the company's time zone. */
+  post(work: Work, order: OpenedOrder, day: string): void | Promise<void>;
+  reverse(work: Work, order: OpenedOrder, reversal: Reversal): void | Promise<void>;
+}
+
+/** What selling is handed at start-up. */
+export interface Checkout {
+  attempts: Attempts;
+  effects: readonly SaleEffect[];
+}

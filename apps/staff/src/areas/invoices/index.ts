@@ -1,0 +1,1 @@
+export { InvoiceButton, OrderInvoices } from './OrderInvoices';

@@ -1,0 +1,1 @@
+export const STOCKTAKE_PROBLEMS = {} as const;
