@@ -22,6 +22,7 @@ export { hasSignedInOn } from './devices';
 export { createGatekeeper } from './gatekeeper';
 export { loadStaffMember } from './members';
 export { companyIdOf } from './sign-in';
+export { believedTime, vetAuthor, type Upload } from './uploads';
 export { resetPasswordAsOperator } from './operator-reset';
 
 export const accountsArea: Area = {

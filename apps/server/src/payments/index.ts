@@ -14,6 +14,7 @@ import type { Payouts } from './payouts';
 import { loadPayment } from './records';
 
 export { Attempts, type PaymentSubject } from './attempts';
+export { gatewayOf } from './merchant-accounts';
 export { Payouts } from './payouts';
 export { findPayments, paymentsFor, recordInHand, type PaymentContext } from './records';
 export type { PaymentRow } from './tables';

@@ -1,19 +1,17 @@
 import {
   amountDue,
-  can,
   discountViolations,
   holdsMoney,
   isOpen,
-  MINUTE,
   Problem,
   sameTerms,
   type QueuedDraft,
   type QueuedSale,
 } from '@phone-retail/core';
-import { hasSignedInOn, loadStaffMember } from '../accounts';
+import { believedTime, vetAuthor, type Upload } from '../accounts';
 import { createProduct, holdProducts } from '../catalog';
 import { findPayments, recordInHand } from '../payments';
-import { newId, type Command, type DeviceActor, type Work } from '../platform';
+import { newId, type Work } from '../platform';
 import { allowForLateSale } from '../stocktakes';
 import { completeSale } from './complete';
 import { composeOrder } from './compose';
@@ -25,36 +23,19 @@ import type { Goods } from './goods';
 import { lockOrder, storeOrder, type OpenedOrder } from './orders';
 import { paymentContextOf } from './paying';
 
-type Upload = Command<DeviceActor>;
-
-const CLOCK_TOLERANCE = 10 * MINUTE;
-
-/** Whom to book an upload to. A device speaks only for stores whose people have signed in on it. */
-async function identifySeller(upload: Upload, { authorId, storeId, salespersonId }: QueuedDraft) {
-  const [author, signedIn, salespersonKnown] = await Promise.all([
-    loadStaffMember(upload, authorId),
-    hasSignedInOn(upload, upload.actor.deviceId, authorId),
+async function identifySeller(upload: Upload, queued: QueuedDraft) {
+  const { salespersonId, storeId } = queued;
+  const [{ userId, rights, allowed }, salespersonKnown] = await Promise.all([
+    vetAuthor(upload, queued, 'sales.sell'),
     salespersonId === undefined || worksAt(upload, salespersonId, storeId),
   ]);
-  const atStore = signedIn && author !== undefined && author.storeIds.includes(storeId);
-  if (!upload.stores.has(storeId) && !atStore) throw new Problem('forbidden');
-
-  const staffId = author?.id ?? upload.actor.registeredBy;
   return {
-    staffId,
-    salespersonId: salespersonKnown ? salespersonId : staffId,
-    rights: author ?? { permissions: [], maxDiscountPct: 0 },
-    allowed: atStore && author.active && can(author, 'sales.sell') && salespersonKnown,
+    staffId: userId,
+    salespersonId: salespersonKnown ? salespersonId : userId,
+    rights,
+    allowed,
+    salespersonKnown,
   };
-}
-
-/** When the device says it happened, or null if that cannot be. */
-function believedTime({ actor, now }: Upload, deviceTime: string): string | null {
-  const time = Date.parse(deviceTime);
-  const possible =
-    time >= Date.parse(actor.registeredAt) - CLOCK_TOLERANCE &&
-    time <= Date.parse(now) + CLOCK_TOLERANCE;
-  return possible ? new Date(Math.min(time, Date.parse(now))).toISOString() : null;
 }
 
 /** A server restored from a backup may lack a product. It comes back archived, so its sale is flagged. */
@@ -91,7 +72,7 @@ function continues(order: OpenedOrder, sale: QueuedSale): boolean {
 
 /** Cash taken is never dropped: the sale is booked as its receipt shows it, and doubts are flagged. */
 export async function uploadSale(upload: Upload, { effects }: Checkout, sale: QueuedSale) {
-  const { rights, allowed, ...seller } = await identifySeller(upload, sale);
+  const { rights, allowed, salespersonKnown, ...seller } = await identifySeller(upload, sale);
   const onFile = await lockOrder(upload, sale.id);
   const booked = await findPayments(
     upload,
@@ -120,7 +101,7 @@ export async function uploadSale(upload: Upload, { effects }: Checkout, sale: Qu
     dropApproval(upload, order);
     concerns.push(...discountViolations(need, rights).map((kind) => ({ kind })));
   }
-  if (!allowed) concerns.push({ kind: 'seller_not_allowed' });
+  if (!allowed || !salespersonKnown) concerns.push({ kind: 'seller_not_allowed' });
   if (!soldAt) concerns.push({ kind: 'device_time' });
   if (conflicts) concerns.push({ kind: 'order_conflict' });
 
@@ -130,7 +111,9 @@ export async function uploadSale(upload: Upload, { effects }: Checkout, sale: Qu
 }
 
 export async function uploadDraft(upload: Upload, draft: QueuedDraft) {
-  const { staffId, salespersonId } = await identifySeller(upload, draft);
+  const { staffId, salespersonId, allowed } = await identifySeller(upload, draft);
+  // No money is at stake, and a draft may replace an order that someone else has readied.
+  if (!allowed) throw new Problem('forbidden');
   const earlier = await lockOrder(upload, draft.id);
   if (earlier && earlier.storeId !== draft.storeId) throw new Problem('forbidden');
 

@@ -7,7 +7,12 @@ import { secret } from '../api/visibility';
 export const InHandMethod = z.enum(['cash', 'outside']);
 export type InHandMethod = z.output<typeof InHandMethod>;
 
-export const PaymentMethod = z.enum([...InHandMethod.options, 'alipay', 'wechat']);
+/** `card` is a bank card on the linked terminal. */
+export const Provider = z.enum(['alipay', 'wechat', 'card']);
+export type Provider = z.output<typeof Provider>;
+
+/** `exchange` is credit for goods given back. It moves from one order to another, and is no money. */
+export const PaymentMethod = z.enum([...InHandMethod.options, ...Provider.options, 'exchange']);
 export type PaymentMethod = z.output<typeof PaymentMethod>;
 
 /** Whether the cashier vouches for the money, with no provider to ask. */
@@ -56,7 +61,7 @@ export type Payment = z.output<typeof Payment>;
 export const NewPayment = z.object({
   /** A repeat under the same id takes no second payment. */
   id: Id.optional(),
-  method: PaymentMethod,
+  method: PaymentMethod.exclude(['exchange']),
   amount: Amount,
   tendered: Amount.optional(),
   reference: Reference.optional(),
@@ -67,7 +72,7 @@ export type NewPayment = z.output<typeof NewPayment>;
 
 export const PaymentAccount = z.object({
   id: Id,
-  provider: z.enum(['alipay', 'wechat']),
+  provider: Provider,
   /** Null for the account of every store that has none of its own. */
   storeId: Id.nullable(),
   /** The merchant's public id with the provider. Keys are never sent back. */

@@ -9,6 +9,7 @@ const METHOD_NAMES = {
   wechat: '微信支付',
   card: '银行卡',
   outside: '其他收款',
+  exchange: '换货抵扣',
 } as const;
 
 export interface ReceiptLine {

@@ -8,6 +8,8 @@ export function useMethodNames(): Record<PaymentMethod, string> {
     outside: t`Paid outside the system`,
     alipay: t`Alipay`,
     wechat: t`WeChat Pay`,
+    card: t`Bank card`,
+    exchange: t`Exchange credit`,
   };
 }
 

@@ -11,7 +11,7 @@ import {
   ticketDue,
   walletOf,
   type Fen,
-  type PaymentMethod,
+  type Provider,
 } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -69,7 +69,7 @@ export function CollectStep() {
     playFeedback('refused');
     setRefusal(reason);
   }
-  function obstacleTo(wallet: PaymentMethod): string | null {
+  function obstacleTo(wallet: Provider): string | null {
     if (!online) return t`Payment needs a connection`;
     return accounts && !accountFor(accounts, wallet, storeId)
       ? describeProblem('provider_not_set_up', names[wallet])
@@ -91,7 +91,7 @@ export function CollectStep() {
     if (obstacle) refuse(obstacle);
     else pay(() => counter.chargeWallet({ method: wallet, authCode: code, instalments }));
   }
-  function chooseWallet(wallet: PaymentMethod) {
+  function chooseWallet(wallet: Provider) {
     const obstacle = obstacleTo(wallet);
     setRefusal(obstacle);
     if (!obstacle) setSheet('scan');

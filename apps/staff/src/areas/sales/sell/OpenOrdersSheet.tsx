@@ -21,7 +21,7 @@ export function OpenOrdersSheet({
   const online = useOnline();
 
   const unsent = useUnsent().filter(({ payload }) => payload.storeId === storeId);
-  const drafts = unsent.filter(({ kind }) => kind === 'draft').map(({ payload }) => payload);
+  const drafts = unsent.flatMap(({ kind, payload }) => (kind === 'draft' ? payload : []));
   const onServer = orders.filter(
     ({ id }) => online && !unsent.some(({ payload }) => payload.id === id),
   );
