@@ -20,7 +20,7 @@ import {
   type HttpOptions,
   type Services,
 } from './platform';
-import { ALIPAY_GATEWAY_URL, WECHAT_URL, type WechatEndpoint } from './providers';
+import { ALIPAY_GATEWAY_URL, TERMINAL_URL, WECHAT_URL, type WechatEndpoint } from './providers';
 
 export interface ServiceOptions {
   databaseUrl: string;
@@ -32,6 +32,7 @@ export interface ServiceOptions {
   openSignup?: boolean | undefined;
   alipayGateway?: string | undefined;
   wechat?: WechatEndpoint | undefined;
+  terminalUrl?: string | undefined;
   clock?: Clock | undefined;
   demo?: DemoGuide | undefined;
 }
@@ -66,6 +67,7 @@ export async function openServices(options: ServiceOptions): Promise<Services> {
       setupCode: randomCode(8),
       alipayGateway: options.alipayGateway ?? ALIPAY_GATEWAY_URL,
       wechat: options.wechat ?? { url: WECHAT_URL },
+      terminalUrl: options.terminalUrl ?? TERMINAL_URL,
       demo: options.demo ?? null,
     },
   };

@@ -1,3 +1,4 @@
 export * from './alipay';
 export * from './printer';
 export * from './wechat';
+export * from './terminal';

@@ -1,7 +1,8 @@
 import { DAY, MINUTE, SECOND, type NewPayment } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { after, runWork, type Chore, type Job, type Services, type Work } from '../platform';
-import { changeAfter, type AttemptEvent } from './attempt-states';
+import type { PaymentGateway } from '../providers';
+import { changeAfter, GIVE_UP_AFTER, type AttemptEvent } from './attempt-states';
 import {
   loadPayment,
   postMoney,
@@ -27,8 +28,6 @@ interface AttemptRef {
 
 const FIRST_QUERY_AFTER = 3 * SECOND;
 const QUICK_QUERIES_FOR = 2 * MINUTE;
-// A provider cancels only on the day of the payment, and nobody waits this long at a counter.
-const GIVE_UP_AFTER = 30 * MINUTE;
 // A request still on its way to the provider can overtake its own cancel.
 const GIVEN_UP_QUERY_EVERY = 2 * MINUTE;
 
@@ -89,7 +88,7 @@ export class Attempts {
       await subject.lock(work, subjectId);
 
       const before = await loadPayment(work, paymentId);
-      const change = changeAfter(before, event);
+      const change = changeAfter(before, event, Date.parse(work.now) - Date.parse(before.at));
       if (!change) return before;
 
       const payment = { ...before, ...change };
@@ -133,7 +132,6 @@ export class Attempts {
     const age = ageOf(payment, ref);
     if (!isUnresolved(payment) && !(isGivenUp(payment) && age < GIVE_UP_AFTER)) return;
 
-    if (age > GIVE_UP_AFTER) await this.apply(ref, { type: 'cancel_asked' });
     const delayMs = isUnresolved(payment) ? queryInterval(age) : GIVEN_UP_QUERY_EVERY;
     await runWork(ref.services, ref.companyId, (work) => this.watchAfter(work, payment, delayMs));
   }
@@ -148,9 +146,38 @@ export class Attempts {
     if (!provider) return payment;
 
     const { gateway, tradeNo } = provider;
-    if (payment.cancelling && ageOf(payment, ref) < gateway.cancelAfterMs) return payment;
-    return payment.cancelling
-      ? this.apply(ref, { type: 'cancel_answered', outcome: await gateway.cancel(tradeNo) })
-      : this.apply(ref, { type: 'provider_said', outcome: await gateway.query(tradeNo) });
+    if (!payment.cancelling)
+      return this.apply(ref, { type: 'provider_said', outcome: await gateway.query(tradeNo) });
+    if (ageOf(payment, ref) < gateway.cancelAfterMs) return payment;
+
+    const outcome = await gateway.cancel(tradeNo);
+    if (outcome.status === 'cancelled')
+      return this.apply(ref, { type: 'cancelled', moneyReturned: outcome.moneyReturned });
+    return outcome.status === 'refused'
+      ? this.settleRefusal(ref, payment, gateway, tradeNo)
+      : payment;
+  }
+
+  /** A trade that cannot be cancelled pays its order if that still waits, and is refunded if not. */
+  private async settleRefusal(
+    ref: AttemptRef,
+    before: PaymentRow,
+    gateway: PaymentGateway,
+    tradeNo: string,
+  ) {
+    const outcome = await gateway.query(tradeNo);
+    if (outcome.status === 'unknown' && !outcome.noSuchTrade) return before;
+    if (outcome.status !== 'paid')
+      return this.apply(ref, { type: 'cancelled', moneyReturned: false });
+
+    const payment = await this.apply(ref, { type: 'cancel_refused', outcome });
+    if (!payment.cancelling) return payment;
+    const { amount } = outcome;
+    // The same number on every try, so that the money goes back once.
+    const refundNo = payment.id.replaceAll('-', '').toUpperCase();
+    const { status } = await gateway.refund({ tradeNo, refundNo, amount, total: amount });
+    return status === 'paid'
+      ? this.apply(ref, { type: 'cancelled', moneyReturned: true })
+      : payment;
   }
 }

@@ -6,6 +6,7 @@ import {
   listAccounts,
   retireAccount,
   saveAlipayAccount,
+  saveTerminalAccount,
   saveWechatAccount,
   testAccount,
 } from './merchant-accounts';
@@ -38,6 +39,7 @@ export const paymentsArea = (attempts: Attempts, payouts: Payouts): Area => ({
     handle(api.listPaymentAccounts, listAccounts),
     handle(api.saveAlipayAccount, saveAlipayAccount),
     handle(api.saveWechatAccount, saveWechatAccount),
+    handle(api.saveTerminalAccount, saveTerminalAccount),
     handle(api.testPaymentAccount, testAccount),
     handle(api.retirePaymentAccount, retireAccount),
     handle(api.cancelPayment, async (command, { paymentId }) => {

@@ -7,16 +7,28 @@ import {
   type ParsedInputOf,
   type PaymentAccount,
   type PaymentMethod,
+  type Provider,
 } from '@phone-retail/core';
 import { LRUCache } from 'lru-cache';
-import { FollowUp, found, newId, randomCode, type Command, type Work } from '../platform';
+import {
+  FollowUp,
+  found,
+  newId,
+  randomCode,
+  type Command,
+  type Settings,
+  type Work,
+} from '../platform';
 import {
   alipayAccountFault,
   createAlipayGateway,
+  createTerminalGateway,
   createWechatGateway,
+  keyPairFault,
   wechatAccountFault,
   type AlipayAccount,
   type PaymentGateway,
+  type TerminalAccount,
   type WechatAccount,
 } from '../providers';
 
@@ -86,6 +98,20 @@ export function saveWechatAccount(
   return saveAccount(command, { provider: 'wechat', storeId, merchantId: keys.mchId }, keys);
 }
 
+export function saveTerminalAccount(
+  command: Command,
+  { storeId = null, ...keys }: ParsedInputOf<Api['saveTerminalAccount']>,
+) {
+  const fault = keyPairFault(keys.privateKey, keys.providerPublicKey);
+  if (fault) {
+    const field = fault === 'private_key' ? 'privateKey' : 'providerPublicKey';
+    throw new Problem('provider_key_invalid', { field, detail: fault });
+  }
+  // An order can be asked about only under the store and till that opened it.
+  const merchantId = [keys.brandCode, keys.storeSn, keys.workstationSn].join(' / ');
+  return saveAccount(command, { provider: 'card', storeId, merchantId }, keys);
+}
+
 /** Its keys are kept, since its payments can still be refunded. */
 export async function retireAccount(command: Command, { accountId }: { accountId: string }) {
   await loadOwnAccount(command, accountId);
@@ -115,6 +141,17 @@ export async function accountIdFor(
   return account.id;
 }
 
+async function connect(provider: Provider, keys: unknown, settings: Settings) {
+  switch (provider) {
+    case 'alipay':
+      return createAlipayGateway(keys as AlipayAccount, { gatewayUrl: settings.alipayGateway });
+    case 'wechat':
+      return createWechatGateway(keys as WechatAccount, settings.wechat);
+    case 'card':
+      return createTerminalGateway(keys as TerminalAccount, settings.terminalUrl);
+  }
+}
+
 // An account never changes once it is saved, so its gateway can be kept.
 const gateways = new LRUCache<string, PaymentGateway>({ max: 500 });
 
@@ -136,12 +173,11 @@ export async function gatewayOf(
 
   const known = gateways.get(id);
   if (known) return known;
-  const keys = services.vault.open(companyId, credentials);
-  const { alipayGateway, wechat } = services.settings;
-  const gateway =
-    provider === 'alipay'
-      ? await createAlipayGateway(keys as AlipayAccount, { gatewayUrl: alipayGateway })
-      : await createWechatGateway(keys as WechatAccount, wechat);
+  const gateway = await connect(
+    provider,
+    services.vault.open(companyId, credentials),
+    services.settings,
+  );
   gateways.set(id, gateway);
   return gateway;
 }

@@ -81,13 +81,11 @@ export function recordInHand(work: Work, context: PaymentContext, asked: NewPaym
 export async function recordAttempt(work: Work, context: PaymentContext, asked: NewPayment) {
   const accountId = await accountIdFor(work, asked.method, context.storeId);
   const wallet = walletOf(asked.authCode ?? '');
-  if (wallet !== asked.method) {
-    throw new Problem('payment_code_invalid');
-  }
+  if (asked.method !== 'card' && wallet !== asked.method) throw new Problem('payment_code_invalid');
   if (asked.amount === 0) throw new Problem('payment_mismatch');
 
   const { instalments = null } = asked;
-  if (instalments && (wallet !== 'alipay' || asked.amount < MIN_FOR_INSTALMENTS))
+  if (instalments && (asked.method !== 'alipay' || asked.amount < MIN_FOR_INSTALMENTS))
     throw new Problem('instalments_unavailable');
 
   const payment: PaymentRow = {

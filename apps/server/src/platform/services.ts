@@ -22,6 +22,7 @@ export interface Settings {
   setupCode: string;
   alipayGateway: string;
   wechat: { url: string; ca?: string | undefined };
+  terminalUrl: string;
   demo: DemoGuide | null;
 }
 

@@ -4,12 +4,19 @@ import type { Fen } from '@phone-retail/core';
 export type ChargeOutcome =
   | { status: 'paid'; providerRef: string; amount: Fen }
   | { status: 'failed'; reason: DeclineReason }
-  | { status: 'unknown'; waitingForBuyer: boolean; needsCancel?: true };
+  | { status: 'unknown'; waitingForBuyer: boolean; noSuchTrade?: true; needsCancel?: true };
+
+export const UNKNOWN: ChargeOutcome = { status: 'unknown', waitingForBuyer: false };
+export const WAITING: ChargeOutcome = { status: 'unknown', waitingForBuyer: true };
+/** This is no failure: the charge may still be on its way. */
+export const NO_SUCH_TRADE: ChargeOutcome = { ...UNKNOWN, noSuchTrade: true };
 
 export type DeclineReason =
   'code_invalid' | 'insufficient_funds' | 'buyer_refused' | 'merchant_setup' | 'closed';
 
-export type CancelOutcome = { status: 'cancelled'; moneyReturned: boolean } | { status: 'unknown' };
+/** `refused`: the provider has left the trade as it was, and a query says how that is. */
+export type CancelOutcome =
+  { status: 'cancelled'; moneyReturned: boolean } | { status: 'refused' } | { status: 'unknown' };
 
 export type RefundOutcome =
   | { status: 'paid' }

@@ -4,3 +4,6 @@ export type { CancelOutcome, ChargeOutcome, DeclineReason, PaymentGateway } from
 export { wechatAccountFault, type WechatAccount } from './wechat/account';
 export type { WechatEndpoint } from './wechat/client';
 export { createWechatGateway, WECHAT_URL } from './wechat/gateway';
+export { keyPairFault } from './rsa-keys';
+export type { TerminalAccount } from './terminal/client';
+export { createTerminalGateway, TERMINAL_URL } from './terminal/gateway';

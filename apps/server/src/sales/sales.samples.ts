@@ -77,6 +77,7 @@ export default {
   listPaymentAccounts: () => ({}),
   saveAlipayAccount: ({ server }) => server.alipay.account,
   saveWechatAccount: ({ server, storeA }) => ({ ...server.wechat.account, storeId: storeA }),
+  saveTerminalAccount: ({ server, storeA }) => ({ ...server.terminal.account, storeId: storeA }),
   testPaymentAccount: accountId,
   retirePaymentAccount: accountId,
 } satisfies Samples;

@@ -95,6 +95,15 @@ test('an attempt that nobody finishes is cancelled in the end', async () => {
   await eventually(server, payments).toMatchObject([{ status: 'failed', failure: 'cancelled' }]);
 });
 
+test('a customer who paid while the link was down is not refunded, however long it stays down', async () => {
+  await scan('PENDING');
+  for (let query = 0; query < 4; query++) server.alipay.injectFault('query', 'unsigned');
+  await server.alipay.settle();
+  server.clock.advance(31 * MINUTE);
+  await eventually(server, payments).toMatchObject([{ status: 'paid' }]);
+  expect(trade().status).toBe('SUCCESS');
+});
+
 test('repeated notifications pay once, and a forged one not at all', async () => {
   await scan('PENDING');
   const waiting = server.alipay.notification(trade().outTradeNo);

@@ -16,6 +16,7 @@ export function useShop(ready: (shop: Shop, server: TestServer) => unknown): voi
     server.alipay.setMode('SUCCESS');
     server.alipay.clearFaults();
     server.wechat.clearFaults();
+    server.terminal.clearFaults();
     shop = await openShop(server);
     await ready(shop, server);
   });

@@ -1,4 +1,8 @@
-import { startAlipayStandIn, startWechatStandIn } from '@phone-retail/stand-ins';
+import {
+  startAlipayStandIn,
+  startTerminalStandIn,
+  startWechatStandIn,
+} from '@phone-retail/stand-ins';
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { MovableClock } from '../platform';
@@ -23,7 +27,11 @@ export async function createScratchDatabase(): Promise<string> {
 
 /** The real server on a database of its own, with open sign-up, a movable clock and stand-ins. */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
-  const [alipay, wechat] = await Promise.all([startAlipayStandIn(), startWechatStandIn()]);
+  const [alipay, wechat, terminal] = await Promise.all([
+    startAlipayStandIn(),
+    startWechatStandIn(),
+    startTerminalStandIn(),
+  ]);
   const clock = new MovableClock();
   const options: ServerOptions = {
     databaseUrl: overrides.databaseUrl ?? (await createScratchDatabase()),
@@ -34,6 +42,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     openSignup: true,
     alipayGateway: alipay.gatewayUrl,
     wechat: wechat.endpoint,
+    terminalUrl: terminal.url,
     clock,
     ...overrides,
   };
@@ -45,6 +54,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     clock,
     alipay,
     wechat,
+    terminal,
     options,
     get services() {
       return running.services;
@@ -69,7 +79,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     },
     async stop() {
       await running.stop();
-      await Promise.all([alipay.stop(), wechat.stop()]);
+      await Promise.all([alipay.stop(), wechat.stop(), terminal.stop()]);
     },
   };
 }

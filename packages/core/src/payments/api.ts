@@ -109,6 +109,16 @@ const AlipayAccountFields = z.object({
   alipayPublicKey: secret(requiredText(8000)),
 });
 
+const TerminalAccountFields = z.object({
+  storeId: Id.nullish(),
+  appId: requiredText(32).regex(/^\w+$/),
+  brandCode: requiredText(32).regex(/^\d+$/),
+  storeSn: requiredText(36),
+  workstationSn: requiredText(36),
+  privateKey: secret(requiredText(8000)),
+  providerPublicKey: secret(requiredText(8000)),
+});
+
 export const paymentRoutes = {
   cancelPayment: route({
     method: 'POST',
@@ -143,6 +153,15 @@ export const paymentRoutes = {
     access: 'payments.configure',
     scope: 'own-stores',
     input: WechatAccountFields,
+    reply: PaymentAccount,
+  }),
+  saveTerminalAccount: route({
+    method: 'PUT',
+    path: '/api/payment-accounts/card',
+    summary: 'Link or replace the card terminal of the company or of one store',
+    access: 'payments.configure',
+    scope: 'own-stores',
+    input: TerminalAccountFields,
     reply: PaymentAccount,
   }),
   testPaymentAccount: route({

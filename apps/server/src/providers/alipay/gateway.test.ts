@@ -173,7 +173,7 @@ describe('doubt', () => {
     const { tradeNo } = await charged('SUCCESS');
     alipay.injectFault('query', { reply: { code: '40002', sub_code: 'isv.invalid-signature' } });
     expect(await gateway.query(tradeNo)).toEqual(UNKNOWN);
-    expect(await gateway.query('NEVER_SENT')).toEqual(UNKNOWN);
+    expect(await gateway.query('NEVER_SENT')).toEqual({ ...UNKNOWN, noSuchTrade: true });
   });
 
   it('stops waiting for a silent gateway', async () => {

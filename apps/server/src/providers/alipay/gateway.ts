@@ -1,15 +1,8 @@
 import { toYuan } from '@phone-retail/core';
-import type { ChargeOutcome, PaymentGateway } from '../gateway';
+import { UNKNOWN, type ChargeOutcome, type PaymentGateway } from '../gateway';
 import type { AlipayAccount } from './account';
 import { createAlipayClient, type AlipayClientOptions } from './client';
-import {
-  cancelOutcome,
-  payOutcome,
-  queryOutcome,
-  refundOutcome,
-  tradeOutcome,
-  UNKNOWN,
-} from './outcomes';
+import { cancelOutcome, payOutcome, queryOutcome, refundOutcome, tradeOutcome } from './outcomes';
 
 export const ALIPAY_GATEWAY_URL = 'https://openapi.alipay.com/gateway.do';
 

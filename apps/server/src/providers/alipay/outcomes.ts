@@ -1,9 +1,14 @@
 import { parseYuan } from '@phone-retail/core';
-import type { CancelOutcome, ChargeOutcome, DeclineReason, RefundOutcome } from '../gateway';
+import {
+  NO_SUCH_TRADE,
+  UNKNOWN,
+  WAITING,
+  type CancelOutcome,
+  type ChargeOutcome,
+  type DeclineReason,
+  type RefundOutcome,
+} from '../gateway';
 import { ACCEPTED, type AlipayReply } from './client';
-
-export const UNKNOWN: ChargeOutcome = { status: 'unknown', waitingForBuyer: false };
-const WAITING: ChargeOutcome = { status: 'unknown', waitingForBuyer: true };
 
 const WAITING_FOR_BUYER = '10003';
 const BUSINESS_FAILED = '40004';
@@ -65,11 +70,21 @@ export function tradeOutcome(
   }
 }
 
-/** "No such trade" is no failure: the charge may still be on its way. */
-export const queryOutcome = (reply: AlipayReply | null): ChargeOutcome =>
-  reply?.code === ACCEPTED ? tradeOutcome(reply) : UNKNOWN;
+export function queryOutcome(reply: AlipayReply | null): ChargeOutcome {
+  if (reply?.sub_code === 'ACQ.TRADE_NOT_EXIST') return NO_SUCH_TRADE;
+  return reply?.code === ACCEPTED ? tradeOutcome(reply) : UNKNOWN;
+}
+
+const CANCEL_REFUSALS = new Set<string | undefined>([
+  'ACQ.TRADE_CANCEL_TIME_OUT',
+  'ACQ.TRADE_HAS_FINISHED',
+  'ACQ.SELLER_BALANCE_NOT_ENOUGH',
+  'ACQ.REASON_TRADE_BEEN_FREEZEN',
+  'ACQ.REASON_ILLEGAL_STATUS',
+]);
 
 export function cancelOutcome(reply: AlipayReply | null): CancelOutcome {
+  if (CANCEL_REFUSALS.has(reply?.sub_code)) return { status: 'refused' };
   if (reply?.code !== ACCEPTED || reply.retry_flag === 'Y') return { status: 'unknown' };
   return { status: 'cancelled', moneyReturned: reply.action === 'refund' };
 }

@@ -12,6 +12,8 @@ import {
 
 export const WECHAT_URL = 'https://api.mch.weixin.qq.com';
 
+const REVERSAL_REFUSALS = new Set<string | undefined>(['REVERSE_EXPIRE', 'TRADE_ERROR', 'NOAUTH']);
+
 /** 31 characters of up to four bytes stay within WeChat's 127. XML cannot hold control characters. */
 const toBody = (text: string) =>
   Array.from(text.replace(/\p{Cc}/gu, ' '))
@@ -55,9 +57,8 @@ export async function createWechatGateway(
           : await call('/secapi/pay/reverse', { out_trade_no: tradeNo });
       const neverArrived = before.err_code === 'ORDERNOTEXIST' && reply?.recall === 'N';
       const isOver = (succeeded(reply) && reply.recall !== 'Y') || neverArrived;
-      return isOver
-        ? { status: 'cancelled', moneyReturned: before.trade_state === 'SUCCESS' }
-        : { status: 'unknown' };
+      if (isOver) return { status: 'cancelled', moneyReturned: before.trade_state === 'SUCCESS' };
+      return { status: REVERSAL_REFUSALS.has(reply?.err_code) ? 'refused' : 'unknown' };
     },
 
     /** WeChat only accepts a refund. Whether the money has gone, a query says. */

@@ -1,8 +1,12 @@
-import type { ChargeOutcome, DeclineReason, RefundOutcome } from '../gateway';
+import {
+  NO_SUCH_TRADE,
+  UNKNOWN,
+  WAITING,
+  type ChargeOutcome,
+  type DeclineReason,
+  type RefundOutcome,
+} from '../gateway';
 import type { Fields } from './client';
-
-const UNKNOWN: ChargeOutcome = { status: 'unknown', waitingForBuyer: false };
-const WAITING: ChargeOutcome = { status: 'unknown', waitingForBuyer: true };
 
 /** Any other code, SYSTEMERROR and BANKERROR above all, leaves open whether money moved. */
 const DECLINES = new Map<string | undefined, DeclineReason>([
@@ -51,8 +55,8 @@ export function chargeOutcome(reply: Fields | null): ChargeOutcome {
   return reason ? { status: 'failed', reason } : UNKNOWN;
 }
 
-/** "No such order" is no failure: the charge may still be on its way. */
 export function queryOutcome(reply: Fields | null): ChargeOutcome {
+  if (reply?.err_code === 'ORDERNOTEXIST') return NO_SUCH_TRADE;
   if (!succeeded(reply)) return UNKNOWN;
   switch (reply.trade_state ?? '') {
     case 'SUCCESS':
@@ -61,6 +65,7 @@ export function queryOutcome(reply: Fields | null): ChargeOutcome {
       return WAITING;
     case 'CLOSED':
     case 'REVOKED':
+    case 'REFUND':
       return { status: 'failed', reason: 'closed' };
     // The buyer could still pay these until they are reversed.
     case 'NOTPAY':
