@@ -109,6 +109,21 @@ test('after a wallet payment whose reply is lost, the order takes no cash', asyn
   await till.sees('收款成功');
 });
 
+test('cash toward a split payment is kept when its request is lost', async ({ shop, signedIn }) => {
+  const till = await signedIn(shop.assistant, '/sell', { serviceWorkers: 'block' });
+  await till.scan(I1);
+  await till.charge();
+  await till.tap('其他金额');
+  await till.fill({ 实收现金: '1000' });
+  await till.page.route('**/api/**', () => undefined);
+  await till.tap('先收部分现金');
+  await till.sees('¥1,000.00 已记在本机');
+
+  await till.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await till.open('/sell');
+  await expect(till.figure('display')).toHaveText('¥1,999.00');
+});
+
 test('an order parked offline is resumed offline, and reaches the server as a draft', async ({
   shop,
   signedIn,

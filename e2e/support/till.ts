@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { PASSWORD } from '@phone-retail/server/testing';
 
 /** One person's browser, driven in the words of the counter. */
@@ -28,8 +28,22 @@ export class Till {
     return this.page.getByTestId(testId).filter({ visible: true });
   }
 
-  tap(name: string | RegExp) {
-    return this.button(name).last().click();
+  async tap(name: string | RegExp) {
+    if (process.env.PICTURES)
+      await this.button(name)
+        .last()
+        .waitFor()
+        .then(() => this.picture());
+    await this.button(name).last().click();
+  }
+
+  /** With PICTURES=folder, each tap first saves what the person sees, for looking over. */
+  async picture() {
+    await this.page.waitForTimeout(400);
+    const { project, line } = test.info();
+    await this.page.screenshot({
+      path: `${process.env.PICTURES}/${project.name}-${line}-${Date.now()}.png`,
+    });
   }
 
   sees(text: string | RegExp, timeout?: number) {

@@ -39,7 +39,7 @@ const businessAreas: Area[] = [
   adjustmentsArea,
   stocktakesArea,
   paymentsArea(attempts, payouts),
-  salesArea({ attempts, effects }),
+  salesArea({ attempts, payouts, effects }),
   returnsArea({ payouts, effects }),
   printingArea,
   invoicesArea,

@@ -23,6 +23,10 @@ export default {
   changePassword: () => ({ currentPassword: PASSWORD, password: PASSWORD }),
   setPin: () => ({ currentPassword: PASSWORD, pin: '135790' }),
   renewRecoveryCode: () => ({ currentPassword: PASSWORD }),
+  listDevices: () => ({}),
+  revokeDevice: async ({ signIn, assistant }) => ({
+    deviceId: (await signIn(assistant.user.phone)).device.id,
+  }),
   listStores: () => ({}),
   createStore: ({ unique }) => ({ name: unique() }),
   updateStore: ({ storeA, unique }) => ({ storeId: storeA, address: unique() }),

@@ -1,6 +1,16 @@
-import { Problem, type Device } from '@phone-retail/core';
+import { DONE, Problem, type Api, type Device, type ParsedInputOf } from '@phone-retail/core';
 import { sql } from 'kysely';
-import { found, newId, randomCode, type DeviceActor, type Pass, type Work } from '../platform';
+import {
+  found,
+  newestFirst,
+  newId,
+  randomCode,
+  readPage,
+  type Command,
+  type DeviceActor,
+  type Pass,
+  type Work,
+} from '../platform';
 import type { StaffMember } from './members';
 import { readReference, signReference } from './tokens';
 
@@ -41,6 +51,7 @@ async function register(work: Work, name: string) {
 export async function claimDevice(work: Work, claim: DeviceClaim): Promise<Device> {
   const { id, receiptPrefix } =
     (await findDevice(work, claim.credential)) ?? (await register(work, claim.name));
+  work.changed('devices', id);
   const pass = { companyId: work.companyId, id };
   return {
     id,
@@ -87,4 +98,23 @@ export async function loadDevice(work: Work, pass: Pass): Promise<DeviceActor> {
     .executeTakeFirst();
   if (!device) throw new Problem('device_revoked');
   return { ...device, deviceId: pass.id, registeredBy: found(device.userIds[0]) };
+}
+
+/** The devices that speak for any of the caller's stores. */
+const ownDevices = (command: Command) =>
+  devicesInUse(command).where(sql<boolean>`store_ids && ${command.stores.covering()}::uuid[]`);
+
+export const listDevices = (command: Command, input: ParsedInputOf<Api['listDevices']>) =>
+  readPage(ownDevices(command).selectAll(), newestFirst('registeredAt'), input);
+
+export async function revokeDevice(command: Command, { deviceId }: { deviceId: string }) {
+  const { db, now } = command;
+  const { userIds } = found(
+    await ownDevices(command).select('userIds').where('id', '=', deviceId).executeTakeFirst(),
+  );
+  db.send(db.update('devices').set({ revokedAt: now }).where('id', '=', deviceId));
+  db.send(db.remove('sessions').where('deviceId', '=', deviceId));
+  command.changed('devices', deviceId);
+  for (const userId of userIds) command.changed('sessions', userId);
+  return DONE;
 }

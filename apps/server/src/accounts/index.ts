@@ -9,6 +9,7 @@ import {
   renewRecoveryCode,
   setOwnPin,
 } from './credentials';
+import { listDevices, revokeDevice } from './devices';
 import { forgetOldGuesses } from './guesses';
 import { colleagueCollection } from './members';
 import { createRole, deleteRole, listRoles, updateRole } from './roles';
@@ -52,6 +53,8 @@ export const accountsArea: Area = {
       return renewRecoveryCode(command, command.actor.userId);
     }),
 
+    handle(api.listDevices, listDevices),
+    handle(api.revokeDevice, revokeDevice),
     handle(api.listStores, listStores),
     handle(api.createStore, createStore),
     handle(api.updateStore, updateStore),

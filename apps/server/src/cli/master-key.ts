@@ -1,9 +1,9 @@
-import { randomBytes } from 'node:crypto';
+import { createHmac, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { open, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { OperatorError } from '../host';
-import { hasPrivateCluster } from '../postgres';
+import { hasPrivateCluster, withConnection } from '../postgres';
 
 const FORMAT = /^v1:([0-9a-f]{64})\s*$/;
 
@@ -32,6 +32,24 @@ export async function createMasterKeyIfNew(dataDir: string): Promise<void> {
   await writeFile(unfinished, content, { mode: 0o600, flush: true });
   await rename(unfinished, file);
   await flushFolder(dataDir);
+}
+
+/** A database notes the first key that it meets, and is never opened under another. */
+export async function readKeyOf(databaseUrl: string, dataDir: string): Promise<Buffer> {
+  const key = await readMasterKey(dataDir);
+  const fingerprint = createHmac('sha256', key).update('fingerprint').digest('hex');
+  const { rows } = await withConnection(databaseUrl, async (client) => {
+    await client.query(`create table if not exists master_key (
+      only_row boolean primary key default true check (only_row), fingerprint text not null)`);
+    await client.query('insert into master_key values (true, $1) on conflict do nothing', [
+      fingerprint,
+    ]);
+    return client.query<{ fingerprint: string }>('select fingerprint from master_key');
+  });
+  if (rows[0]?.fingerprint === fingerprint) return key;
+  throw new OperatorError(
+    `${keyFile(dataDir)} is not this database's key. Put back your copy: private data opens only with that key.`,
+  );
 }
 
 /** A rename survives a power cut only once its folder is flushed. Windows cannot open a folder. */

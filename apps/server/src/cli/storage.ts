@@ -7,7 +7,7 @@ import {
   runningClusterUrl,
   startPrivateCluster,
 } from '../postgres';
-import { createMasterKeyIfNew, readMasterKey } from './master-key';
+import { createMasterKeyIfNew, readKeyOf, readMasterKey } from './master-key';
 import type { Settings } from './settings';
 
 /** The database and the key to its private fields. */
@@ -37,12 +37,13 @@ export function lockDataFolder(dataDir: string): () => void {
 /** Opens the storage of a data folder that the caller has locked, creating it if it is new. */
 export async function openStorage({ dataDir, databaseUrl }: Settings): Promise<Storage> {
   await createMasterKeyIfNew(dataDir);
-  const masterKey = await readMasterKey(dataDir);
   if (databaseUrl) {
     await checkDatabase(databaseUrl);
+    const masterKey = await readKeyOf(databaseUrl, dataDir);
     return { databaseUrl, masterKey, close: () => Promise.resolve() };
   }
 
+  const masterKey = await readMasterKey(dataDir);
   console.error(hasPrivateCluster(dataDir) ? 'Starting the database…' : 'Creating the database…');
   const cluster = await startPrivateCluster({ dataDir });
   return { databaseUrl: cluster.url, masterKey, ended: cluster.ended, close: () => cluster.stop() };
@@ -60,7 +61,7 @@ export async function withStorage<T>(
   const databaseUrl = settings.databaseUrl ?? (await runningClusterUrl(dataDir));
   if (databaseUrl) {
     await checkDatabase(databaseUrl);
-    return work({ databaseUrl, masterKey: await readMasterKey(dataDir) });
+    return work({ databaseUrl, masterKey: await readKeyOf(databaseUrl, dataDir) });
   }
 
   const unlock = lockDataFolder(dataDir);

@@ -35,6 +35,8 @@ create table payments (
   instalments integer,
   -- On a payout: the payment whose money it gives back.
   reverses uuid,
+  -- On exchange credit, and on a payout of it: the payment that really brought the money.
+  origin_id uuid,
   taken_by uuid not null,
   at timestamptz not null,
   primary key (id, company_id),

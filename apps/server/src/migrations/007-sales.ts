@@ -5,6 +5,7 @@ create table orders (
   number text not null,
   store_id uuid not null,
   status text not null,
+  revision integer not null,
   staff_id uuid not null,
   salesperson_id uuid not null,
   note text not null,
@@ -76,6 +77,8 @@ create table flags (
   order_id uuid not null,
   line_id uuid,
   current_price bigint,
+  -- Money that its order had no room for.
+  amount bigint,
   at timestamptz not null,
   settled_by uuid,
   settled_at timestamptz,
@@ -85,4 +88,19 @@ create table flags (
 );
 create index flags_by_time on flags (company_id, at, id);
 call protect('flags');
+
+create table corrections (
+  company_id uuid,
+  id uuid,
+  order_id uuid not null,
+  kind text not null,
+  before text not null,
+  after text not null,
+  reason text not null,
+  corrected_by uuid not null,
+  at timestamptz not null,
+  primary key (company_id, order_id, id),
+  foreign key (company_id, order_id) references orders
+);
+call protect_ledger('corrections');
 `;

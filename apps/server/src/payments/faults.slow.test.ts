@@ -37,6 +37,17 @@ const FAULTS = {
       { lateMs: 1500 },
     ],
   },
+  terminal: {
+    calls: ['purchase', 'query', 'void', 'refund'],
+    kinds: [
+      'lost_request',
+      'lost_reply',
+      'wrong_signature',
+      'wrong_amount',
+      'system_error',
+      { lateMs: 1500 },
+    ],
+  },
 };
 
 /** As a till does: the same request again until the server answers it. */
@@ -63,6 +74,13 @@ async function sendNotifications(server, shop, dice) {
   }).catch(() => {});
 }
 
+function chargeBy(provider, dice) {
+  if (provider === 'terminal') return { method: 'card', amount: 9800 };
+  const sampleCode = provider === 'alipay' ? samplePaymentCode : sampleWechatCode;
+  const authCode = sampleCode(dice.pick(['success', 'success', 'pending', 'fail']));
+  return { method: provider, amount: 9800, authCode };
+}
+
 async function serveCustomer(server, shop, dice) {
   const call = (route, input) => insist(() => shop.manager.call(route, input));
   const orderId = randomUUID();
@@ -74,22 +92,24 @@ async function serveCustomer(server, shop, dice) {
   });
 
   while (order.status !== 'paid') {
-    const method = dice.pick(['alipay', 'wechat']);
-    const { calls, kinds } = FAULTS[method];
-    if (dice.chance(0.5)) server[method].injectFault(dice.pick(calls), dice.pick(kinds));
-    const authCode = (method === 'alipay' ? samplePaymentCode : sampleWechatCode)(
-      dice.pick(['success', 'success', 'pending', 'fail']),
-    );
-    const payment = order.payments.length < 2 ? { method, amount: 9800, authCode } : cash(9800);
+    const provider = dice.pick(Object.keys(FAULTS));
+    const { calls, kinds } = FAULTS[provider];
+    if (dice.chance(0.5)) server[provider].injectFault(dice.pick(calls), dice.pick(kinds));
+    const payment = order.payments.length < 2 ? chargeBy(provider, dice) : cash(9800);
     order = await call(api.payOrder, { ...payment, orderId, id: randomUUID() });
     await sendNotifications(server, shop, dice);
 
     const attempt = pendingPayment(order.payments);
-    if (attempt && dice.chance(0.4))
-      await sleep(dice.next() * 4500).then(() =>
-        call(api.cancelPayment, { paymentId: attempt.id }),
-      );
-    while (pendingPayment(order.payments)) order = await sleep(400).then(read);
+    let losesPatienceAt = Date.now() + (dice.chance(0.4) ? dice.next() * 4500 : 12_000);
+    while (pendingPayment(order.payments)) {
+      if (Date.now() > losesPatienceAt) {
+        losesPatienceAt = Infinity;
+        await call(api.cancelPayment, { paymentId: attempt.id });
+      }
+      if (provider === 'terminal' && dice.chance(0.1))
+        server.terminal.settle(dice.pick(['complete', 'complete', 'card_inserted', 'declined']));
+      order = await sleep(400).then(read);
+    }
   }
   for (let returned = 0; returned < 2 && dice.chance(0.4); returned++) {
     await call(api.createRefund, {
@@ -101,7 +121,7 @@ async function serveCustomer(server, shop, dice) {
 }
 
 /** What each provider holds under each of our numbers, after reversals and refunds. */
-function providersBooks({ alipay, wechat }) {
+function providersBooks({ alipay, wechat, terminal }) {
   const refundsOf = (number) =>
     sum(
       alipay
@@ -118,6 +138,7 @@ function providersBooks({ alipay, wechat }) {
       .trades()
       .filter(({ state }) => ['SUCCESS', 'REFUND'].includes(state))
       .map(({ outTradeNo, amount, refunds }) => [outTradeNo, amount - sum([...refunds.values()])]),
+    ...terminal.trades().map(({ checkSn, held: fen }) => [checkSn, fen]),
   ];
   return Object.fromEntries(held.filter(([, fen]) => fen !== 0));
 }
@@ -139,6 +160,7 @@ test(
     const server = await startTestServer();
     onTestFinished(() => server.stop());
     const shop = await openShop(server);
+    await shop.owner.call(api.saveTerminalAccount, server.terminal.account);
     await shop.receive(shop.film, SALES * 2);
 
     const options = JSON.stringify({
@@ -176,6 +198,7 @@ test(
     });
 
     async function differences() {
+      server.terminal.settle();
       await server.hurryJobs();
       const [ours, theirs] = [await ourBooks(server), providersBooks(server)];
       const unsettled = await server.sql(

@@ -17,7 +17,14 @@ import { loadPayment } from './records';
 export { Attempts, type PaymentSubject } from './attempts';
 export { gatewayOf } from './merchant-accounts';
 export { Payouts } from './payouts';
-export { findPayments, paymentsFor, recordInHand, type PaymentContext } from './records';
+export {
+  findPayments,
+  paymentsFor,
+  recordCredit,
+  recordInHand,
+  restateInHand,
+  type PaymentContext,
+} from './records';
 export type { PaymentRow } from './tables';
 
 const moneyMatchesPayments = noRows(

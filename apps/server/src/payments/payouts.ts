@@ -10,12 +10,36 @@ import {
   type Work,
 } from '../platform';
 import type { PaymentSubject } from './attempts';
-import { loadPayment, postMoney, providerSide, type PaymentContext } from './records';
+import { findPayments, loadPayment, postMoney, providerSide, type PaymentContext } from './records';
 import type { PaymentRow } from './tables';
 
 // Alipay answers a question about a refund truly only ten seconds after it.
 const ASK_AGAIN_AFTER = 15 * SECOND;
 const SLOW_AFTER = 10 * MINUTE;
+
+/** What each paid payment still holds, and the payment through which its money can go back. */
+async function sourcesAmong(work: Work, payments: readonly PaymentRow[]) {
+  const paid = payments.filter(({ status }) => status === 'paid');
+  const [earlier, origins] = await Promise.all([
+    work.db
+      .from('payments')
+      .select(['reverses', 'amount'])
+      .where('reverses', '=', anyOf(paid.map(({ id }) => id)))
+      .execute(),
+    findPayments(
+      work,
+      paid.flatMap(({ originId }) => originId ?? []),
+    ),
+  ]);
+  return paid.map((payment) => {
+    const drawn = earlier.filter(({ reverses }) => reverses === payment.id);
+    return {
+      payment,
+      origin: origins.find(({ id }) => id === payment.originId) ?? payment,
+      left: payment.amount - sum(drawn.map((payout) => payout.amount)),
+    };
+  });
+}
 
 /**
  * Money going back the way it came. A payout keeps its number for good, and a provider pays once
@@ -29,43 +53,45 @@ export class Payouts {
 
   constructor(private readonly subject: PaymentSubject) {}
 
-  /** Stores the payouts for an amount. Cash is paid there and then; a job sends the rest. */
+  /**
+   * Stores the payouts for an amount, of which `asCredit` stays in the shop toward an exchange. Cash
+   * is paid there and then; a job sends the rest.
+   */
   async open(
     work: Work,
     context: PaymentContext,
     payments: readonly PaymentRow[],
     amount: Fen,
+    asCredit = 0,
   ): Promise<PaymentRow[]> {
-    const paid = payments.filter(({ status }) => status === 'paid');
-    const earlier = await work.db
-      .from('payments')
-      .select(['reverses', 'amount'])
-      .where('reverses', '=', anyOf(paid.map(({ id }) => id)))
-      .execute();
-    const drawnFrom = (id: string) =>
-      sum(earlier.filter(({ reverses }) => reverses === id).map((payout) => payout.amount));
-    const sources = paid.map((payment) => ({
-      payment,
-      left: payment.amount - drawnFrom(payment.id),
-    }));
-
-    const payouts = drawOn(sources, amount).map(
-      ({ source: { payment }, amount: part }): PaymentRow => {
-        const inHand = isInHand(payment.method);
+    const sources = await sourcesAmong(work, payments);
+    const draw = (wanted: Fen, isCredit: boolean) =>
+      drawOn(sources, wanted).map(({ source, amount: part }): PaymentRow => {
+        source.left -= part;
+        const { payment, origin } = source;
+        const goesToProvider = !isCredit && !isInHand(origin.method);
         return {
-          ...payment,
+          ...origin,
           ...context,
+          ...(isCredit && {
+            method: 'exchange',
+            accountId: null,
+            reference: null,
+            instalments: null,
+          }),
           id: newId(),
           direction: 'out',
           reverses: payment.id,
+          originId: isCredit ? origin.id : payment.originId,
           amount: part,
           tendered: null,
-          status: inHand ? 'paid' : 'pending',
-          tradeNo: inHand ? null : randomCode(32),
+          status: goesToProvider ? 'pending' : 'paid',
+          tradeNo: goesToProvider ? randomCode(32) : null,
           providerRef: null,
         };
-      },
-    );
+      });
+
+    const payouts = [...draw(amount - asCredit, false), ...draw(asCredit, true)];
     work.db.insert('payments', payouts);
     for (const payout of payouts) {
       if (payout.status === 'paid') postMoney(work, payout, -payout.amount, work.now);
@@ -100,9 +126,15 @@ export class Payouts {
 
   private async send(services: Services, companyId: string, paymentId: string): Promise<void> {
     const call = await runWork(services, companyId, async (work) => {
-      const { status, reverses, tradeNo: refundNo, amount } = await loadPayment(work, paymentId);
+      const {
+        status,
+        reverses,
+        originId,
+        tradeNo: refundNo,
+        amount,
+      } = await loadPayment(work, paymentId);
       if (status !== 'pending' || !reverses || !refundNo) return null;
-      const original = await loadPayment(work, reverses);
+      const original = await loadPayment(work, originId ?? reverses);
       const { gateway, tradeNo } = await providerSide(work, original);
       return () => gateway.refund({ tradeNo, refundNo, amount, total: original.amount });
     });

@@ -43,7 +43,10 @@ export function postMoney(work: Work, payment: PaymentRow, amount: Fen, happened
   ]);
 }
 
-function newPayment(context: PaymentContext, { id, method, amount }: NewPayment): PaymentRow {
+function newPayment(
+  context: PaymentContext,
+  { id, method, amount }: Pick<PaymentRow, 'method' | 'amount'> & { id?: string | undefined },
+): PaymentRow {
   return {
     ...context,
     id: id ?? newId(),
@@ -60,21 +63,68 @@ function newPayment(context: PaymentContext, { id, method, amount }: NewPayment)
     reference: null,
     instalments: null,
     reverses: null,
+    originId: null,
   };
 }
 
-/** Records money that is already in hand. */
-export function recordInHand(work: Work, context: PaymentContext, asked: NewPayment): PaymentRow {
-  const { method, amount, tendered = amount, reference = null } = asked;
+function inHandDetails({ method, amount, tendered = amount, reference }: NewPayment) {
   if (tendered < amount) throw new Problem('tendered_too_little');
-  if (method === 'outside' && !reference)
-    throw new Problem('invalid_input', { field: 'reference' });
+  if (method === 'cash') return { tendered, reference: null };
+  if (!reference) throw new Problem('invalid_input', { field: 'reference' });
+  return { tendered: null, reference };
+}
 
-  const details = method === 'cash' ? { tendered } : { reference };
-  const payment: PaymentRow = { ...newPayment(context, asked), ...details, status: 'paid' };
+/** Books a payment that needs no provider's word. Money going out has the opposite sign in the ledger. */
+function recordPaid(work: Work, unpaid: PaymentRow): PaymentRow {
+  const payment: PaymentRow = { ...unpaid, status: 'paid' };
   work.db.insert('payments', [payment]);
-  postMoney(work, payment, payment.amount, payment.at);
+  postMoney(
+    work,
+    payment,
+    payment.direction === 'in' ? payment.amount : -payment.amount,
+    payment.at,
+  );
   return payment;
+}
+
+/** Records money that is already in hand, or that is handed out with no payment to draw on. */
+export const recordInHand = (
+  work: Work,
+  context: PaymentContext,
+  asked: NewPayment,
+  direction: PaymentRow['direction'] = 'in',
+) => recordPaid(work, { ...newPayment(context, asked), ...inHandDetails(asked), direction });
+
+/** The receiving side of a payout of exchange credit. */
+export const recordCredit = (
+  work: Work,
+  context: PaymentContext,
+  { amount, originId }: PaymentRow,
+) => recordPaid(work, { ...newPayment(context, { method: 'exchange', amount }), originId });
+
+/** Moves a hand-recorded payment to the method by which it really came, as of when it came. */
+export async function restateInHand(
+  work: Work,
+  payment: PaymentRow,
+  stated: Pick<NewPayment, 'method' | 'reference'>,
+): Promise<PaymentRow> {
+  const { db } = work;
+  const { id, amount, at } = payment;
+  const drawnOn = await db
+    .from('payments')
+    .select('id')
+    .where('reverses', '=', id)
+    .executeTakeFirst();
+  if (drawnOn) throw new Problem('not_correctable');
+
+  const change = { method: stated.method, ...inHandDetails({ ...stated, amount }) };
+  const restated = { ...payment, ...change };
+  db.send(db.update('payments').set(change).where('id', '=', id));
+  if (restated.method !== payment.method) {
+    postMoney(work, payment, -amount, at);
+    postMoney(work, restated, amount, at);
+  }
+  return restated;
 }
 
 /** Stores an attempt under a new random number. The provider is called only after the commit. */

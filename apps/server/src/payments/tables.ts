@@ -2,12 +2,14 @@ import type { Fen, Payment, PaymentAccount, PaymentMethod } from '@phone-retail/
 import type { CompanyRow } from '../platform';
 
 export interface PaymentRow extends Payment {
-  subjectType: 'order' | 'refund';
+  subjectType: 'order' | 'refund' | 'flag';
   subjectId: string;
   storeId: string;
   direction: 'in' | 'out';
   /** On a payout: the payment whose money it gives back. */
   reverses: string | null;
+  /** On exchange credit, and on a payout of it: the payment that really brought the money. */
+  originId: string | null;
   /** These two are set on an attempt that goes to a provider. */
   accountId: string | null;
   tradeNo: string | null;

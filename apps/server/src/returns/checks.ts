@@ -20,12 +20,16 @@ export const returnChecks = [
       having sum(payout.amount) > paid.amount`,
   ),
   noRows(
+    'Exchange credit given differs from the credit spent',
+    sql`select sum(amount) as credit_over from money_entries where method = 'exchange' having sum(amount) <> 0`,
+  ),
+  noRows(
     'A void order holds money that nobody has asked to refund',
     sql`
       select number from orders
       where status = 'void'
         and id in (select subject_id from payments where status = 'paid')
-        and id not in (select order_id from refunds)`,
+        and id not in (select order_id from refunds where order_id is not null)`,
   ),
   noRows(
     "A day's refunds differ from its total",
@@ -36,7 +40,8 @@ export const returnChecks = [
         union all
         select store_id, (granted_at at time zone time_zone)::date, -amount
         from refunds join companies using (company_id)
-        where granted_at is not null and order_id in (select id from orders where paid_at is not null)
+        where granted_at is not null
+          and (order_id is null or order_id in (select id from orders where paid_at is not null))
       ) entries
       group by store_id, day
       having sum(refunded) <> 0`,

@@ -1,10 +1,11 @@
-import { amountFor, sum } from '@phone-retail/core';
+import { amountFor, mayGrant, sum } from '@phone-retail/core';
 import type { ApprovalKind } from '../approvals';
 import type { PaymentSubject, Payouts } from '../payments';
 import { found, type Command, type Work } from '../platform';
 import { closeFlagsOf, storeOrder, type SaleEffect } from '../sales';
 import { takeBack } from '../stock';
-import { lockRefund, updateRefund, type LockedRefund } from './refunds';
+import { composeReplacement, sellReplacement } from './exchanges';
+import { lockRefund, payoutContextOf, updateRefund, type LockedRefund } from './refunds';
 
 /** What returns are handed at start-up. */
 export interface Refunding {
@@ -38,7 +39,7 @@ async function restock(work: Work, { order, refund, refunds }: LockedRefund): Pr
       cost,
     };
   });
-  await takeBack(work, refund.id, items);
+  await takeBack(work, { reason: 'return', refId: refund.id, happenedAt: work.now }, items);
 }
 
 /** A refund is done when all its money is back, and an order when all its lines are. */
@@ -59,21 +60,26 @@ export async function grant(
   locked: LockedRefund,
 ): Promise<void> {
   const { order, refund } = locked;
+  const { replacement, amount } = refund;
   await restock(work, locked);
   updateRefund(work, refund, { grantedAt: work.now });
 
-  const context = {
-    subjectType: 'refund',
-    subjectId: refund.id,
-    storeId: refund.storeId,
-    takenBy: refund.requestedBy,
-    at: work.now,
-  } as const;
-  refund.payouts = await payouts.open(work, context, order.payments, refund.amount);
+  const asCredit = Math.min(amount, replacement?.total ?? 0);
+  refund.payouts = await payouts.open(
+    work,
+    payoutContextOf(refund, work.now),
+    order.payments,
+    amount,
+    asCredit,
+  );
   noteProgress(work, locked);
   // The parts paid toward an order that was never a sale were never takings.
   if (!order.paidAt) return;
+
+  const instead =
+    replacement && (await composeReplacement(work, order, refund.requestedBy, replacement));
   for (const effect of effects) await effect.reverse(work, order, refund);
+  if (instead) await sellReplacement(work, effects, refund, instead);
 }
 
 export async function retryRefund(
@@ -92,7 +98,7 @@ export async function retryRefund(
 
 export const refundApproval = (refunding: Refunding): ApprovalKind<'refund'> => ({
   raisedWith: 'sales.sell',
-  covers: () => true,
+  covers: (rights, { replacement }) => mayGrant(rights, replacement),
   lock: lockRefund,
   async decided(work, { refId, status }) {
     const locked = await lockRefund(work, refId);

@@ -1,6 +1,7 @@
 import { api } from '@phone-retail/core';
 import { handle, type Area } from '../platform';
 import { returnChecks } from './checks';
+import { refundEarlierSale } from './earlier-sales';
 import { retryRefund, type Refunding } from './granting';
 import { getRefund, listRefunds } from './refunds';
 import { createRefund } from './requesting';
@@ -11,6 +12,7 @@ export const returnsArea = (refunding: Refunding): Area => ({
   handlers: [
     handle(api.createRefund, (command, input) => createRefund(command, refunding, input)),
     handle(api.retryRefund, (command, input) => retryRefund(command, refunding.payouts, input)),
+    handle(api.refundEarlierSale, refundEarlierSale),
     handle(api.listRefunds, listRefunds),
     handle(api.getRefund, getRefund),
   ],

@@ -1,5 +1,5 @@
-import type { Api, ParsedInputOf, RefundLine } from '@phone-retail/core';
-import { paymentsFor, type PaymentRow } from '../payments';
+import { Problem, type Api, type ParsedInputOf, type RefundLine } from '@phone-retail/core';
+import { paymentsFor, type PaymentContext, type PaymentRow } from '../payments';
 import { anyOf, found, newestFirst, readPage, type Command, type Work } from '../platform';
 import { lockOrder } from '../sales';
 import type { RefundRow } from './tables';
@@ -29,18 +29,41 @@ async function withContents(work: Work, rows: readonly RefundRow[]): Promise<Ope
   }));
 }
 
+export const findRefund = async (work: Work, id: string): Promise<OpenedRefund | undefined> =>
+  (await withContents(work, await allRefunds(work).where('id', '=', id).execute()))[0];
+
 export const refundsOf = async (work: Work, orderId: string) =>
   withContents(work, await allRefunds(work).where('orderId', '=', orderId).execute());
 
 /** A refund is locked by its order, so that all the refunds of one sale take turns. */
 export async function lockRefund(work: Work, refundId: string) {
   const { orderId } = found(await allRefunds(work).where('id', '=', refundId).executeTakeFirst());
+  // The refund of an earlier sale is finished as soon as it is made.
+  if (!orderId) throw new Problem('order_not_refundable');
   const order = found(await lockOrder(work, orderId));
   const refunds = await refundsOf(work, orderId);
   return { order, refunds, refund: found(refunds.find(({ id }) => id === refundId)) };
 }
 
 export type LockedRefund = Awaited<ReturnType<typeof lockRefund>>;
+
+export const payoutContextOf = (refund: RefundRow, at: string): PaymentContext => ({
+  subjectType: 'refund',
+  subjectId: refund.id,
+  storeId: refund.storeId,
+  takenBy: refund.requestedBy,
+  at,
+});
+
+export function insertRefund(work: Work, row: RefundRow, lines: RefundLine[]): OpenedRefund {
+  work.db.insert('refunds', [row]);
+  work.db.insert(
+    'refundLines',
+    lines.map((line, position) => ({ ...line, refundId: row.id, position })),
+  );
+  work.changed('refunds', row.id, row.storeId);
+  return { ...row, lines, payouts: [] };
+}
 
 export function updateRefund(work: Work, refund: OpenedRefund, changes: Partial<RefundRow>): void {
   Object.assign(refund, changes);
@@ -49,12 +72,9 @@ export function updateRefund(work: Work, refund: OpenedRefund, changes: Partial<
 }
 
 export async function getRefund(command: Command, { refundId }: { refundId: string }) {
-  const [refund] = await withContents(
-    command,
-    await allRefunds(command).where('id', '=', refundId).execute(),
-  );
-  command.stores.require(found(refund).storeId);
-  return found(refund);
+  const refund = found(await findRefund(command, refundId));
+  command.stores.require(refund.storeId);
+  return refund;
 }
 
 export async function listRefunds(command: Command, input: ParsedInputOf<Api['listRefunds']>) {

@@ -1,7 +1,7 @@
 import {
   amountFor,
   amountPaid,
-  can,
+  mayGrant,
   pendingPayment,
   Problem,
   returnable,
@@ -13,8 +13,9 @@ import {
 import { requestApproval } from '../approvals';
 import { found, newId, type Command } from '../platform';
 import { lockOwnOrder, voidPartPaid, type OpenedOrder } from '../sales';
+import { composeReplacement, priceReplacement } from './exchanges';
 import { grant, type Refunding } from './granting';
-import { refundsOf, type OpenedRefund } from './refunds';
+import { insertRefund, refundsOf, type OpenedRefund } from './refunds';
 
 type Request = ParsedInputOf<Api['createRefund']>;
 
@@ -56,21 +57,25 @@ export async function createRefund(command: Command, refunding: Refunding, input
   const earlier = await refundsOf(command, order.id);
   const repeated = earlier.find(({ id }) => id === input.id);
   if (repeated) return repeated;
-  if (input.lines.length > 0 && !order.paidAt) throw new Problem('order_not_refundable');
+  if (input.lines.length > 0 ? !order.paidAt : input.exchangeFor)
+    throw new Problem('order_not_refundable');
 
   const lines = priceLines(order, earlier, input.lines);
   const amount =
     lines.length > 0 ? sum(lines.map((line) => line.amount)) : giveUp(command, order, earlier);
-  const { reason = '', id = newId() } = input;
+  const { exchangeFor, reason = '', id = newId() } = input;
   const { storeId, number: orderNumber } = order;
   const requesterId = command.actor.userId;
-  const approvalId = can(command.actor, 'refunds.approve')
+  const replacement = exchangeFor
+    ? await priceReplacement(command, order, lines, exchangeFor)
+    : null;
+  const approvalId = mayGrant(command.actor, replacement)
     ? null
     : requestApproval(command, {
         refId: id,
         storeId,
         requesterId,
-        detail: { type: 'refund', orderNumber, amount, reason, lines },
+        detail: { type: 'refund', orderNumber, amount, reason, lines, replacement },
       });
 
   const row = {
@@ -83,18 +88,14 @@ export async function createRefund(command: Command, refunding: Refunding, input
     reason,
     requestedBy: requesterId,
     approvalId,
+    replacement,
     createdAt: command.now,
     grantedAt: null,
   };
-  command.db.insert('refunds', [row]);
-  command.db.insert(
-    'refundLines',
-    lines.map((line, position) => ({ ...line, refundId: id, position })),
-  );
-  command.changed('refunds', id, storeId);
-
-  const refund: OpenedRefund = { ...row, lines, payouts: [] };
+  const refund = insertRefund(command, row, lines);
   if (!approvalId)
     await grant(command, refunding, { order, refund, refunds: [...earlier, refund] });
+  // So that nobody is asked to approve goods that are not there.
+  else if (replacement) await composeReplacement(command, order, requesterId, replacement);
   return refund;
 }

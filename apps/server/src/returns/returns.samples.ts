@@ -17,6 +17,14 @@ const refundId = async (world: World) => ({
 
 export default {
   createRefund: request,
+  refundEarlierSale: ({ storeA, film }) => ({
+    storeId: storeA,
+    productId: film.id,
+    qty: 1,
+    amount: 4900,
+    method: 'cash',
+    reason: '旧系统售出',
+  }),
   listRefunds: (world) => refundId(world).then(() => ({})),
   getRefund: refundId,
   retryRefund: refundId,

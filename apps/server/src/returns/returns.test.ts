@@ -2,7 +2,7 @@ import { api, DAY, dayOf } from '@phone-retail/core';
 import { samplePaymentCode } from '@phone-retail/stand-ins';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { I1 } from '../testing';
+import { I1, I2, I3 } from '../testing';
 import { cash, eventually, expectRefusal, line, statusOf, useShop } from '../testing/fixtures';
 
 let shop, server;
@@ -183,4 +183,111 @@ test('refunding an offline sale of a unit that was already sold moves no stock a
     0,
     [],
   ]);
+});
+
+async function stockAnotherModel(retailPrice) {
+  const product = await shop.owner.call(api.createProduct, {
+    name: 'Pura 80',
+    sku: 'P80',
+    serialTracked: true,
+    retailPrice,
+  });
+  await shop.receive(product, [I2]);
+  return line(product, { imei: I2 });
+}
+const exchange = (order, lines, exchangeFor, person = shop.manager) =>
+  person.call(api.createRefund, { orderId: order.id, lines, exchangeFor });
+const replacementOf = ({ replacement }) =>
+  shop.manager.call(api.getOrder, { orderId: replacement.orderId });
+
+test('an exchange for a dearer model is one ticket, on which the customer pays the difference', async () => {
+  const order = await sellBundle([cash(304700)]);
+  const swapped = await exchange(order, [piece(order, 0)], [await stockAnotherModel(349900)]);
+  expect(swapped).toMatchObject({
+    status: 'refunded',
+    payouts: [{ method: 'exchange', amount: 281428 }],
+  });
+  const { id: orderId, total, payments } = await replacementOf(swapped);
+  expect(total - payments[0].amount).toBe(68472);
+
+  expect((await shop.assistant.call(api.payOrder, { orderId, ...cash(68472) })).status).toBe(
+    'paid',
+  );
+  const takings = await shop.manager.call(api.getTakings, { storeId: shop.storeA });
+  expect([takings.total - takings.refunded, await shop.qty(shop.phone)]).toEqual([373172, 1]);
+});
+
+test('a like-for-like swap of a faulty phone moves no money, whatever the price is now', async () => {
+  const order = await sellBundle([cash(304700)]);
+  await shop.receive(shop.phone, [I2]);
+  await shop.owner.call(api.updateProduct, { productId: shop.phone.id, retailPrice: 319900 });
+  const asked = await exchange(
+    order,
+    [piece(order, 0, { faulty: true })],
+    [line(shop.phone, { imei: I2 })],
+    shop.assistant,
+  );
+  expect(await levelOf(shop.phone)).toMatchObject({ qty: 1, faulty: 0 });
+
+  await shop.manager.call(api.decideApproval, { approvalId: asked.approvalId, status: 'approved' });
+  expect(await replacementOf(asked)).toMatchObject({
+    status: 'paid',
+    total: 281428,
+    payments: [{ method: 'exchange' }],
+  });
+  expect(await levelOf(shop.phone)).toMatchObject({ qty: 0, faulty: 1 });
+});
+
+test('after an exchange, money still goes back the way it first came', async () => {
+  const order = await sell([line(shop.phone, { imei: I1 })], [alipay(299900)]);
+  const swapped = await exchange(order, [piece(order, 0)], [await stockAnotherModel(199900)]);
+  await eventually(server, refundedByAlipay).toEqual(['1000.00']);
+
+  const cheaper = await replacementOf(swapped);
+  await refund(cheaper, [piece(cheaper, 0)]);
+  await eventually(server, refundedByAlipay).toEqual(['1000.00', '1999.00']);
+  await eventually(server, () => statusOf(shop.owner, cheaper)).toBe('refunded');
+});
+
+test('an exchange changes nothing if the new phone is not there, and waits if its discount is too deep', async () => {
+  const order = await sellPhone();
+  const other = await stockAnotherModel(349900);
+  for (const person of [shop.manager, shop.assistant])
+    await expectRefusal(
+      exchange(order, [piece(order, 0)], [{ ...other, imei: I3 }], person),
+      'unit_unknown',
+    );
+
+  const { approvalId, status } = await exchange(
+    order,
+    [piece(order, 0)],
+    [{ ...other, discountPct: 30 }],
+  );
+  expect([status, await shop.qty(shop.phone)]).toEqual(['awaiting_approval', 0]);
+  await expectRefusal(
+    shop.manager.call(api.decideApproval, { approvalId, status: 'approved' }),
+    'beyond_own_limit',
+  );
+});
+
+test('a manager takes back a phone sold before the system, once, and none that it has sold', async () => {
+  const asked = {
+    id: randomUUID(),
+    storeId: shop.storeA,
+    productId: shop.phone.id,
+    qty: 1,
+    imei: I3,
+    amount: 250000,
+    method: 'cash',
+    reason: '旧系统售出',
+  };
+  await Promise.all([1, 2].map(() => shop.manager.call(api.refundEarlierSale, asked)));
+  const takings = await shop.manager.call(api.getTakings, { storeId: shop.storeA });
+  expect([takings.refunded, await shop.qty(shop.phone)]).toEqual([250000, 2]);
+
+  const again = (imei) =>
+    shop.manager.call(api.refundEarlierSale, { ...asked, id: randomUUID(), imei });
+  await expectRefusal(again(I3), 'unit_already_in_stock');
+  await sellPhone();
+  await expectRefusal(again(I1), 'sold_in_system');
 });

@@ -18,8 +18,8 @@ export const salesChecks = [
         select subject_id as id, sum(amount) as paid from payments where status = 'paid' group by 1
       ) money using (id)
       where case status
-        when 'paid' then paid is distinct from total
-        when 'refunded' then paid is distinct from total
+        when 'paid' then coalesce(paid, 0) <> total
+        when 'refunded' then coalesce(paid, 0) <> total
         when 'void' then false -- The returns' checks answer for these.
         when 'awaiting_payment' then paid >= total
         else paid is not null
@@ -33,7 +33,7 @@ export const salesChecks = [
         select order_id, product_id, qty, cost from order_lines
         where moves_stock and order_id in (select id from orders where paid_at is not null)
         union all
-        select ref_id, product_id, qty, value from stock_movements where reason = 'sale'
+        select ref_id, product_id, qty, value from stock_movements where reason in ('sale', 'sale_correction')
       ) entries
       group by order_id, product_id
       having sum(qty) <> 0 or sum(cost) <> 0`,

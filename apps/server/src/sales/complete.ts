@@ -1,10 +1,10 @@
-import { dayOf } from '@phone-retail/core';
+import { amountDue, dayOf } from '@phone-retail/core';
 import type { Work } from '../platform';
 import { handOver } from '../stock';
 import type { SaleEffect } from './effects';
 import { raiseFlags } from './flags';
 import { bindLines, lockGoods, stockItemsOf, type Goods } from './goods';
-import { releaseGoods } from './holds';
+import { holdGoods, releaseGoods } from './holds';
 import { storeOrder, type OpenedOrder } from './orders';
 
 interface Completion {
@@ -36,4 +36,11 @@ export async function completeSale(work: Work, order: OpenedOrder, completion: C
   handOver(work, { refId: order.id, happenedAt: paidAt }, stockItemsOf(order));
   const day = dayOf(paidAt, timeZone);
   for (const effect of effects) await effect.post(work, order, day);
+}
+
+/** After a change in its payments: the order is a sale if nothing is due, and else keeps its goods. */
+export async function settleOrHold(work: Work, order: OpenedOrder, completion: Completion) {
+  if (amountDue(order) === 0) return completeSale(work, order, completion);
+  holdGoods(work, order);
+  storeOrder(work, order);
 }

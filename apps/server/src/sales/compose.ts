@@ -54,6 +54,7 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     number: asked.number ?? earlier?.number ?? `W-${randomCode(8)}`,
     storeId: asked.storeId,
     status: 'draft',
+    revision: (earlier?.revision ?? 0) + 1,
     staffId: asked.staffId,
     salespersonId: asked.salespersonId ?? asked.staffId,
     note: asked.note ?? '',

@@ -1,7 +1,6 @@
 import {
   actionFor,
   Problem,
-  unitViolation,
   type Api,
   type Fen,
   type Flag,
@@ -9,6 +8,7 @@ import {
   type ParsedInputOf,
 } from '@phone-retail/core';
 import type { Selectable } from 'kysely';
+import { paymentsFor, type Payouts } from '../payments';
 import {
   anyOf,
   found,
@@ -19,9 +19,8 @@ import {
   type Tables,
   type Work,
 } from '../platform';
-import { handOver, lockUnits } from '../stock';
-import { bindingTo } from './goods';
-import { lockOwnOrder, storeOrder, withContents, type OpenedOrder } from './orders';
+import { lockOwnOrder, withContents, type OpenedOrder } from './orders';
+import { rebind } from './rebinding';
 
 type FlagRow = Selectable<Tables['flags']>;
 
@@ -30,20 +29,23 @@ export interface Concern {
   /** The index of the line, unless it is about the whole order. */
   line?: number;
   currentPrice?: Fen;
+  amount?: Fen;
 }
 
-export function raiseFlags(work: Work, order: OpenedOrder, concerns: readonly Concern[]): void {
-  const flags = concerns.map(({ kind, line, currentPrice = null }) => ({
+export function raiseFlags(work: Work, order: OpenedOrder, concerns: readonly Concern[]): string[] {
+  const flags = concerns.map(({ kind, line, currentPrice = null, amount = null }) => ({
     id: newId(),
     kind,
     storeId: order.storeId,
     orderId: order.id,
     lineId: line === undefined ? null : found(order.lines[line]).id,
     currentPrice,
+    amount,
     at: work.now,
   }));
   work.db.insert('flags', flags);
   for (const flag of flags) work.changed('flags', flag.id, flag.storeId);
+  return flags.map(({ id }) => id);
 }
 
 export function closeFlagsOf(
@@ -90,25 +92,11 @@ export async function listFlags(command: Command, input: ParsedInputOf<Api['list
   };
 }
 
-/** Gives a paid line the unit that really left, from whichever of the manager's stores has it booked. */
-async function rebind(command: Command, order: OpenedOrder, lineId: string | null, code: string) {
-  const line = found(order.lines.find(({ id }) => id === lineId));
-  const unit = (await lockUnits(command, [code]))(code);
-  if (!unit) throw new Problem('unit_unknown', { subject: code });
-  if (unit.productId !== line.productId) throw new Problem('unit_wrong_product', { subject: code });
-  const storeId = command.stores.has(unit.storeId) ? unit.storeId : order.storeId;
-  const violation =
-    line.qty === 1 ? unitViolation(unit, { storeId, orderId: order.id }) : 'unit_required';
-  if (violation) throw new Problem(violation, { subject: code });
-
-  Object.assign(line, bindingTo(unit));
-  storeOrder(command, order);
-  handOver(command, { refId: order.id, happenedAt: order.paidAt ?? command.now }, [
-    { productId: unit.productId, storeId, unitId: unit.id, qty: 1, cost: unit.cost },
-  ]);
-}
-
-export async function settleFlag(command: Command, input: ParsedInputOf<Api['settleFlag']>) {
+export async function settleFlag(
+  command: Command,
+  payouts: Payouts,
+  input: ParsedInputOf<Api['settleFlag']>,
+) {
   const { db } = command;
   const { orderId } = found(
     await db.from('flags').select('orderId').where('id', '=', input.flagId).executeTakeFirst(),
@@ -126,7 +114,21 @@ export async function settleFlag(command: Command, input: ParsedInputOf<Api['set
 
   if (input.action === 'rebind') {
     if (!input.imei) throw new Problem('unit_required');
-    await rebind(command, order, flag.lineId, input.imei);
+    await rebind(
+      command,
+      order,
+      found(order.lines.find(({ id }) => id === flag.lineId)),
+      input.imei,
+    );
+  } else if (input.action === 'give_back') {
+    const context = {
+      subjectType: 'flag',
+      subjectId: flag.id,
+      storeId: flag.storeId,
+      takenBy: command.actor.userId,
+      at: command.now,
+    } as const;
+    await payouts.open(command, context, await paymentsFor(command, [flag.id]), flag.amount ?? 0);
   }
   command.changed('flags', flag.id, flag.storeId);
   return describe(flag, order);

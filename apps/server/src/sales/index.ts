@@ -1,22 +1,27 @@
 import { api } from '@phone-retail/core';
 import { handle, handleDevice, type Area } from '../platform';
 import { salesChecks } from './checks';
+import { correctOrder, listCorrections } from './corrections';
 import { deleteDraft, saveOrder, voidOrder } from './editing';
 import type { Checkout } from './effects';
 import { listFlags, settleFlag } from './flags';
 import { releaseIdleOrder } from './holds';
 import { getOrder, listOrders } from './lookups';
 import { createOrder, payOrder } from './paying';
+import { uploadPayment } from './queued-payments';
 import { getTakings } from './takings';
 import { uploadDraft, uploadSale } from './uploads';
 
+export { settleOrHold } from './complete';
+export { composeOrder } from './compose';
+export { refuseViolations } from './goods';
 export { discountApproval } from './discount-approval';
 export type { Checkout, Reversal, SaleEffect } from './effects';
 export { voidPartPaid } from './editing';
 export { closeFlagsOf } from './flags';
 export { findOrder, lockOrder, lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
-export { orderPayments } from './paying';
-export { companyTimeZone, takingsEffect } from './takings';
+export { orderPayments, paymentContextOf } from './paying';
+export { companyTimeZone, deductFromTakings, takingsEffect } from './takings';
 
 export const salesArea = (checkout: Checkout): Area => ({
   handlers: [
@@ -27,10 +32,13 @@ export const salesArea = (checkout: Checkout): Area => ({
     handle(api.deleteDraft, deleteDraft),
     handle(api.getOrder, getOrder),
     handle(api.listOrders, listOrders),
+    handle(api.correctOrder, (command, input) => correctOrder(command, checkout, input)),
+    handle(api.listCorrections, listCorrections),
     handle(api.getTakings, getTakings),
     handle(api.listFlags, listFlags),
-    handle(api.settleFlag, settleFlag),
+    handle(api.settleFlag, (command, input) => settleFlag(command, checkout.payouts, input)),
     handleDevice(api.uploadSale, (upload, sale) => uploadSale(upload, checkout, sale)),
+    handleDevice(api.uploadPayment, (upload, part) => uploadPayment(upload, checkout, part)),
     handleDevice(api.uploadDraft, uploadDraft),
   ],
   jobs: [releaseIdleOrder],

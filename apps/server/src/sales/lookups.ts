@@ -1,4 +1,4 @@
-import { codesOf, type Api, type ParsedInputOf } from '@phone-retail/core';
+import { codesOf, Id, type Api, type ParsedInputOf } from '@phone-retail/core';
 import { anyOf, found, newestFirst, readPage, type Command, type Work } from '../platform';
 import { findUnit } from '../stock';
 import { findOrder, withContents } from './orders';
@@ -9,9 +9,11 @@ export async function getOrder(command: Command, { orderId }: { orderId: string 
   return order;
 }
 
-/** The orders that carry this receipt number, or a unit that has this code. */
+/** The orders that have this id or receipt number, or a unit that has this code. */
 async function idsMatching(work: Work, code: string): Promise<string[]> {
   const { db } = work;
+  const id = Id.safeParse(code).data;
+  if (id) return [id];
   const unit = await findUnit(work, code);
   const codes = unit ? codesOf(unit) : [code];
   const rows = await db

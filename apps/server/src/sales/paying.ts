@@ -11,11 +11,10 @@ import {
 import { recordInHand, type PaymentContext, type PaymentSubject } from '../payments';
 import { FollowUp, found, newId, runWork, type Command } from '../platform';
 import { companyTimeZone } from './takings';
-import { completeSale } from './complete';
+import { settleOrHold } from './complete';
 import { submitOrder } from './editing';
 import type { Checkout, SaleEffect } from './effects';
 import { bindLines, lockGoods, refuseViolations, type Goods } from './goods';
-import { holdGoods } from './holds';
 import { findOrder, lockOrder, lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
 
 export const paymentContextOf = (order: OpenedOrder, at: string): PaymentContext => ({
@@ -28,8 +27,13 @@ export const paymentContextOf = (order: OpenedOrder, at: string): PaymentContext
 
 const needsNoProvider = (payment: NewPayment) => isInHand(payment.method);
 
-function assertPayable(order: OpenedOrder, payments: readonly NewPayment[]): void {
+function assertPayable(
+  order: OpenedOrder,
+  payments: readonly NewPayment[],
+  revision = order.revision,
+): void {
   if (order.status !== 'awaiting_payment') throw new Problem('order_not_payable');
+  if (order.revision !== revision) throw new Problem('order_changed');
   const attempts = payments.filter((payment) => !needsNoProvider(payment));
   if (pendingPayment(order.payments) || attempts.length > 1) throw new Problem('payment_pending');
 
@@ -55,12 +59,7 @@ async function takePayments(
   const attempt = scanned && (await attempts.open(command, context, scanned, describe(order)));
   if (attempt) order.payments.push(attempt.payment);
 
-  if (amountDue(order) === 0) {
-    await completeSale(command, order, { paidAt: now, timeZone: actor.timeZone, effects, goods });
-    return order;
-  }
-  holdGoods(command, order);
-  storeOrder(command, order);
+  await settleOrHold(command, order, { paidAt: now, timeZone: actor.timeZone, effects, goods });
   if (!attempt) return order;
 
   return new FollowUp(order, async () => {
@@ -93,11 +92,11 @@ export async function createOrder(
 export async function payOrder(
   command: Command,
   checkout: Checkout,
-  { orderId, acceptShortStock, ...payment }: ParsedInputOf<Api['payOrder']>,
+  { orderId, acceptShortStock, revision, ...payment }: ParsedInputOf<Api['payOrder']>,
 ) {
   const order = await lockOwnOrder(command, orderId);
   if (order.payments.some(({ id }) => id === payment.id)) return order;
-  assertPayable(order, [payment]);
+  assertPayable(order, [payment], revision);
   if (order.heldUntil) return takePayments(command, checkout, { order }, [payment]);
 
   const goods = await lockGoods(command, order, order.lines);
@@ -111,16 +110,11 @@ export const orderPayments = (effects: readonly SaleEffect[]): PaymentSubject =>
   lock: lockOrder,
   async paymentChanged(work, orderId) {
     const order = found(await findOrder(work, orderId));
-    if (order.status === 'awaiting_payment' && order.heldUntil) {
-      if (amountDue(order) === 0) {
-        return completeSale(work, order, {
-          effects,
-          paidAt: work.now,
-          timeZone: await companyTimeZone(work),
-        });
-      }
-      holdGoods(work, order);
-    }
-    storeOrder(work, order);
+    if (order.status !== 'awaiting_payment' || !order.heldUntil) return storeOrder(work, order);
+    await settleOrHold(work, order, {
+      effects,
+      paidAt: work.now,
+      timeZone: await companyTimeZone(work),
+    });
   },
 });

@@ -53,6 +53,17 @@ export default {
   getTakings: ({ storeA }) => ({ storeId: storeA }),
   uploadSale: queued,
   uploadDraft: queued,
+  uploadPayment: async (world) => ({
+    ...queued(world),
+    id: (await open(world)).id,
+    payment: cash(100, { id: randomUUID() }),
+  }),
+  correctOrder: async (world) => ({
+    ...(await orderId(world, { payments: [cash(4900)] })),
+    change: { kind: 'salesperson', salespersonId: world.manager.id },
+    reason: '选错了导购',
+  }),
+  listCorrections: orderId,
   listFlags: (world) => flagId(world).then(() => ({})),
   settleFlag: async (world) => ({ ...(await flagId(world)), action: 'accept' }),
 

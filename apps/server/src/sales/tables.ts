@@ -1,4 +1,4 @@
-import type { Fen, Flag, Order, OrderLine } from '@phone-retail/core';
+import type { Correction, Fen, Flag, Order, OrderLine } from '@phone-retail/core';
 import type { Generated } from 'kysely';
 import type { CompanyRow } from '../platform';
 
@@ -27,10 +27,19 @@ declare module '../platform/database/tables' {
       total: Fen;
       refunded: Fen;
     };
+    corrections: CompanyRow & Correction & { orderId: string };
     flags: CompanyRow &
       Pick<
         Flag,
-        'id' | 'kind' | 'storeId' | 'orderId' | 'currentPrice' | 'at' | 'settledBy' | 'settledAt'
+        | 'id'
+        | 'kind'
+        | 'storeId'
+        | 'orderId'
+        | 'currentPrice'
+        | 'amount'
+        | 'at'
+        | 'settledBy'
+        | 'settledAt'
       > & {
         lineId: string | null;
         note: Generated<string>;

@@ -1,6 +1,15 @@
-import { addDays, can, dayOf, sum, type Api, type ParsedInputOf } from '@phone-retail/core';
+import {
+  addDays,
+  can,
+  dayOf,
+  sum,
+  type Api,
+  type Fen,
+  type ParsedInputOf,
+} from '@phone-retail/core';
 import { anyOf, statement, type Command, type Tables, type Work } from '../platform';
 import type { SaleEffect } from './effects';
+import type { OrderRow } from './tables';
 
 type Increment = Omit<Tables['dailyTotals'], 'companyId'>;
 
@@ -21,16 +30,59 @@ export async function companyTimeZone({ db }: Work): Promise<string> {
   return (await db.from('companies').select('timeZone').executeTakeFirstOrThrow()).timeZone;
 }
 
+/** A refund counts on its own day, so that no closed day changes. */
+export async function deductFromTakings(
+  work: Work,
+  { id, storeId, salespersonId }: Pick<OrderRow, 'id' | 'storeId' | 'salespersonId'>,
+  refunded: Fen,
+): Promise<void> {
+  const day = dayOf(work.now, await companyTimeZone(work));
+  work.db.send(addToDay(work.db, { storeId, salespersonId, day, orders: 0, total: 0, refunded }));
+  work.changed('orders', id, storeId);
+}
+
+/** The sale and each of its refunds stay on their own days. */
+async function moveTakings(work: Work, order: OrderRow, formerId: string): Promise<void> {
+  const { db } = work;
+  const timeZone = await companyTimeZone(work);
+  const refunds = await db
+    .from('refunds')
+    .select(['amount', 'grantedAt'])
+    .where('orderId', '=', order.id)
+    .execute();
+  const entries = [
+    { at: order.paidAt, orders: 1, total: order.total, refunded: 0 },
+    ...refunds.map(({ grantedAt, amount }) => ({
+      at: grantedAt,
+      orders: 0,
+      total: 0,
+      refunded: amount,
+    })),
+  ];
+  for (const { at, orders, total, refunded } of entries) {
+    if (!at) continue;
+    const place = { storeId: order.storeId, day: dayOf(at, timeZone) };
+    db.send(
+      addToDay(db, {
+        ...place,
+        salespersonId: formerId,
+        orders: -orders,
+        total: -total,
+        refunded: -refunded,
+      }),
+    );
+    db.send(
+      addToDay(db, { ...place, salespersonId: order.salespersonId, orders, total, refunded }),
+    );
+  }
+}
+
 export const takingsEffect: SaleEffect = {
   post({ db }, { storeId, salespersonId, total }, day) {
     db.send(addToDay(db, { storeId, salespersonId, day, orders: 1, total, refunded: 0 }));
   },
-  /** A refund counts on its own day, so that no closed day changes. */
-  async reverse(work, { id, storeId, salespersonId }, { amount: refunded }) {
-    const day = dayOf(work.now, await companyTimeZone(work));
-    work.db.send(addToDay(work.db, { storeId, salespersonId, day, orders: 0, total: 0, refunded }));
-    work.changed('orders', id, storeId);
-  },
+  reverse: (work, order, { amount }) => deductFromTakings(work, order, amount),
+  reassign: moveTakings,
 };
 
 export async function getTakings(

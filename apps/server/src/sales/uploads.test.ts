@@ -149,3 +149,78 @@ test('a device cannot sell for a store where none of its people work', async () 
   const forged = queued([sold(shop.film)], 4900, { storeId: shop.storeB, authorId: shop.owner.id });
   await expectRefusal(upload(forged), 'forbidden');
 });
+
+test('parking an order at a low price does not vouch for a false list price', async () => {
+  const parked = await order([line(shop.film)], { finalTotal: 100, draft: true });
+  await upload(queued([sold(shop.film, { listPrice: 100 })], 100, { id: parked.id }));
+  expect(await flagKinds()).toEqual(['price_differs']);
+});
+
+test("a disabled assistant's device can park nothing, and a revoked one can send nothing", async () => {
+  const sale = queued([sold(shop.film)], 4900);
+  await shop.owner.call(api.updateUser, { userId: shop.assistant.id, active: false });
+  await expectRefusal(shop.assistant.upload(api.uploadDraft, sale), 'forbidden');
+
+  const { id: deviceId } = shop.manager.device;
+  await shop.owner.call(api.revokeDevice, { deviceId });
+  await expectRefusal(shop.manager.upload(api.uploadSale, sale), 'device_revoked');
+  await expectRefusal(shop.manager.call(api.getProfile, {}), 'unauthenticated');
+  const { items } = await shop.owner.call(api.listDevices, {});
+  expect(items.map(({ id }) => id)).not.toContain(deviceId);
+});
+
+test('cash for the bill as it was shown is not taken toward a changed order', async () => {
+  const shown = await order([line(shop.film)]);
+  const orderId = shown.id;
+  await shop.manager.call(api.saveOrder, {
+    orderId,
+    storeId: shop.storeA,
+    lines: [line(shop.film, { qty: 3 })],
+  });
+  const sale = queued([sold(shop.film)], 4900, { id: orderId });
+  const paying = shop.assistant.call(api.payOrder, {
+    orderId,
+    revision: shown.revision,
+    ...sale.payments[0],
+  });
+  await expectRefusal(paying, 'order_changed');
+
+  // Had that refusal been lost, the queue books what the receipt says.
+  await upload(sale);
+  expect([await statusOf(shop.assistant, shown), await shop.qty(shop.film)]).toEqual(['paid', 9]);
+});
+
+const uploadPart = (toward, amount) => {
+  const part = queued([], 0, { id: toward.id, payment: cash(amount, { id: randomUUID() }) });
+  return Promise.all([1, 2].map(() => shop.assistant.upload(api.uploadPayment, part)));
+};
+
+test('the parts of a split payment arrive through the queue, each once', async () => {
+  const opened = await order([line(shop.phone, { imei: I1 })]);
+  await uploadPart(opened, 100000);
+  expect(await statusOf(shop.assistant, opened)).toBe('awaiting_payment');
+  await uploadPart(opened, 199900);
+  expect([await taken(), await shop.qty(shop.phone), await flagKinds()]).toEqual([299900, 1, []]);
+});
+
+test('a part that arrives after its order was paid is booked, flagged and given back', async () => {
+  await uploadPart(await order([line(shop.film)], { payments: [cash(4900)] }), 2000);
+  const inDrawer = async () =>
+    (
+      await server.sql('select sum(amount)::int from money_entries where company_id = $1', [
+        shop.company.id,
+      ])
+    )[0].sum;
+  const [flag] = await flags();
+  expect([flag.kind, flag.amount, await inDrawer()]).toEqual(['surplus_payment', 2000, 6900]);
+  await shop.manager.call(api.settleFlag, { flagId: flag.id, action: 'give_back' });
+  expect([await inDrawer(), await taken()]).toEqual([4900, 4900]);
+});
+
+test('goods that cover a short sale leave the rest at the cost they came in at', async () => {
+  await upload(queued([sold(shop.cable, { qty: 9 })], 35100));
+  const lines = [{ productId: shop.cable.id, qty: 10, unitCost: 2000 }];
+  await shop.owner.call(api.receiveStock, { storeId: shop.storeA, lines });
+  const { items } = await shop.owner.call(api.listStock, { productId: shop.cable.id });
+  expect(items).toMatchObject([{ qty: 1, cost: 2000 }]);
+});

@@ -95,7 +95,7 @@ export function handOver(
 /** Puts returned goods back, as sellable or as faulty. */
 export async function takeBack(
   work: Work,
-  refId: string,
+  cause: MovementCause,
   items: readonly (StockItem & { cost: Fen; faulty: boolean })[],
 ): Promise<void> {
   const units = await lockUnitsById(
@@ -111,7 +111,7 @@ export async function takeBack(
   }
   await bringIn(
     work,
-    { reason: 'return', refId, happenedAt: work.now },
+    cause,
     items.map(({ cost, ...item }) => ({ ...item, value: cost })),
   );
 }

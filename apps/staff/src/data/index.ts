@@ -1,4 +1,4 @@
-export { isInDoubt } from './api/client';
+export { isInDoubt, mayHaveArrived } from './api/client';
 export type { Match, StockView } from './cache/stock-view';
 export { StorageFailure, Unreachable } from './failures';
 export * from './hooks/account';
@@ -6,6 +6,6 @@ export * from './hooks/cache';
 export * from './hooks/saved-work';
 export * from './hooks/server';
 export { newId, till } from './instance';
-export type { Entry } from './outbox/entries';
+export { moneyOf, type Entry } from './outbox/entries';
 export { describeError, describeProblem } from './wording';
 export { besideFields } from './refusals';

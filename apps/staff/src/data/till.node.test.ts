@@ -182,3 +182,34 @@ test("a Wi-Fi sign-in page counts as offline, and the server's return is noticed
   device.network = fetch;
   await eventually(() => till.account.connection.online).toBe(true);
 });
+
+test('a restore that is noticed during a pull keeps the sales of that pull queued', async () => {
+  device.network = (url, request) =>
+    url.includes('/changes') ? Promise.reject(new Error('lost')) : fetch(url, request);
+  await sellForCash(till, [{ product: shop.film }]);
+  await eventually(() => till.outbox.entries.length - unsent().length).toBe(1);
+
+  const deliveredBeforePull = till.outbox.entries;
+  device.connected = false;
+  await till.outbox.noteEpoch(shop.company.code, 'restored');
+  await till.outbox.archive(deliveredBeforePull);
+  expect(unsent()).toHaveLength(1);
+});
+
+test('a second tab cannot take cash again for a ticket that the first has sold', async () => {
+  device.connected = false;
+  const tab = await device.launch();
+  onTestFinished(tab.kill);
+  const sale = await sellForCash(till, [{ product: shop.film }]);
+  const again = { ...sale, payments: [{ ...sale.payments[0], id: crypto.randomUUID() }] };
+  await expect(tab.outbox.takeCash(shop.company.code, again)).rejects.toThrow('order_closed');
+});
+
+test('receipt numbers go on after a reinstall that keeps only the secrets', async () => {
+  const before = await till.nextReceiptNumber();
+  await device.disk.write([{ removePrefix: 'receipt-count/' }]);
+  expect([before, await till.nextReceiptNumber()].map((number) => number.slice(-4))).toEqual([
+    '0001',
+    '0002',
+  ]);
+});

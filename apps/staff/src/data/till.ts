@@ -30,6 +30,8 @@ export class Till {
   readonly account: Account;
   readonly outbox: Outbox;
   readonly desk = createStore<{ desk: Desk | null }>(() => ({ desk: null }));
+  /** Changes whenever another tab has saved work in progress. */
+  readonly otherTabs = createStore(() => ({ savedWork: {} }));
   readonly queries = new QueryClient({
     // The feed says when a reply is stale, and the connection knows when to try again.
     defaultOptions: {
@@ -53,7 +55,10 @@ export class Till {
     account.connection.state.subscribe(
       ({ online }, before) => online && !before.online && this.resume(),
     );
-    host.peers.listen((news) => void (news === 'session' ? account.load() : outbox.load()));
+    host.peers.listen((news) => {
+      if (news === 'work') this.otherTabs.setState({ savedWork: {} });
+      else void (news === 'session' ? account.load() : outbox.load());
+    });
 
     this.clockOffset = (await host.storage.get<number>(CLOCK_KEY).catch(() => 0)) ?? 0;
     await Promise.all([account.load(), outbox.load().catch(() => undefined)]);

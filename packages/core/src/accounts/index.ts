@@ -1,3 +1,4 @@
 export * from './permissions';
 export * from './sessions';
 export * from './staff';
+export * from './devices';

@@ -1,3 +1,4 @@
+import { deviceRoutes } from '../accounts/devices';
 import { sessionRoutes } from '../accounts/sessions';
 import { staffRoutes } from '../accounts/staff';
 import { approvalRoutes } from '../approvals/api';
@@ -21,6 +22,7 @@ import { importRoutes } from '../imports/api';
 export const api = {
   ...sessionRoutes,
   ...staffRoutes,
+  ...deviceRoutes,
   ...catalogRoutes,
   ...stockRoutes,
   ...approvalRoutes,

@@ -71,6 +71,8 @@ export const PROBLEM_STATUS = {
   short_stock: 409,
   salesperson_unknown: 422,
   order_closed: 409,
+  order_changed: 409,
+  not_correctable: 409,
   order_has_payments: 409,
   order_not_payable: 409,
   flag_settled: 409,
@@ -87,6 +89,7 @@ export const PROBLEM_STATUS = {
 
   // Returns
   already_returned: 409,
+  sold_in_system: 409,
   order_not_refundable: 409,
 
   // Printing

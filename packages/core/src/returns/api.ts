@@ -1,6 +1,20 @@
 import * as z from 'zod';
-import { Id, LIMITS, PageQuery, pageOf, Qty, text } from '../api/fields';
+import {
+  Amount,
+  Code,
+  Id,
+  LIMITS,
+  PageQuery,
+  pageOf,
+  Price,
+  Qty,
+  requiredText,
+  text,
+} from '../api/fields';
 import { route } from '../api/route';
+import { restricted } from '../api/visibility';
+import { InHandMethod, Reference } from '../payments/api';
+import { LineRequest } from '../sales/order';
 import { Refund, RefundStatus } from './refund';
 
 export const returnRoutes = {
@@ -8,7 +22,7 @@ export const returnRoutes = {
     method: 'POST',
     path: '/api/refunds',
     summary:
-      'Take lines of a sale back and refund them, at once with the right or else after approval',
+      'Take lines of a sale back to refund or exchange, at once with the right or else after approval',
     access: 'sales.sell',
     scope: 'own-stores',
     input: z.object({
@@ -19,6 +33,32 @@ export const returnRoutes = {
         .array(z.object({ orderLineId: Id, qty: Qty, faulty: z.boolean().optional() }))
         .max(LIMITS.lines),
       reason: text(200).optional(),
+      /** Makes it an exchange. The refund pays toward a new order for these, and only the difference moves. */
+      exchangeFor: z.array(LineRequest).min(1).max(LIMITS.lines).optional(),
+    }),
+    reply: Refund,
+  }),
+  refundEarlierSale: route({
+    method: 'POST',
+    path: '/api/earlier-sale-refunds',
+    summary: 'Take back and refund goods that were sold before the shop used this system',
+    access: 'refunds.approve',
+    scope: 'named-store',
+    input: z.object({
+      id: Id.optional(),
+      storeId: Id,
+      productId: Id,
+      qty: Qty,
+      imei: Code.optional(),
+      faulty: z.boolean().optional(),
+      /** Left out, it is the product's usual cost. */
+      unitCost: restricted('cost.view', Price),
+      amount: Amount,
+      method: InHandMethod,
+      reference: Reference.optional(),
+      /** The number on the customer's receipt. */
+      orderNumber: text(40).optional(),
+      reason: requiredText(200),
     }),
     reply: Refund,
   }),

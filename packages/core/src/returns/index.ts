@@ -1,3 +1,4 @@
 export * from './api';
 export * from './refund';
 export * from './warranty';
+export * from './exchange';

@@ -2,9 +2,11 @@ import * as z from 'zod';
 import { Id, Instant } from '../api/fields';
 import { sum, type Fen } from '../money';
 import { Payment } from '../payments/api';
+import { Replacement } from './exchange';
 
 export const RefundLine = z.object({
-  orderLineId: Id,
+  /** Null for goods sold before the shop used this system. */
+  orderLineId: Id.nullable(),
   name: z.string(),
   imei: z.string().nullable(),
   qty: z.int(),
@@ -20,7 +22,8 @@ export type RefundStatus = z.output<typeof RefundStatus>;
 
 export const Refund = z.object({
   id: Id,
-  orderId: Id,
+  /** For a sale from before the shop used this system: null, and the old receipt's number if any. */
+  orderId: Id.nullable(),
   orderNumber: z.string(),
   storeId: Id,
   status: RefundStatus,
@@ -32,6 +35,8 @@ export const Refund = z.object({
   /** When it was granted, which is the day it counts on. */
   grantedAt: Instant.nullable(),
   lines: z.array(RefundLine),
+  /** On an exchange: what the customer takes instead. The order exists once the refund is granted. */
+  replacement: Replacement.nullable(),
   /** One for each payment that it draws on. A failed one is still owed. */
   payouts: z.array(Payment),
 });
@@ -42,6 +47,7 @@ export const RefundRequest = Refund.pick({
   amount: true,
   reason: true,
   lines: true,
+  replacement: true,
 }).extend({
   type: z.literal('refund'),
 });

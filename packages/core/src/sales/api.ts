@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import { Code, Day, Done, Id, PageQuery, pageOf, text } from '../api/fields';
+import { Code, Day, Done, Id, PageQuery, pageOf, requiredText, text } from '../api/fields';
 import { route } from '../api/route';
 import { NewPayment } from '../payments/api';
-import { Flag, QueuedDraft, QueuedSale } from './offline';
+import { Correction, OrderChange } from './corrections';
+import { Flag, FlagAction, QueuedDraft, QueuedPayment, QueuedSale } from './offline';
 import { Order, OrderRequest, OrderStatus, ReceiptNumber } from './order';
 
 export const OrderSubmission = OrderRequest.extend({
@@ -43,7 +44,7 @@ export const salesRoutes = {
   listOrders: route({
     method: 'GET',
     path: '/api/orders',
-    summary: 'List orders, newest first, or find them by receipt number or IMEI',
+    summary: 'List orders, newest first, or find them by id, receipt number or IMEI',
     access: 'sales.view',
     scope: 'own-stores',
     input: PageQuery.extend({
@@ -70,7 +71,11 @@ export const salesRoutes = {
     summary: 'Take a payment toward an order',
     access: 'sales.sell',
     scope: 'own-stores',
-    input: NewPayment.extend({ acceptShortStock: z.boolean().optional() }),
+    input: NewPayment.extend({
+      acceptShortStock: z.boolean().optional(),
+      /** Of the order as the customer was shown it. If it has changed since, nothing is taken. */
+      revision: z.int().optional(),
+    }),
     reply: Order,
   }),
   voidOrder: route({
@@ -88,6 +93,24 @@ export const salesRoutes = {
     access: 'sales.sell',
     scope: 'own-stores',
     reply: Done,
+  }),
+  correctOrder: route({
+    method: 'POST',
+    path: '/api/orders/{orderId}/corrections',
+    summary: "Correct a paid order's salesperson, unit or hand-recorded payment",
+    access: 'sales.correct',
+    scope: 'own-stores',
+    input: z.object({ change: OrderChange, reason: requiredText(200) }),
+    reply: Order,
+  }),
+  listCorrections: route({
+    method: 'GET',
+    path: '/api/orders/{orderId}/corrections',
+    summary: "An order's corrections, oldest first",
+    access: 'sales.view',
+    scope: 'own-stores',
+    reply: pageOf(Correction),
+    topics: ['orders'],
   }),
   getTakings: route({
     method: 'GET',
@@ -107,6 +130,16 @@ export const salesRoutes = {
     scope: 'own-stores',
     input: QueuedSale,
     reply: z.object({ orderId: Id }),
+  }),
+  uploadPayment: route({
+    method: 'POST',
+    path: '/api/queue/payments',
+    summary:
+      'Book money in hand whose request was lost, once; if its order has no room for it, flag it',
+    access: 'device',
+    scope: 'own-stores',
+    input: QueuedPayment,
+    reply: Done,
   }),
   uploadDraft: route({
     method: 'POST',
@@ -133,11 +166,12 @@ export const salesRoutes = {
   settleFlag: route({
     method: 'POST',
     path: '/api/flags/{flagId}/settlement',
-    summary: 'Accept what was flagged, or rebind the line to the unit really handed over',
+    summary:
+      'Accept what was flagged, rebind the line to the unit really handed over, or give money back',
     access: 'flags.settle',
     scope: 'own-stores',
     input: z.object({
-      action: z.enum(['accept', 'rebind']),
+      action: FlagAction,
       imei: Code.optional(),
       note: text(200).optional(),
     }),

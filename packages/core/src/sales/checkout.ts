@@ -18,6 +18,8 @@ interface StartedPayment {
   amount: Fen;
   /** It went through the outbox, which sees it to the server whatever happens. */
   queued: boolean;
+  /** A part payment in hand that got no answer. The outbox has it, and the ticket waits. */
+  sending?: boolean;
 }
 
 /** The sale in hand, from the first scan to the change. It is saved at every step. */
@@ -106,7 +108,7 @@ export const mayQueueCash = (ticket: Ticket, amount: Fen): boolean =>
   !holdsMoney(ticket.order?.payments ?? []);
 
 export type CheckoutStep =
-  | { name: 'collect' | 'approval' | 'returned' | 'voided' | 'pending' | 'unknown' }
+  | { name: 'collect' | 'approval' | 'returned' | 'voided' | 'pending' | 'unknown' | 'sending' }
   | { name: 'paid'; total: Fen; change: Fen };
 
 export function checkoutStep(ticket: Ticket, online: boolean): CheckoutStep {
@@ -134,6 +136,7 @@ export function checkoutStep(ticket: Ticket, online: boolean): CheckoutStep {
       return { name: 'voided' };
     default:
       if (pendingPayment(order?.payments ?? [])) return { name: 'pending' };
+      if (paymentInDoubt(ticket) && ticket.started?.sending) return { name: 'sending' };
       // Online, the server itself keeps a second payment from covering the same amount.
       return { name: paymentInDoubt(ticket) && !online ? 'unknown' : 'collect' };
   }

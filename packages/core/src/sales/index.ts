@@ -6,3 +6,4 @@ export * from './offline';
 export * from './order';
 export * from './pricing';
 export * from './violations';
+export * from './corrections';

@@ -7,13 +7,21 @@ import { isUnitViolation, Violation } from './violations';
 /** Queues outlive app versions, so the server reads every format that was ever released. */
 export const QUEUE_FORMAT = 1;
 
-const QueuedOrder = OrderRequest.extend({
+const Queued = z.object({
   format: z.literal(QUEUE_FORMAT),
+  /** The order's. */
   id: Id,
   number: ReceiptNumber,
   storeId: Id,
   authorId: Id,
   deviceTime: Instant,
+});
+
+const QueuedOrder = OrderRequest.extend(Queued.shape);
+
+const MoneyInHand = NewPayment.omit({ authCode: true, instalments: true }).extend({
+  id: Id,
+  method: InHandMethod,
 });
 
 export const QueuedDraft = QueuedOrder;
@@ -26,17 +34,13 @@ export const QueuedSale = QueuedOrder.extend({
     .min(1)
     .max(LIMITS.lines),
   /** They add up to the total. Their ids tell a resent sale from a new one. */
-  payments: z
-    .array(
-      NewPayment.omit({ authCode: true, instalments: true }).extend({
-        id: Id,
-        method: InHandMethod,
-      }),
-    )
-    .min(1)
-    .max(10),
+  payments: z.array(MoneyInHand).min(1).max(10),
 });
 export type QueuedSale = z.output<typeof QueuedSale>;
+
+/** One part of a split payment, toward an order that the server has. */
+export const QueuedPayment = Queued.extend({ payment: MoneyInHand });
+export type QueuedPayment = z.output<typeof QueuedPayment>;
 
 export const FlagKind = z.enum([
   ...Violation.shape.code.options,
@@ -47,12 +51,18 @@ export const FlagKind = z.enum([
   'device_time',
   /** The order had been paid or voided elsewhere, so this cash was booked as a sale of its own. */
   'order_conflict',
+  /** A part payment arrived after its order had been paid, voided or changed. It is owed back. */
+  'surplus_payment',
 ]);
 export type FlagKind = z.output<typeof FlagKind>;
 
+export const FlagAction = z.enum(['accept', 'rebind', 'give_back']);
+
 /** A line without a unit has moved no stock, so it cannot merely be accepted. */
-export const actionFor = (kind: FlagKind): 'rebind' | 'accept' =>
-  isUnitViolation(kind) ? 'rebind' : 'accept';
+export function actionFor(kind: FlagKind): z.output<typeof FlagAction> {
+  if (kind === 'surplus_payment') return 'give_back';
+  return isUnitViolation(kind) ? 'rebind' : 'accept';
+}
 
 /** Something in a paid sale that a manager must look at. */
 export const Flag = z.object({
@@ -75,6 +85,8 @@ export const Flag = z.object({
     .nullable(),
   /** For `price_differs`: the price list's price when the sale arrived. */
   currentPrice: z.int().nullable(),
+  /** For `surplus_payment`. */
+  amount: z.int().nullable(),
   at: Instant,
   settledBy: Id.nullable(),
   settledAt: Instant.nullable(),

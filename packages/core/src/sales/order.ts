@@ -42,6 +42,8 @@ export const Order = z.object({
   number: z.string(),
   storeId: Id,
   status: OrderStatus,
+  /** Goes up each time that the lines or prices are written anew. */
+  revision: z.int(),
   /** The cashier. */
   staffId: Id,
   salespersonId: Id,
@@ -85,3 +87,7 @@ export const OrderRequest = z.object({
   note: text(200).optional(),
 });
 export type OrderRequest = z.output<typeof OrderRequest>;
+
+/** The order that a receipt's QR code names, whatever address surrounds its id. */
+export const orderIdIn = (scanned: string): string | undefined =>
+  scanned.match(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi)?.at(-1);

@@ -1,4 +1,5 @@
 import { guarded } from './guarded';
+import { DevicesScreen } from './settings/DevicesScreen';
 import { RolesScreen } from './settings/RolesScreen';
 import { StaffScreen } from './settings/StaffScreen';
 import { StoresScreen } from './settings/StoresScreen';
@@ -12,6 +13,7 @@ export { RecoverScreen } from './sign-in/RecoverScreen';
 export { SignInScreen } from './sign-in/SignInScreen';
 export { StorePickerScreen } from './StorePickerScreen';
 
+export const Devices = guarded('devices.manage', DevicesScreen);
 export const Roles = guarded('roles.manage', RolesScreen);
 export const Staff = guarded('staff.passwords', StaffScreen);
 export const Stores = guarded('stores.manage', StoresScreen);

@@ -16,7 +16,6 @@ import {
   Button,
   Chrome,
   KeyValue,
-  ListRow,
   Loaded,
   Money,
   Pane,
@@ -29,6 +28,7 @@ import {
   useAction,
 } from '@/ui';
 import { ApprovalBadge } from './ApprovalBadge';
+import { PricedLines } from './PricedLines';
 import { RefundSummary } from './RefundSummary';
 import { StockSummary } from './StockSummary';
 
@@ -79,21 +79,7 @@ function Discount({ request }: { request: DiscountRequest }) {
         </Row>
       </Chrome>
       <Section>
-        {request.lines.map((line, index) => (
-          <ListRow
-            key={index}
-            title={`${line.name} × ${line.qty}`}
-            subtitle={line.gift ? t`Gift` : (line.imei ?? undefined)}
-            trailing={
-              <>
-                <Money bold fen={line.total} />
-                {line.total < line.listPrice * line.qty && (
-                  <Money struck muted variant="secondary" fen={line.listPrice * line.qty} />
-                )}
-              </>
-            }
-          />
-        ))}
+        <PricedLines lines={request.lines} />
         <KeyValue bold label={t`Total`} value={<Money bold fen={request.total} />} />
         {request.margin !== undefined && (
           <KeyValue
@@ -140,9 +126,10 @@ function DecisionKeys({ approval, onDecided }: { approval: Approval; onDecided: 
   const { role } = useWorkplace();
   const [note, setNote] = useState('');
   const { busy, run } = useAction();
+  const { detail } = approval;
+  const priced = detail.type === 'refund' ? detail.replacement : detail;
   const isBeyondMe =
-    approval.detail.type === 'discount' &&
-    discountViolations(approval.detail.need, role).length > 0;
+    priced !== null && 'need' in priced && discountViolations(priced.need, role).length > 0;
 
   const decide = (status: Decision['status']) => () =>
     run(async () => {

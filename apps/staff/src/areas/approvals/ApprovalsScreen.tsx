@@ -25,7 +25,9 @@ export function ApprovalsScreen() {
       }
       case 'refund': {
         const amount = formatMoney(detail.amount);
-        return t`${name} asks to refund ${amount}`;
+        return detail.replacement
+          ? t`${name} asks for an exchange`
+          : t`${name} asks to refund ${amount}`;
       }
       case 'transfer':
         return t`${name} asks for a transfer`;

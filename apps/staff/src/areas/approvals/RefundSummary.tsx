@@ -1,23 +1,47 @@
 import { useLingui } from '@lingui/react/macro';
-import type { RefundRequest } from '@phone-retail/core';
-import { Badge, Chrome, ListRow, Money, Section, sizes, Text } from '@/ui';
+import type { Fen, RefundRequest } from '@phone-retail/core';
+import { Badge, Chrome, KeyValue, ListRow, Money, Section, sizes, Text } from '@/ui';
+import { PricedLines } from './PricedLines';
+
+function useDifferenceName(fen: Fen): string {
+  const { t } = useLingui();
+  if (fen === 0) return t`Nothing to pay`;
+  return fen > 0 ? t`The customer pays` : t`The customer gets back`;
+}
+
+/** What an exchange leaves to settle. Above zero, the customer pays it. */
+export function Difference({ fen }: { fen: Fen }) {
+  return (
+    <KeyValue
+      flush
+      bold
+      label={useDifferenceName(fen)}
+      value={<Money variant="title" fen={Math.abs(fen)} />}
+    />
+  );
+}
 
 export function RefundSummary({ request }: { request: Omit<RefundRequest, 'type'> }) {
   const { t } = useLingui();
+  const { replacement, lines, reason } = request;
+  const difference = (replacement?.total ?? 0) - request.amount;
+  const differenceName = useDifferenceName(difference);
   return (
     <>
       <Chrome padding="lg" gap="xs" style={{ borderRadius: sizes.radius }}>
-        <Text variant="secondary" muted>{t`Refund`}</Text>
-        <Money variant="display" color="accent" fen={request.amount} />
-        {!!request.reason && (
+        <Text variant="secondary" muted>
+          {replacement ? `${t`Exchange`} · ${differenceName}` : t`Refund`}
+        </Text>
+        <Money variant="display" color="accent" fen={Math.abs(difference)} />
+        {!!reason && (
           <Text variant="secondary" muted>
-            {request.reason}
+            {reason}
           </Text>
         )}
       </Chrome>
-      <Section>
-        {request.lines.length === 0 && <ListRow title={t`Part payment given back`} />}
-        {request.lines.map(({ name, qty, imei, faulty, amount }, index) => (
+      <Section title={replacement ? t`Coming back` : undefined}>
+        {lines.length === 0 && <ListRow title={t`Part payment given back`} />}
+        {lines.map(({ name, qty, imei, faulty, amount }, index) => (
           <ListRow
             key={index}
             title={`${name} × ${qty}`}
@@ -31,6 +55,11 @@ export function RefundSummary({ request }: { request: Omit<RefundRequest, 'type'
           />
         ))}
       </Section>
+      {replacement && (
+        <Section title={t`Taken instead`}>
+          <PricedLines lines={replacement.lines} />
+        </Section>
+      )}
     </>
   );
 }

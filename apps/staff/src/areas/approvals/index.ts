@@ -1,3 +1,3 @@
 export { ApprovalsScreen } from './ApprovalsScreen';
 export { ApproveByPin } from './ApproveByPin';
-export { RefundSummary } from './RefundSummary';
+export { Difference, RefundSummary } from './RefundSummary';

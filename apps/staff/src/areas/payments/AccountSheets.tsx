@@ -79,6 +79,48 @@ export function WechatSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
+export function TerminalSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useLingui();
+  const { storeId } = useWorkplace();
+  const form = useAppForm({
+    schema: api.saveTerminalAccount.input,
+    defaultValues: {
+      storeId: storeId as string | null,
+      appId: '',
+      brandCode: '',
+      storeSn: '',
+      workstationSn: '0',
+      privateKey: '',
+      providerPublicKey: '',
+    },
+    onSubmit: (account) =>
+      command(api.saveTerminalAccount, account).then(onClose, besideFields({})),
+  });
+  return (
+    <FormSheet form={form} title={t`Shouqianba card terminal`} onClose={onClose}>
+      <form.AppField name="storeId">{() => <StoreChoice />}</form.AppField>
+      <form.AppField name="appId">
+        {(field) => <field.Text label="App ID" autoCapitalize="none" />}
+      </form.AppField>
+      <form.AppField name="brandCode">
+        {(field) => <field.Text label={t`Brand number`} inputMode="numeric" />}
+      </form.AppField>
+      <form.AppField name="storeSn">
+        {(field) => <field.Text label={t`Store number`} autoCapitalize="none" />}
+      </form.AppField>
+      <form.AppField name="workstationSn">
+        {(field) => <field.Text label={t`Till number`} hint={t`0 if the store has none.`} />}
+      </form.AppField>
+      <form.AppField name="privateKey">
+        {(field) => <field.Text label={t`App private key`} {...KEY_FIELD} />}
+      </form.AppField>
+      <form.AppField name="providerPublicKey">
+        {(field) => <field.Text label={t`Shouqianba public key`} {...KEY_FIELD} />}
+      </form.AppField>
+    </FormSheet>
+  );
+}
+
 function StoreChoice() {
   const { t } = useLingui();
   const { stores } = useWorkplace();

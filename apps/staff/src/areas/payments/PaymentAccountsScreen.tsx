@@ -14,10 +14,10 @@ import {
   Section,
   useAction,
 } from '@/ui';
-import { AlipaySheet, WechatSheet } from './AccountSheets';
+import { AlipaySheet, TerminalSheet, WechatSheet } from './AccountSheets';
 import { useMethodNames } from './names';
 
-const PROVIDERS = ['wechat', 'alipay'] as const;
+const PROVIDERS = ['wechat', 'alipay', 'card'] as const;
 
 export function PaymentAccountsScreen() {
   const { t } = useLingui();
@@ -53,6 +53,7 @@ export function PaymentAccountsScreen() {
         }
       </Loaded>
       {adding === 'alipay' && <AlipaySheet onClose={close} />}
+      {adding === 'card' && <TerminalSheet onClose={close} />}
       {adding === 'wechat' && <WechatSheet onClose={close} />}
     </Screen>
   );

@@ -18,9 +18,9 @@ export function useFailureAdvice(): Record<PaymentFailure, string> {
   return {
     code_invalid: t`The code has expired. Ask the customer to refresh it, then scan again.`,
     insufficient_funds: t`The customer's balance is too low. Try another card or method.`,
-    buyer_refused: t`The wallet refused the payment. Scan again, or use another method.`,
+    buyer_refused: t`The wallet or bank refused the payment. Try again, or use another method.`,
     merchant_setup: t`The shop's merchant account refused it. Use another method, and tell the owner.`,
-    closed: t`The payment was closed. Scan again.`,
+    closed: t`The payment was closed. Try again.`,
     merchant_balance: t`The shop's merchant balance is too low. Top it up, then retry.`,
     refund_refused: t`The provider refused the refund. Look in the merchant account, then retry.`,
     cancelled: t`The payment was cancelled. Anything the customer paid has gone back.`,

@@ -1,5 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, formatMoney, type Payment, type Refund } from '@phone-retail/core';
+import {
+  amountDue,
+  api,
+  formatMoney,
+  type Order,
+  type Payment,
+  type Refund,
+} from '@phone-retail/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { ApproveByPin, RefundSummary } from '@/areas/approvals';
 import { useFailureAdvice, useMethodNames } from '@/areas/payments';
@@ -12,14 +19,18 @@ export function RefundScreen() {
   const { refundId } = useLocalSearchParams<{ refundId: string }>();
   const query = useApi(api.getRefund, { refundId });
   const { busy, run } = useAction();
-  const { status, approvalId, payouts = [] } = query.data ?? {};
+  const { status, approvalId, grantedAt, replacement, payouts = [] } = query.data ?? {};
+  const newOrder = useApi(
+    api.getOrder,
+    grantedAt && replacement ? { orderId: replacement.orderId } : null,
+  ).data;
 
   function mainAction() {
     if (status === 'awaiting_approval' && approvalId)
       return <ApproveByPin approvalId={approvalId} type="refund" />;
     const isRefused = payouts.some((payout) => payout.status === 'failed');
-    return (
-      isRefused && (
+    if (isRefused) {
+      return (
         <Button
           variant="primary"
           size="large"
@@ -27,20 +38,38 @@ export function RefundScreen() {
           loading={busy}
           onPress={() => run(() => command(api.retryRefund, { refundId }))}
         />
-      )
-    );
+      );
+    }
+    return newOrder && newOrder.status !== 'void' && <NewOrderKey order={newOrder} />;
   }
   return (
-    <Screen title={t`Refund`} subtitle={query.data?.orderNumber} footer={mainAction()}>
+    <Screen
+      title={replacement ? t`Exchange` : t`Refund`}
+      subtitle={query.data?.orderNumber}
+      footer={mainAction()}
+    >
       <Loaded query={query}>{(refund) => <RefundDetail refund={refund} />}</Loaded>
     </Screen>
   );
+}
+
+function NewOrderKey({ order }: { order: Order }) {
+  const { t } = useLingui();
+  const due = formatMoney(amountDue(order));
+  const key = order.paidAt
+    ? { label: t`Print receipt`, onPress: () => router.push(`/receipt/${order.id}`) }
+    : {
+        label: t`Take the ${due} due`,
+        onPress: () => router.dismissTo(`/sell?orderId=${order.id}`),
+      };
+  return <Button variant="primary" size="large" {...key} />;
 }
 
 function RefundDetail({ refund }: { refund: Refund }) {
   const { t } = useLingui();
   const nameOf = useNames('colleagues');
   const dateTime = useDateTime();
+  const { orderId, replacement } = refund;
   return (
     <>
       {refund.status === 'awaiting_approval' && (
@@ -58,11 +87,23 @@ function RefundDetail({ refund }: { refund: Refund }) {
         <KeyValue label={t`Status`} value={<RefundBadge status={refund.status} />} />
         <KeyValue label={t`Asked by`} value={nameOf(refund.requestedBy)} />
         <KeyValue label={t`Time`} value={dateTime(refund.createdAt)} />
-        <ListRow
-          icon="receipt-text"
-          title={refund.orderNumber}
-          onPress={() => router.push(`/orders/${refund.orderId}`)}
-        />
+        {orderId ? (
+          <ListRow
+            icon="receipt-text"
+            title={refund.orderNumber}
+            subtitle={t`The sale`}
+            onPress={() => router.push(`/orders/${orderId}`)}
+          />
+        ) : (
+          <KeyValue label={t`Sold before this system`} value={refund.orderNumber || '—'} />
+        )}
+        {replacement && refund.grantedAt && (
+          <ListRow
+            icon="arrow-left-right"
+            title={t`The new order`}
+            onPress={() => router.push(`/orders/${replacement.orderId}`)}
+          />
+        )}
       </Section>
     </>
   );
@@ -75,6 +116,7 @@ function PayoutNotice({ payout }: { payout: Payment }) {
   const dateTime = useDateTime();
   const amount = formatMoney(payout.amount);
 
+  if (payout.method === 'exchange') return null;
   if (payout.failure)
     return (
       <Banner

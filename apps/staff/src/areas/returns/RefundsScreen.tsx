@@ -2,14 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import { api, type Refund, type RefundStatus } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useApiPages, useDateTime, useNames } from '@/data';
-import { Button, Chips, EmptyState, Money, PagedList, Screen, type Column } from '@/ui';
+import { useApiPages, useCan, useDateTime, useNames } from '@/data';
+import { Button, Chips, EmptyState, Money, PagedList, Row, Screen, type Column } from '@/ui';
 import { RefundBadge } from './RefundBadge';
 
 export function RefundsScreen() {
   const { t } = useLingui();
   const [status, setStatus] = useState<RefundStatus | undefined>(undefined);
   const pages = useApiPages(api.listRefunds, { status });
+  const takesEarlierSales = useCan('refunds.approve');
   const dateTime = useDateTime();
   const nameOf = useNames('colleagues');
 
@@ -40,12 +41,21 @@ export function RefundsScreen() {
       scroll={false}
       header={<Chips label={t`Status`} options={filters} value={status} onChange={setStatus} />}
       footer={
-        <Button
-          variant="primary"
-          icon="search"
-          label={t`Find the sale to return`}
-          onPress={() => router.dismissTo('/orders')}
-        />
+        <Row>
+          {takesEarlierSales && (
+            <Button
+              label={t`Return with no order`}
+              onPress={() => router.push('/refunds/earlier')}
+            />
+          )}
+          <Button
+            grow
+            variant="primary"
+            icon="search"
+            label={t`Find the sale to return`}
+            onPress={() => router.dismissTo('/orders')}
+          />
+        </Row>
       }
     >
       <PagedList

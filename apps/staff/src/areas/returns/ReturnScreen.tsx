@@ -3,16 +3,35 @@ import {
   amountFor,
   amountPaid,
   api,
+  EMPTY_CART,
   formatMoney,
+  lacksUnit,
+  mayGrant,
+  priceExchange,
+  reduceCart,
+  toOrderRequest,
   returnable,
   sum,
   type Order,
   type Refund,
 } from '@phone-retail/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { command, newId, useApi, useCan } from '@/data';
-import { Banner, Button, Chips, Loaded, Pane, Screen, Section, TextField, useAction } from '@/ui';
+import { useReducer, useState } from 'react';
+import { Difference } from '@/areas/approvals';
+import { command, describeProblem, newId, useApi, useWorkplace } from '@/data';
+import {
+  Banner,
+  Button,
+  Chips,
+  Loaded,
+  Pane,
+  Screen,
+  Section,
+  Segmented,
+  TextField,
+  useAction,
+} from '@/ui';
+import { NewGoods } from './NewGoods';
 import { ReturnLineCard, type Choice } from './ReturnLineCard';
 
 const NOTHING: Choice = { qty: 0, faulty: 0 };
@@ -23,7 +42,7 @@ export function ReturnScreen() {
   const order = useApi(api.getOrder, { orderId });
   const refunds = useApi(api.listRefunds, { orderId, limit: 200 });
   return (
-    <Screen title={t`Take goods back`} subtitle={order.data?.number} scroll={false}>
+    <Screen title={t`Return or exchange`} subtitle={order.data?.number} scroll={false}>
       <Loaded query={order}>
         {(sale) => (
           <Loaded query={refunds}>
@@ -37,10 +56,12 @@ export function ReturnScreen() {
 
 function ReturnForm({ order, earlier }: { order: Order; earlier: readonly Refund[] }) {
   const { t } = useLingui();
-  const actsAtOnce = useCan('refunds.approve');
+  const { role, storeId } = useWorkplace();
   // Made once, so that sending again after a lost reply refunds nothing twice.
   const [id] = useState(newId);
   const [choices, setChoices] = useState<Record<string, Choice>>({});
+  const [isExchange, setExchange] = useState(false);
+  const [cart, dispatch] = useReducer(reduceCart, EMPTY_CART);
   const [reason, setReason] = useState('');
   const [refusal, setRefusal] = useState<string | null>(null);
   const { busy, run } = useAction(setRefusal);
@@ -52,11 +73,14 @@ function ReturnForm({ order, earlier }: { order: Order; earlier: readonly Refund
     const choice = choices[line.id] ?? NOTHING;
     return { line, left, choice: choice.qty <= left.qty ? choice : NOTHING };
   });
+  const back = lines
+    .filter(({ choice }) => choice.qty > 0)
+    .map(({ line, choice: { qty }, left }) => ({ sold: line, qty, amount: amountFor(qty, left) }));
   const amount = formatMoney(
-    isSale
-      ? sum(lines.map(({ choice, left }) => amountFor(choice.qty, left)))
-      : amountPaid(order.payments),
+    isSale ? sum(back.map((piece) => piece.amount)) : amountPaid(order.payments),
   );
+  const exchange = isExchange ? priceExchange(back, cart.lines) : null;
+  const actsAtOnce = mayGrant(role, exchange);
 
   async function submit() {
     const returned = lines
@@ -66,8 +90,19 @@ function ReturnForm({ order, earlier }: { order: Order; earlier: readonly Refund
       ])
       .filter(({ qty }) => qty > 0);
     if (isSale && returned.length === 0) return setRefusal(t`Choose what is coming back.`);
+    if (isExchange && cart.lines.length === 0)
+      return setRefusal(t`Scan what the customer takes instead.`);
+    if (isExchange && cart.lines.some(lacksUnit))
+      return setRefusal(describeProblem('unit_required'));
     if (!reason.trim()) return setRefusal(t`Give a reason.`);
-    await command(api.createRefund, { id, orderId: order.id, lines: returned, reason });
+    const exchangeFor = isExchange ? toOrderRequest(cart).lines : undefined;
+    await command(api.createRefund, {
+      id,
+      orderId: order.id,
+      lines: returned,
+      reason,
+      exchangeFor,
+    });
     router.replace(`/refunds/${id}`);
   }
 
@@ -75,20 +110,36 @@ function ReturnForm({ order, earlier }: { order: Order; earlier: readonly Refund
     value: label,
     label,
   }));
+  const refundLabel = actsAtOnce ? t`Refund ${amount}` : t`Ask to refund ${amount}`;
+  const exchangeLabel = actsAtOnce ? t`Make the exchange` : t`Ask for the exchange`;
+  const kinds = [
+    { value: false, label: t`Refund` },
+    { value: true, label: t`Exchange` },
+  ];
+  // The new goods come off this store's shelf, and the exchange is booked where the sale was.
+  const header = isSale && order.storeId === storeId && (
+    <Segmented
+      label={t`Return or exchange`}
+      options={kinds}
+      value={isExchange}
+      onChange={setExchange}
+    />
+  );
   const footer = (
     <>
+      {exchange && cart.lines.length > 0 && <Difference fen={exchange.difference} />}
       {refusal && <Banner tone="danger" message={refusal} />}
       <Button
         variant="primary"
         size="large"
-        label={actsAtOnce ? t`Refund ${amount}` : t`Ask to refund ${amount}`}
+        label={exchange ? exchangeLabel : refundLabel}
         loading={busy}
         onPress={() => run(submit)}
       />
     </>
   );
   return (
-    <Pane footer={footer}>
+    <Pane header={header} footer={footer}>
       {!isSale && (
         <Banner
           tone="warning"
@@ -108,6 +159,14 @@ function ReturnForm({ order, earlier }: { order: Order; earlier: readonly Refund
           }}
         />
       ))}
+      {isExchange && (
+        <NewGoods
+          storeId={storeId}
+          cart={cart}
+          returning={back.map(({ sold }) => sold.productId)}
+          dispatch={dispatch}
+        />
+      )}
       <Section padded>
         <TextField label={t`Reason`} maxLength={200} value={reason} onChange={setReason} />
         <Chips

@@ -12,31 +12,35 @@ import {
   toOrderRequest,
   toQueuedSale,
   QUEUE_FORMAT,
+  type Api,
+  type InputOf,
   type NewPayment,
   type Order,
   type OrderIdentity,
   type OrderRequest,
   type Product,
+  type QueuedPayment,
   type QueuedSale,
 } from '@phone-retail/core';
 import {
   command,
   isInDoubt,
+  mayHaveArrived,
   newId,
   StorageFailure,
   till,
-  Unreachable,
   type Workplace,
 } from '@/data';
 import { confirm } from '@/ui';
 import type { TicketHandle } from './ticket';
 
 export type InHand = Omit<QueuedSale['payments'][number], 'id'>;
+type PayRequest = InputOf<Api['payOrder']>;
 
 // After this long the till carries on by itself rather than keep the customer waiting.
 const QUICK = { deadlineMs: 2.5 * SECOND };
-// The server waits for the wallet before it answers.
-const WALLET = { deadlineMs: 30 * SECOND };
+// The server waits for the provider before it answers.
+const PROVIDER = { deadlineMs: 30 * SECOND };
 
 export const confirmShortStock = () =>
   confirm({
@@ -77,7 +81,8 @@ export class Counter {
       started.amount === amount &&
       (started.queued || paymentInDoubt(ticket));
     const payment = { ...money, id: isRepeat ? started.id : newId() };
-    if (!mayQueueCash(ticket, amount)) return this.payOnline(payment);
+    if (!mayQueueCash(ticket, amount))
+      return this.payOnline(payment, (request) => this.sendPart(payment, request));
 
     const identity = await this.identity();
     const sale = toQueuedSale(ticket, { ...identity, ...this.authorship(), payments: [payment] });
@@ -89,7 +94,7 @@ export class Counter {
     const confirmOnline = () =>
       till.account.call(
         api.payOrder,
-        { ...payment, orderId: identity.id, acceptShortStock: true },
+        { ...payment, orderId: identity.id, revision: order?.revision, acceptShortStock: true },
         QUICK,
       );
     try {
@@ -105,8 +110,11 @@ export class Counter {
     }
   }
 
-  chargeWallet(scan: Pick<NewPayment, 'method' | 'authCode' | 'instalments'>): Promise<void> {
-    return this.payOnline({ ...scan, id: newId(), amount: ticketDue(this.handle.read()) });
+  /** A wallet, or the card terminal. */
+  charge(asked: Pick<NewPayment, 'method' | 'amount' | 'authCode' | 'instalments'>): Promise<void> {
+    return this.payOnline({ ...asked, id: newId() }, (request) =>
+      command(api.payOrder, request, PROVIDER),
+    );
   }
 
   async backToCart(): Promise<void> {
@@ -172,7 +180,26 @@ export class Counter {
     });
   }
 
-  private async payOnline(payment: NewPayment & { id: string }): Promise<void> {
+  private async sendPart(
+    money: InHand & { id: string },
+    request: PayRequest,
+  ): Promise<Order | null> {
+    const part: QueuedPayment = {
+      format: QUEUE_FORMAT,
+      ...(await this.identity()),
+      ...this.authorship(),
+      payment: money,
+    };
+    return till.outbox.takePart(this.workplace.company.code, part, () =>
+      command(api.payOrder, request, QUICK),
+    );
+  }
+
+  /** `send` gives null if it has left the payment with the outbox. */
+  private async payOnline(
+    payment: NewPayment & { id: string },
+    send: (request: PayRequest) => Promise<Order | null>,
+  ): Promise<void> {
     const { read, dispatch } = this.handle;
     if (!read().order) {
       const shown = ticketDue(read());
@@ -183,20 +210,29 @@ export class Counter {
     }
 
     const { id: orderId } = await this.identity();
-    const earlier = read().started;
-    const { id, method, amount } = payment;
-    await dispatch({ type: 'payment_started', payment: { id, method, amount, queued: false } });
+    const { started: earlier, order: shown } = read();
+    const started = {
+      id: payment.id,
+      method: payment.method,
+      amount: payment.amount,
+      queued: false,
+    };
+    await dispatch({ type: 'payment_started', payment: started });
     try {
-      const order = await command(
-        api.payOrder,
-        { ...payment, orderId, acceptShortStock: true },
-        WALLET,
+      const order = await send({
+        ...payment,
+        orderId,
+        revision: shown?.revision,
+        acceptShortStock: true,
+      });
+      await dispatch(
+        order
+          ? { type: 'order_heard', order }
+          : { type: 'payment_started', payment: { ...started, sending: true } },
       );
-      await dispatch({ type: 'order_heard', order });
     } catch (error) {
-      const neverSent = error instanceof Unreachable && !error.sent;
       // An earlier payment that was in doubt still is.
-      if (neverSent || !isInDoubt(error)) await dispatch({ type: 'payment_refused', earlier });
+      if (!mayHaveArrived(error)) await dispatch({ type: 'payment_refused', earlier });
       throw error;
     }
   }

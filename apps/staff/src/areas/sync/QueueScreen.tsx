@@ -3,6 +3,7 @@ import { sum } from '@phone-retail/core';
 import { router } from 'expo-router';
 import {
   describeProblem,
+  moneyOf,
   till,
   useDateTime,
   useNames,
@@ -86,6 +87,8 @@ function placeOf({ kind, payload }: Entry): string {
   switch (kind) {
     case 'sale':
       return `/receipt/${payload.id}`;
+    case 'payment':
+      return `/orders/${payload.id}`;
     case 'draft':
       return `/sell?orderId=${payload.id}`;
     case 'count':
@@ -117,8 +120,8 @@ function QueueRow({ entry }: { entry: Entry }) {
         </>
       }
       trailing={
-        entry.kind === 'sale' ? (
-          <Money bold fen={sum(entry.payload.payments.map(({ amount }) => amount))} />
+        moneyOf(entry).length > 0 ? (
+          <Money bold fen={sum(moneyOf(entry).map(({ amount }) => amount))} />
         ) : (
           <Badge label={entry.kind === 'draft' ? t`Parked` : t`Stocktake`} />
         )

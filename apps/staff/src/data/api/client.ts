@@ -63,3 +63,7 @@ export function createCall(host: Host, connection: Connection, tokens: Tokens): 
 /** Whether a failed call gave no verdict, as opposed to a refusal. */
 export const isInDoubt = (error: unknown): boolean =>
   error instanceof Unreachable || isProblem(error, 'internal');
+
+/** In doubt, and not because the request never left the device. */
+export const mayHaveArrived = (error: unknown): boolean =>
+  isInDoubt(error) && !(error instanceof Unreachable && !error.sent);

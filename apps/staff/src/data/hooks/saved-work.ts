@@ -12,7 +12,7 @@ export interface SavedWork<Value> {
   private?: boolean;
 }
 
-/** Work in progress that survives a reload, kept per user and store. `value` is null while it loads. */
+/** Work in progress that survives a reload, kept per user and store and shared by tabs. `value` is null while it loads. */
 export function useSavedWork<Value>(work: SavedWork<Value>) {
   const { userId, storeId } = useWorkplace();
   const key = `${work.private ? PRIVATE_WORK_PREFIX : 'work/'}${userId}/${storeId}/${work.name}`;
@@ -26,7 +26,10 @@ export function useSavedWork<Value>(work: SavedWork<Value>) {
       const value = change(read());
       state.setState({ value });
       return till.host.storage.write([{ put: key, value }]).then(
-        () => true,
+        () => {
+          till.host.peers.tell('work');
+          return true;
+        },
         () => false,
       );
     }
@@ -34,10 +37,16 @@ export function useSavedWork<Value>(work: SavedWork<Value>) {
   }, [key, initial]);
 
   useEffect(() => {
-    const stored = till.host.storage.get<Value>(key).catch(() => undefined);
-    void stored.then((found) =>
-      saved.state.setState(({ value }) => ({ value: value ?? found ?? initial })),
-    );
+    // Whatever is changed here while the disk is being read is newer than what it holds.
+    async function load() {
+      const before = saved.state.getState().value;
+      const found = await till.host.storage.get<Value>(key).catch(() => undefined);
+      saved.state.setState(({ value }) => ({
+        value: value === before ? (found ?? value ?? initial) : value,
+      }));
+    }
+    void load();
+    return till.otherTabs.subscribe(() => void load());
   }, [key, initial, saved]);
 
   return {

@@ -4,11 +4,13 @@ import {
   type ProblemCode,
   type QueuedCount,
   type QueuedDraft,
+  type QueuedPayment,
   type QueuedSale,
 } from '@phone-retail/core';
 
 export type Item =
   | { kind: 'sale'; payload: QueuedSale }
+  | { kind: 'payment'; payload: QueuedPayment }
   | { kind: 'draft'; payload: QueuedDraft }
   | { kind: 'count'; payload: QueuedCount };
 
@@ -30,16 +32,24 @@ export const sentPrefix = (companyCode: string) => `outbox/sent/${companyCode}/`
 
 export const draftName = (orderId: string) => `draft/${orderId}`;
 
-/** A sale goes by its payment too, so that no two sums of cash can ever share a key. */
-export const nameOf = (item: Item) =>
-  item.kind === 'sale'
-    ? `sale/${item.payload.id}/${item.payload.payments[0]?.id}`
-    : `${item.kind}/${item.payload.id}`;
+/** The money in hand that an item stands for. */
+export function moneyOf({ kind, payload }: Item): QueuedSale['payments'] {
+  if (kind === 'sale') return payload.payments;
+  return kind === 'payment' ? [payload.payment] : [];
+}
+
+/** Money goes by its payment too, so that no two sums of cash can ever share a key. */
+export function nameOf(item: Item): string {
+  const [money] = moneyOf(item);
+  return `${item.kind}/${item.payload.id}${money ? `/${money.id}` : ''}`;
+}
 
 export function requestFor(item: Item) {
   switch (item.kind) {
     case 'sale':
       return toRequest(api.uploadSale, item.payload);
+    case 'payment':
+      return toRequest(api.uploadPayment, item.payload);
     case 'draft':
       return toRequest(api.uploadDraft, item.payload);
     case 'count':

@@ -1,7 +1,15 @@
-import { DAY, isProblem, Problem, SECOND, type Order, type QueuedSale } from '@phone-retail/core';
+import {
+  DAY,
+  isProblem,
+  Problem,
+  SECOND,
+  type Order,
+  type QueuedPayment,
+  type QueuedSale,
+} from '@phone-retail/core';
 import { createStore } from 'zustand/vanilla';
 import type { Edit } from '@/device/storage/contract';
-import { isInDoubt } from '../api/client';
+import { isInDoubt, mayHaveArrived } from '../api/client';
 import type { Connection } from '../api/connection';
 import { StorageFailure } from '../failures';
 import type { Host } from '../host';
@@ -74,26 +82,26 @@ export class Outbox {
     sale: QueuedSale,
     payOnline?: () => Promise<Order>,
   ): Promise<Order | null> {
-    const entry: Entry = { kind: 'sale', payload: sale, companyCode, revision: this.host.newId() };
-    await this.put(payOnline ? { ...entry, heldUntil: this.host.now() + HOLD_FOR } : entry, [
-      { remove: QUEUE_PREFIX + draftName(sale.id) },
-    ]);
+    // Another tab may hold the same ticket.
+    await this.load().catch(() => undefined);
+    const booked = await this.findSale(companyCode, sale.id).catch(() => null);
+    if (booked && booked.payments[0]?.id !== sale.payments[0]?.id)
+      throw new Problem('order_closed');
+    return this.takeMoney(companyCode, { kind: 'sale', payload: sale }, payOnline, isInDoubt);
+  }
 
-    let order: Order | null = null;
-    try {
-      order = (await payOnline?.()) ?? null;
-    } catch (error) {
-      if (!isInDoubt(error)) {
-        await this.change(entry, () => null);
-        throw error;
-      }
-    }
-    // The sale is safe already, so the customer does not wait for this note.
-    const deliveredAt = order ? this.host.now() : undefined;
-    void this.change(entry, () => ({ ...entry, deliveredAt }))
-      .catch(() => undefined)
-      .then(() => (order ? this.onDelivered() : this.send()));
-    return order;
+  /** Likewise for one part of a split, which needs a connection: unsent, it is refused. */
+  takePart(
+    companyCode: string,
+    part: QueuedPayment,
+    payOnline: () => Promise<Order>,
+  ): Promise<Order | null> {
+    return this.takeMoney(
+      companyCode,
+      { kind: 'payment', payload: part },
+      payOnline,
+      mayHaveArrived,
+    );
   }
 
   /** On disk when it resolves. It replaces a waiting item of the same kind and id. */
@@ -158,6 +166,40 @@ export class Outbox {
     await this.host.storage.write(old.map(([key]) => ({ remove: key })));
   }
 
+  private async takeMoney(
+    companyCode: string,
+    item: Item,
+    payOnline: (() => Promise<Order>) | undefined,
+    staysQueuedAfter: (error: unknown) => boolean,
+  ): Promise<Order | null> {
+    const entry: Entry = { ...item, companyCode, revision: this.host.newId() };
+    await this.put(payOnline ? { ...entry, heldUntil: this.host.now() + HOLD_FOR } : entry, [
+      { remove: QUEUE_PREFIX + draftName(item.payload.id) },
+    ]);
+
+    let order: Order | null = null;
+    try {
+      order = (await payOnline?.()) ?? null;
+    } catch (error) {
+      if (!staysQueuedAfter(error)) {
+        await this.change(entry, () => null);
+        throw error;
+      }
+    }
+    // The money is safe already, so the customer does not wait for this note.
+    void this.change(entry, () => (order ? this.delivered(entry) : entry))
+      .catch(() => undefined)
+      .then(() => (order ? this.onDelivered() : this.send()));
+    return order;
+  }
+
+  /** Only a sale is kept once the server has it. */
+  private delivered(entry: Entry): Entry | null {
+    return entry.kind === 'sale'
+      ? { ...entry, refusal: undefined, deliveredAt: this.host.now() }
+      : null;
+  }
+
   private async put(entry: Entry, others: Edit[] = []): Promise<void> {
     await this.host.storage
       .write([...others, { put: keyOf(entry), value: entry }])
@@ -208,8 +250,7 @@ export class Outbox {
         await this.change(entry, (stored) => ({ ...stored, refusal: error.code }));
       return;
     }
-    const delivered = { ...entry, refusal: undefined, deliveredAt: this.host.now() };
-    await this.change(entry, () => (entry.kind === 'sale' ? delivered : null));
+    await this.change(entry, () => this.delivered(entry));
     this.onDelivered();
   }
 }

@@ -19,11 +19,15 @@ export async function nextReceiptNumber(host: Host, companyCode: string): Promis
   const registration = await readRegistration(host, companyCode);
   if (!registration) throw new Error('This device has not signed in to the company');
 
+  // Reinstalling on iOS empties the storage but keeps the secrets, and with them the prefix.
+  const copyKey = `receipt-count.${registration.receiptPrefix}`;
+  const copy = (await host.secrets.get<number>(copyKey)) ?? 0;
   const key = `receipt-count/${registration.receiptPrefix}`;
   let count = 0;
-  await host.storage.update<number>(key, (last = 0) => {
+  await host.storage.update<number>(key, (last = copy) => {
     count = last + 1;
     return [{ put: key, value: count }];
   });
+  await host.secrets.set(copyKey, count);
   return `${registration.receiptPrefix}-${String(count).padStart(4, '0')}`;
 }

@@ -71,6 +71,8 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   short_stock: msg`There is not enough in stock.`,
   salesperson_unknown: msg`That salesperson does not work in this store. Choose another.`,
   order_closed: msg`This order has been paid or voided already.`,
+  order_changed: msg`The order was changed on another device. Check the amount, then take payment again.`,
+  not_correctable: msg`This cannot be corrected: it is unpaid, returned, refunded or confirmed by a provider.`,
   order_has_payments: msg`Money has been taken on this order. Finish its payment.`,
   order_not_payable: msg`This order cannot be paid now. Check its status.`,
   flag_settled: msg`Someone has settled this already.`,
@@ -85,6 +87,7 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   provider_key_invalid: msg`This key cannot be used. Copy it again from the provider.`,
 
   already_returned: msg`This has been returned already, or a return is waiting for approval.`,
+  sold_in_system: msg`This phone was sold through this system. Find its order and return it there.`,
   order_not_refundable: msg`This order has nothing to refund in that way. Check its status.`,
 
   logo_too_large: msg`The picture is too large. Use one under 5 MB and 25 megapixels.`,

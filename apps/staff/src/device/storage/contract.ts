@@ -19,7 +19,7 @@ export interface Secrets {
   remove(key: string): Promise<void>;
 }
 
-export type PeerNews = 'session' | 'outbox';
+export type PeerNews = 'session' | 'outbox' | 'work';
 
 /** The other tabs that share this storage. */
 export interface Peers {

@@ -6,7 +6,6 @@ import {
   type Instalments,
   formatMoney,
   holdsMoney,
-  likelyTenders,
   normalizeCode,
   ticketDue,
   walletOf,
@@ -14,7 +13,7 @@ import {
   type Provider,
 } from '@phone-retail/core';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFailureAdvice, useMethodNames } from '@/areas/payments';
 import { SampleCodes, ScanSheet, usePaymentSamples, Viewfinder } from '@/areas/scanning';
 import { describeProblem, useApi, useOnline, useWorkplace } from '@/data';
@@ -23,24 +22,16 @@ import { useScannerGun } from '@/device/scanner';
 import { Banner, Button, LoadingState, Pane, Row, Text, useAction, useLayout } from '@/ui';
 import { useTicket } from '../ticket';
 import { useCounter } from '../useCounter';
+import { CashKeys } from './CashKeys';
 import { CashSheet } from './CashSheet';
 import { InstalmentChoice } from './InstalmentChoice';
 import { OutsideSheet } from './OutsideSheet';
+import { SplitSheet } from './SplitSheet';
 import { ServeNext } from './WaitingSteps';
 
 const WALLETS = ['wechat', 'alipay'] as const;
 
 const isPaymentCode = (code: string) => walletOf(code) !== null;
-
-/** The cash keys appear where Charge was, and a double tap on that must not book cash. */
-function useHasSettled(): boolean {
-  const [hasSettled, setHasSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasSettled(true), 350);
-    return () => clearTimeout(timer);
-  }, []);
-  return hasSettled;
-}
 
 export function CollectStep() {
   const { t } = useLingui();
@@ -52,16 +43,18 @@ export function CollectStep() {
   const advice = useFailureAdvice();
   const samples = usePaymentSamples();
   const accounts = useApi(api.listPaymentAccounts, {}).data?.items;
-  const [sheet, setSheet] = useState<'scan' | 'cash' | 'outside' | null>(null);
+  const [sheet, setSheet] = useState<'scan' | 'cash' | 'outside' | 'split' | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
   const [instalments, setInstalments] = useState<Instalments | undefined>(undefined);
+  const [part, setPart] = useState<{ amount: Fen; outOf: Fen } | null>(null);
   const { storeId } = useWorkplace();
   const [hasCamera, setHasCamera] = useState(true);
   const { busy, run } = useAction(refuse);
   const gunField = useScannerGun(takeCode);
 
-  const takesCash = useHasSettled() && !busy;
-  const due = ticketDue(ticket);
+  const owed = ticketDue(ticket);
+  // A part is agreed out of what was owed then, so it lapses once that changes.
+  const due = part?.outOf === owed ? part.amount : owed;
   const { order } = ticket;
   const lastFailure = order?.payments.at(-1)?.failure;
 
@@ -89,46 +82,26 @@ export function CollectStep() {
       return refuse(t`UnionPay codes are not accepted. Ask for WeChat Pay or Alipay.`);
     const obstacle = obstacleTo(wallet);
     if (obstacle) refuse(obstacle);
-    else pay(() => counter.chargeWallet({ method: wallet, authCode: code, instalments }));
+    else pay(() => counter.charge({ method: wallet, amount: due, authCode: code, instalments }));
   }
   function chooseWallet(wallet: Provider) {
     const obstacle = obstacleTo(wallet);
     setRefusal(obstacle);
     if (!obstacle) setSheet('scan');
   }
+  function chargeCard() {
+    const obstacle = obstacleTo('card');
+    if (obstacle) refuse(obstacle);
+    else pay(() => counter.charge({ method: 'card', amount: due }));
+  }
   const takeCash = (tendered: Fen) =>
     pay(() => counter.takeInHand({ method: 'cash', amount: Math.min(tendered, due), tendered }));
 
   const cashKeys = (
-    <>
-      <Text variant="secondary" muted>{t`Cash received`}</Text>
-      <Row wrap>
-        {likelyTenders(due).map((tendered, index) => (
-          <Button
-            key={tendered}
-            grow
-            size="large"
-            variant={index === 0 ? 'primary' : 'secondary'}
-            icon={index === 0 ? 'banknote' : undefined}
-            shortcut={index === 0 ? 'F8' : undefined}
-            label={formatMoney(tendered)}
-            disabled={!takesCash}
-            style={{ minWidth: '45%' }}
-            onPress={() => takeCash(tendered)}
-          />
-        ))}
-        <Button
-          grow
-          size="large"
-          label={t`Other amount`}
-          shortcut="F4"
-          disabled={!takesCash}
-          style={{ minWidth: '45%' }}
-          onPress={() => setSheet('cash')}
-        />
-      </Row>
-    </>
+    <CashKeys due={due} disabled={busy} onTake={takeCash} onOtherAmount={() => setSheet('cash')} />
   );
+  const hasTerminal = accounts && accountFor(accounts, 'card', storeId);
+  const partOnly = formatMoney(due);
   const showsCamera = isPhone && hasCamera && online && !sheet && Boolean(accounts?.length);
 
   return (
@@ -140,6 +113,13 @@ export function CollectStep() {
           {refusal && <Banner tone="danger" message={refusal} />}
           {!refusal && lastFailure && (
             <Banner tone="danger" title={t`Not paid`} message={advice[lastFailure]} />
+          )}
+          {due < owed && (
+            <Banner
+              tone="warning"
+              message={t`This payment takes ${partOnly} only.`}
+              action={{ label: t`Take it all`, onPress: () => setPart(null) }}
+            />
           )}
           <Text variant="secondary" muted>
             {online ? t`Scan the customer's payment code` : t`Offline: cash only`}
@@ -163,12 +143,29 @@ export function CollectStep() {
               />
             ))}
           </Row>
-          <Button
-            icon="credit-card"
-            label={t`Paid outside the system`}
-            disabled={due === 0}
-            onPress={() => setSheet('outside')}
-          />
+          <Row wrap>
+            {hasTerminal && (
+              <Button
+                grow
+                icon="credit-card"
+                label={names.card}
+                dimmed={!online}
+                onPress={chargeCard}
+              />
+            )}
+            <Button
+              grow
+              label={t`Paid outside the system`}
+              disabled={due === 0}
+              onPress={() => setSheet('outside')}
+            />
+            <Button
+              grow
+              label={t`Split the payment`}
+              disabled={!online || owed < 2}
+              onPress={() => setSheet('split')}
+            />
+          </Row>
           {due >= MIN_FOR_INSTALMENTS && !obstacleTo('alipay') && (
             <InstalmentChoice value={instalments} onChange={setInstalments} />
           )}
@@ -198,6 +195,13 @@ export function CollectStep() {
         <OutsideSheet
           due={due}
           onTake={(money) => pay(() => counter.takeInHand({ ...money, method: 'outside' }))}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'split' && (
+        <SplitSheet
+          due={owed}
+          onChoose={(amount) => setPart({ amount, outOf: owed })}
           onClose={() => setSheet(null)}
         />
       )}

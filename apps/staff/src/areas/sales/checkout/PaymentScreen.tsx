@@ -27,7 +27,14 @@ import { useCounter } from '../useCounter';
 import { CollectStep } from './CollectStep';
 import { PaidStep } from './PaidStep';
 import { useLiveOrder } from './useLiveOrder';
-import { ApprovalStep, PendingStep, ReturnedStep, UnknownStep, VoidedStep } from './WaitingSteps';
+import {
+  ApprovalStep,
+  PendingStep,
+  ReturnedStep,
+  SendingStep,
+  UnknownStep,
+  VoidedStep,
+} from './WaitingSteps';
 
 export function PaymentScreen({ onGoodsScanned }: { onGoodsScanned: (code: string) => void }) {
   const { t } = useLingui();
@@ -74,6 +81,7 @@ const STEPS = {
   voided: VoidedStep,
   pending: PendingStep,
   unknown: UnknownStep,
+  sending: SendingStep,
 };
 
 function Step({ name }: { name: keyof typeof STEPS }) {
@@ -88,7 +96,9 @@ function Display({ step }: { step: CheckoutStep }) {
   const due = ticketDue(ticket);
   const taken = formatMoney(total - due);
   const inCart = formatMoney(priceCart(ticket.cart).total);
-  const isRepriced = step.name === 'collect' && total !== priceCart(ticket.cart).total;
+  // An order that holds money keeps its prices, whatever the list says now.
+  const isRepriced =
+    step.name === 'collect' && due === total && total !== priceCart(ticket.cart).total;
 
   function figure() {
     if (step.name !== 'paid')

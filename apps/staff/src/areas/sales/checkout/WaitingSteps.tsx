@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, pendingPayment } from '@phone-retail/core';
+import { api, formatMoney, pendingPayment } from '@phone-retail/core';
 import { ApproveByPin } from '@/areas/approvals';
 import { command, useApi, useOnline } from '@/data';
 import { Button, confirm, EmptyState, Pane, toast, useAction } from '@/ui';
@@ -112,6 +112,10 @@ export function PendingStep() {
       await command(api.cancelPayment, { paymentId: attempt.id }, { deadlineMs: 30_000 });
   }
 
+  const waitingFor =
+    attempt?.method === 'card'
+      ? t`Take the card on the terminal`
+      : t`Waiting for the customer's password`;
   const keys = (
     <>
       {!attempt?.cancelling && (
@@ -125,9 +129,7 @@ export function PendingStep() {
       <EmptyState
         icon="clock"
         tone="warning"
-        title={
-          attempt?.cancelling ? t`Cancelling the payment` : t`Waiting for the customer's password`
-        }
+        title={attempt?.cancelling ? t`Cancelling the payment` : waitingFor}
         message={
           online
             ? t`Do not hand over the goods or charge again. The result shows here by itself.`
@@ -147,6 +149,21 @@ export function UnknownStep() {
         tone="warning"
         title={t`The payment may have gone through`}
         message={t`The result shows when the connection is back. Do not take cash for this order.`}
+      />
+    </Pane>
+  );
+}
+
+export function SendingStep() {
+  const { t } = useLingui();
+  const amount = formatMoney(useTicket().ticket.started?.amount ?? 0);
+  return (
+    <Pane footer={<ServeNext />}>
+      <EmptyState
+        icon="cloud-upload"
+        tone="warning"
+        title={t`${amount} is saved on this device`}
+        message={t`Keep the money, and do not take it again. The order goes on when the connection is back.`}
       />
     </Pane>
   );

@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { actionFor, api, codesOf, isImei, type Flag } from '@phone-retail/core';
+import { actionFor, api, type Flag } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScanField } from '@/areas/scanning';
-import { command, describeProblem, useApi, useDateTime, useNames } from '@/data';
+import { command, describeProblem, useDateTime, useNames } from '@/data';
 import { Banner, Button, KeyValue, ListRow, Money, Pane, Section, toast, useAction } from '@/ui';
+import { UnitChoice } from '../orders/UnitChoice';
 import { FLAG_WORDING } from './flag-wording';
 
 export function FlagDetail({ flag, onSettled }: { flag: Flag; onSettled: () => void }) {
@@ -54,6 +54,9 @@ export function FlagDetail({ flag, onSettled }: { flag: Flag; onSettled: () => v
           subtitle={`${storeName(flag.storeId)} · ${nameOf(flag.staffId)}`}
           onPress={() => router.push(`/orders/${flag.orderId}`)}
         />
+        {flag.amount !== null && (
+          <KeyValue label={t`Amount`} value={<Money bold fen={flag.amount} />} />
+        )}
         {line && <KeyValue label={line.name} value={line.imei ?? `× ${line.qty}`} />}
         {line && flag.currentPrice !== null && (
           <KeyValue label={t`Price on the receipt`} value={<Money fen={line.listPrice} />} />
@@ -71,44 +74,5 @@ export function FlagDetail({ flag, onSettled }: { flag: Flag; onSettled: () => v
         />
       )}
     </Pane>
-  );
-}
-
-interface UnitChoiceProps {
-  productId: string;
-  storeId: string;
-  imei: string;
-  onChange: (imei: string) => void;
-}
-
-function UnitChoice({ productId, storeId, imei, onChange }: UnitChoiceProps) {
-  const { t } = useLingui();
-  const units = useApi(api.listUnits, { productId, storeId }).data?.items ?? [];
-  const codes = units.flatMap((unit) => codesOf(unit).slice(0, 1));
-  return (
-    <>
-      <ScanField
-        label={t`IMEI really sold`}
-        hideLabel={false}
-        placeholder=""
-        value={imei}
-        onChangeText={onChange}
-        onScan={onChange}
-        prefer={isImei}
-      />
-      {codes.length > 0 && (
-        <Section title={t`On the books: which is missing from the shelf?`}>
-          {codes.map((code) => (
-            <ListRow
-              key={code}
-              title={code}
-              chevron={false}
-              selected={code === imei}
-              onPress={() => onChange(code)}
-            />
-          ))}
-        </Section>
-      )}
-    </>
   );
 }

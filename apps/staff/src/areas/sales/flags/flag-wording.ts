@@ -51,6 +51,11 @@ export const FLAG_WORDING: Record<FlagKind, FlagWording> = {
     advice: msg`The sale counts on the day it arrived. Correct the clock of that till.`,
     action: CHECKED,
   },
+  surplus_payment: {
+    title: msg`Money taken for a closed order`,
+    advice: msg`This part payment arrived after its order had been paid, voided or changed. The customer is owed it.`,
+    action: msg`It has been given back`,
+  },
   order_conflict: {
     title: msg`Order was closed elsewhere`,
     advice: msg`This cash was booked as a sale of its own. Check that the customer has not paid twice.`,

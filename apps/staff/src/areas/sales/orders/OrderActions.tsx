@@ -34,7 +34,7 @@ export function OrderActions({ order }: { order: Order }) {
     return (
       <Row>
         {maySell && order.status === 'paid' && (
-          <Button icon="undo-2" label={t`Take goods back`} onPress={openReturn} />
+          <Button icon="undo-2" label={t`Return or exchange`} onPress={openReturn} />
         )}
         <Button
           grow

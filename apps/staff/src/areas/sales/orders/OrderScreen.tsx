@@ -7,6 +7,7 @@ import { RefundBadge } from '@/areas/returns';
 import { useApi, useDateTime, useNames } from '@/data';
 import { Badge, KeyValue, ListRow, Loaded, Money, Screen, Section } from '@/ui';
 import { Bill } from './Bill';
+import { Corrections } from './Corrections';
 import { OrderActions } from './OrderActions';
 import { OrderBadge } from './order-row';
 
@@ -33,6 +34,7 @@ export function OrderScreen() {
             <Refunds orderId={order.id} />
             {order.paidAt && <OrderInvoices order={order} />}
             <Particulars order={order} />
+            {order.paidAt && <Corrections orderId={order.id} />}
           </>
         )}
       </Loaded>
@@ -77,10 +79,10 @@ function Refunds({ orderId }: { orderId: string }) {
   if (refunds.length === 0) return null;
   return (
     <Section title={t`Refunds`}>
-      {refunds.map(({ id, reason, createdAt, amount, status }) => (
+      {refunds.map(({ id, reason, createdAt, amount, status, replacement }) => (
         <ListRow
           key={id}
-          title={reason || t`Refund`}
+          title={replacement ? t`Exchange` : reason || t`Refund`}
           subtitle={dateTime(createdAt)}
           trailing={
             <>

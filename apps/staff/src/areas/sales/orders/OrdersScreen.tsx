@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, type Order } from '@phone-retail/core';
+import { api, orderIdIn, type Order } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScanField } from '@/areas/scanning';
@@ -14,7 +14,7 @@ export function OrdersScreen() {
   const { storeId } = useWorkplace();
   const [typed, setTyped] = useState('');
   const [status, setStatus] = useState<Filter>(undefined);
-  const q = typed.trim().slice(0, 64) || undefined;
+  const q = orderIdIn(typed) ?? (typed.trim().slice(0, 64) || undefined);
   const pages = useApiPages(api.listOrders, q ? { q } : { storeId, status });
   const unsent = useUnsent().length;
   const rowOf = useOrderRow();
@@ -43,7 +43,7 @@ export function OrdersScreen() {
   const header = (
     <>
       <ScanField
-        label={t`Order number or IMEI`}
+        label={t`Order number, IMEI or receipt code`}
         value={typed}
         onChangeText={setTyped}
         onScan={setTyped}

@@ -1,0 +1,1 @@
+export { OrderCorrection as default } from '@/areas/sales';

@@ -1,0 +1,1 @@
+export { EarlierSale as default } from '@/areas/returns';
