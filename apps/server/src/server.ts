@@ -20,7 +20,14 @@ import {
   type HttpOptions,
   type Services,
 } from './platform';
-import { ALIPAY_GATEWAY_URL, TERMINAL_URL, WECHAT_URL, type WechatEndpoint } from './providers';
+import {
+  ALIPAY_GATEWAY_URL,
+  NUONUO_ENDPOINT,
+  TERMINAL_URL,
+  WECHAT_URL,
+  type NuonuoEndpoint,
+  type WechatEndpoint,
+} from './providers';
 
 export interface ServiceOptions {
   databaseUrl: string;
@@ -33,6 +40,7 @@ export interface ServiceOptions {
   alipayGateway?: string | undefined;
   wechat?: WechatEndpoint | undefined;
   terminalUrl?: string | undefined;
+  nuonuo?: NuonuoEndpoint | undefined;
   clock?: Clock | undefined;
   demo?: DemoGuide | undefined;
 }
@@ -68,6 +76,7 @@ export async function openServices(options: ServiceOptions): Promise<Services> {
       alipayGateway: options.alipayGateway ?? ALIPAY_GATEWAY_URL,
       wechat: options.wechat ?? { url: WECHAT_URL },
       terminalUrl: options.terminalUrl ?? TERMINAL_URL,
+      nuonuo: options.nuonuo ?? NUONUO_ENDPOINT,
       demo: options.demo ?? null,
     },
   };

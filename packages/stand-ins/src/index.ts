@@ -2,3 +2,4 @@ export * from './alipay';
 export * from './printer';
 export * from './wechat';
 export * from './terminal';
+export * from './nuonuo';

@@ -7,3 +7,4 @@ export { createWechatGateway, WECHAT_URL } from './wechat/gateway';
 export { keyPairFault } from './rsa-keys';
 export type { TerminalAccount } from './terminal/client';
 export { createTerminalGateway, TERMINAL_URL } from './terminal/gateway';
+export * from './nuonuo';

@@ -1,5 +1,6 @@
 import {
   startAlipayStandIn,
+  startNuonuoStandIn,
   startTerminalStandIn,
   startWechatStandIn,
 } from '@phone-retail/stand-ins';
@@ -27,10 +28,11 @@ export async function createScratchDatabase(): Promise<string> {
 
 /** The real server on a database of its own, with open sign-up, a movable clock and stand-ins. */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
-  const [alipay, wechat, terminal] = await Promise.all([
+  const [alipay, wechat, terminal, nuonuo] = await Promise.all([
     startAlipayStandIn(),
     startWechatStandIn(),
     startTerminalStandIn(),
+    startNuonuoStandIn(),
   ]);
   const clock = new MovableClock();
   const options: ServerOptions = {
@@ -43,6 +45,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     alipayGateway: alipay.gatewayUrl,
     wechat: wechat.endpoint,
     terminalUrl: terminal.url,
+    nuonuo: nuonuo.endpoint,
     clock,
     ...overrides,
   };
@@ -55,6 +58,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     alipay,
     wechat,
     terminal,
+    nuonuo,
     options,
     get services() {
       return running.services;
@@ -79,7 +83,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     },
     async stop() {
       await running.stop();
-      await Promise.all([alipay.stop(), wechat.stop(), terminal.stop()]);
+      await Promise.all([alipay.stop(), wechat.stop(), terminal.stop(), nuonuo.stop()]);
     },
   };
 }

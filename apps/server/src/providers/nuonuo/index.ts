@@ -1,0 +1,1 @@
+export { fetchNuonuoToken, NUONUO_ENDPOINT, type NuonuoEndpoint, type NuonuoKeys } from './client';
