@@ -84,7 +84,7 @@ function RefundDetail({ refund }: { refund: Refund }) {
       ))}
       <RefundSummary request={refund} />
       <Section>
-        <KeyValue label={t`Status`} value={<RefundBadge status={refund.status} />} />
+        <KeyValue label={t`Status`} value={<RefundBadge refund={refund} />} />
         <KeyValue label={t`Asked by`} value={nameOf(refund.requestedBy)} />
         <KeyValue label={t`Time`} value={dateTime(refund.createdAt)} />
         {orderId ? (

@@ -26,7 +26,7 @@ export function RefundsScreen() {
     { title: t`Order number`, width: 150, cell: (refund) => refund.orderNumber },
     { title: t`Goods`, cell: goodsOf },
     { title: t`Asked by`, width: 110, cell: (refund) => nameOf(refund.requestedBy) },
-    { title: t`Status`, width: 120, cell: (refund) => <RefundBadge status={refund.status} /> },
+    { title: t`Status`, width: 120, cell: (refund) => <RefundBadge refund={refund} /> },
     {
       title: t`Refund`,
       width: 130,
@@ -68,7 +68,7 @@ export function RefundsScreen() {
           trailing: (
             <>
               <Money bold fen={refund.amount} />
-              <RefundBadge status={refund.status} />
+              <RefundBadge refund={refund} />
             </>
           ),
         })}

@@ -31,6 +31,8 @@ import { ServeNext } from './WaitingSteps';
 
 const WALLETS = ['wechat', 'alipay'] as const;
 
+const HALF_ROW = { minWidth: '45%' } as const;
+
 const isPaymentCode = (code: string) => walletOf(code) !== null;
 
 export function CollectStep() {
@@ -149,6 +151,7 @@ export function CollectStep() {
                 grow
                 icon="credit-card"
                 label={names.card}
+                style={HALF_ROW}
                 dimmed={!online}
                 onPress={chargeCard}
               />
@@ -156,12 +159,14 @@ export function CollectStep() {
             <Button
               grow
               label={t`Paid outside the system`}
+              style={HALF_ROW}
               disabled={due === 0}
               onPress={() => setSheet('outside')}
             />
             <Button
               grow
               label={t`Split the payment`}
+              style={HALF_ROW}
               disabled={!online || owed < 2}
               onPress={() => setSheet('split')}
             />

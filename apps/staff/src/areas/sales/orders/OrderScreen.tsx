@@ -79,18 +79,18 @@ function Refunds({ orderId }: { orderId: string }) {
   if (refunds.length === 0) return null;
   return (
     <Section title={t`Refunds`}>
-      {refunds.map(({ id, reason, createdAt, amount, status, replacement }) => (
+      {refunds.map((refund) => (
         <ListRow
-          key={id}
-          title={replacement ? t`Exchange` : reason || t`Refund`}
-          subtitle={dateTime(createdAt)}
+          key={refund.id}
+          title={refund.reason || t`Refund`}
+          subtitle={dateTime(refund.createdAt)}
           trailing={
             <>
-              <Money bold fen={-amount} />
-              <RefundBadge status={status} />
+              <Money bold fen={-refund.amount} />
+              <RefundBadge refund={refund} />
             </>
           }
-          onPress={() => router.push(`/refunds/${id}`)}
+          onPress={() => router.push(`/refunds/${refund.id}`)}
         />
       ))}
     </Section>
