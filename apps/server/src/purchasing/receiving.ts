@@ -1,133 +1,143 @@
 import {
   codesOf,
-  hasLeft,
-  MAX_FEN,
+  objectionToArrival,
   Problem,
-  sum,
-  unitCodeFault,
   type Api,
+  type Fen,
   type ParsedInputOf,
   type UnitCodes,
 } from '@phone-retail/core';
 import { holdProducts, type ProductRow } from '../catalog';
 import { found, newId, type Command, type Work } from '../platform';
-import { bringIn, lockUnitsByCode, updateUnits, type Movement, type UnitRow } from '../stock';
+import { bringIn, lockUnitsByCode, updateUnits, type UnitRow } from '../stock';
+import { closeReceipt, openReceipt, totalsOf, type ReceiptHeading } from './receipts';
+import type { LineRow, ReceiptRow } from './tables';
+import { checkCodes, fileCodes } from './unit-codes';
 
-type ReceiptRequest = ParsedInputOf<Api['receiveStock']>;
-type ReceiptLine = Required<ReceiptRequest['lines'][number]>;
+interface ArrivingUnit extends UnitCodes {
+  /** In place of its line's. */
+  cost?: Fen | undefined;
+  /** When opening stock first came in, from which its age counts. */
+  receivedAt?: string | undefined;
+}
 
-function checkLine({ qty, units }: ReceiptLine, product: ProductRow): void {
+interface ArrivingLine {
+  productId: string;
+  qty: number;
+  /** Left out, it is the product's usual cost. */
+  unitCost?: Fen | undefined;
+  units?: ArrivingUnit[] | undefined;
+}
+
+export interface ArrivingReceipt extends ReceiptHeading {
+  /** Opening stock may name its supplier, but owes them nothing. */
+  kind: 'purchase' | 'opening';
+  /** Any number of them, with normalized codes. */
+  lines: readonly ArrivingLine[];
+}
+
+/** One unit, or a quantity of other goods. */
+type Arrival = Pick<LineRow, 'productId' | 'qty' | 'unitCost'> & { unit?: ArrivingUnit };
+
+// Bounds what waits in memory for the database.
+const BATCH = 2000;
+
+function completeLine(line: ArrivingLine, product: ProductRow) {
+  const { productId, qty, unitCost = product.cost, units = [] } = line;
   const subject = product.name;
   if (product.service) throw new Problem('not_stocked', { subject });
   const unitsNeeded = product.serialTracked ? qty : 0;
   if (units.length !== unitsNeeded || units.some((unit) => codesOf(unit).length === 0)) {
     throw new Problem('unit_count_mismatch', { subject });
   }
+  return { productId, qty, unitCost, units };
 }
 
-function checkCodes(units: readonly UnitCodes[]): void {
-  const seen = new Set<string>();
-  for (const unit of units) {
-    for (const code of codesOf(unit)) {
-      // A maker's serial number may be any run of digits, so only IMEIs are held to their shape.
-      const fault = code === unit.sn ? serialFault(code) : unitCodeFault(code);
-      if (fault) throw new Problem(fault, { subject: code });
-      if (seen.has(code)) throw new Problem('unit_repeated', { subject: code });
-      seen.add(code);
-    }
-  }
+function arrivalsOf({
+  productId,
+  qty,
+  unitCost,
+  units,
+}: ReturnType<typeof completeLine>): Arrival[] {
+  if (units.length === 0) return [{ productId, qty, unitCost }];
+  return units.map((unit) => ({ productId, qty: 1, unitCost: unit.cost ?? unitCost, unit }));
 }
 
-const serialFault = (code: string) =>
-  unitCodeFault(code) === 'serial_shape' ? 'serial_shape' : null;
-
-/** The unit that is coming back after a sale, or undefined if all its codes are new. */
+/** The unit that is coming back after it left, or undefined if all its codes are new. */
 function returningUnit(codes: UnitCodes, productId: string, onFile: Map<string, UnitRow>) {
   const subject = codesOf(codes).find((code) => onFile.has(code));
   const unit = onFile.get(subject ?? '');
   if (!unit) return undefined;
-  if (!hasLeft(unit)) throw new Problem('unit_already_in_stock', { subject });
-  if (unit.productId !== productId) throw new Problem('unit_wrong_product', { subject });
+  const objection = objectionToArrival(unit, productId);
+  if (objection) throw new Problem(objection, { subject });
   if (codesOf(codes).some((code) => onFile.get(code) !== unit)) {
     throw new Problem('unit_codes_conflict', { subject });
   }
   return unit;
 }
 
-async function receiveUnits(work: Work, storeId: string, lines: readonly ReceiptLine[]) {
-  const allUnits = lines.flatMap((line) => line.units);
-  checkCodes(allUnits);
-  const onFile = await lockUnitsByCode(work, allUnits.flatMap(codesOf));
-
-  const added: UnitRow[] = [];
-  const movements: Movement[] = [];
-  for (const { productId, unitCost: cost, units } of lines) {
-    for (const codes of units) {
-      const arrival = { storeId, cost, status: 'in_stock' } as const;
-      let unit = returningUnit(codes, productId, onFile);
-      if (unit) {
-        updateUnits(work, [{ id: unit.id, storeId }], arrival);
-        // So that its other code, later on this receipt, is refused.
-        unit.status = 'in_stock';
-      } else {
-        const { imei = null, imei2 = null, sn = null } = codes;
-        unit = {
-          ...arrival,
-          id: newId(),
-          productId,
-          imei,
-          imei2,
-          sn,
-          reservedBy: null,
-          receivedAt: work.now,
-        };
-        added.push(unit);
-        work.changed('units', unit.id, storeId);
-      }
-      movements.push({ productId, storeId, unitId: unit.id, qty: 1, value: cost });
-    }
-  }
-  work.db.insert('units', added);
-  work.db.insert(
-    'unitCodes',
-    added.flatMap((unit) => codesOf(unit).map((code) => ({ code, unitId: unit.id }))),
+async function bookLines(
+  work: Work,
+  { id: receiptId, storeId }: ReceiptRow,
+  arrivals: readonly Arrival[],
+) {
+  const onFile = await lockUnitsByCode(
+    work,
+    arrivals.flatMap(({ unit }) => (unit ? codesOf(unit) : [])),
   );
-  return movements;
+  const added: UnitRow[] = [];
+  const lines = arrivals.map(({ unit: codes, productId, qty, unitCost }): LineRow => {
+    const line = { id: newId(), receiptId, productId, qty, unitCost, faulty: false };
+    if (!codes) return { ...line, unitId: null, unitBefore: null };
+
+    const arrival = { storeId, cost: unitCost, status: 'in_stock' } as const;
+    const known = returningUnit(codes, productId, onFile);
+    if (known) {
+      const unitBefore = { status: known.status, storeId: known.storeId, cost: known.cost };
+      updateUnits(work, [{ id: known.id, storeId }], arrival);
+      // So that its other code, later on this receipt, is refused.
+      known.status = 'in_stock';
+      return { ...line, unitId: known.id, unitBefore };
+    }
+    const { imei = null, imei2 = null, sn = null, receivedAt = work.now } = codes;
+    const id = newId();
+    added.push({ ...arrival, id, productId, imei, imei2, sn, reservedBy: null, receivedAt });
+    work.changed('units', id, storeId);
+    return { ...line, unitId: id, unitBefore: null };
+  });
+  work.db.insert('units', added);
+  fileCodes(work, added);
+  work.db.insert('stockReceiptLines', lines);
+  return lines;
 }
 
-export async function receiveStock(command: Command, input: ReceiptRequest) {
-  const { storeId } = input;
-  const products = await holdProducts(command, input.lines);
-  const lines = input.lines.map((asked) => {
-    const product = found(products.get(asked.productId));
-    const line = { ...asked, unitCost: asked.unitCost ?? product.cost, units: asked.units ?? [] };
-    checkLine(line, product);
-    return line;
-  });
-  if (sum(lines.map((line) => line.qty * line.unitCost)) > MAX_FEN) {
-    throw new Problem('amount_too_large');
+/** Brings goods of any number into a store. It locks their levels last, and no others. */
+export async function bookReceipt(work: Work, asked: ArrivingReceipt) {
+  const products = await holdProducts(work, asked.lines);
+  const lines = asked.lines.map((line) => completeLine(line, found(products.get(line.productId))));
+  checkCodes(lines.flatMap(({ units }) => units));
+  const arrivals = lines.flatMap(arrivalsOf);
+  const receipt = await openReceipt(work, asked, totalsOf(arrivals));
+
+  const booked: LineRow[] = [];
+  for (let start = 0; start < arrivals.length; start += BATCH) {
+    booked.push(...(await bookLines(work, receipt, arrivals.slice(start, start + BATCH))));
   }
-
-  const receipt = {
-    id: input.id ?? newId(),
-    storeId,
-    receivedBy: command.actor.userId,
-    note: input.note ?? '',
-    createdAt: command.now,
-  };
-  command.db.insert('stockReceipts', [receipt]);
-
-  const unitMovements = await receiveUnits(command, storeId, lines);
-  const bulkMovements = lines
-    .filter((line) => line.units.length === 0)
-    .map(({ productId, qty, unitCost }) => ({
+  const { storeId } = receipt;
+  await bringIn(
+    work,
+    { reason: 'receipt', refId: receipt.id, happenedAt: work.now },
+    booked.map(({ productId, unitId, qty, unitCost }) => ({
       productId,
       storeId,
-      unitId: null,
+      unitId,
       qty,
       value: qty * unitCost,
-    }));
-  const cause = { reason: 'receipt', refId: receipt.id, happenedAt: command.now } as const;
-  await bringIn(command, cause, [...unitMovements, ...bulkMovements]);
+    })),
+  );
+  closeReceipt(work, receipt);
   return { ...receipt, lines };
 }
+
+export const receiveStock = (command: Command, input: ParsedInputOf<Api['receiveStock']>) =>
+  bookReceipt(command, { ...input, kind: 'purchase', receivedBy: command.actor.userId });

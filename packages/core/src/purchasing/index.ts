@@ -1,3 +1,6 @@
 export * from './api';
 export * from './problems';
 export * from './receipt-draft';
+export * from './receipts';
+export * from './recosting';
+export * from './suppliers';

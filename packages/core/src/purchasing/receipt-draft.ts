@@ -1,6 +1,6 @@
 import type { Fen } from '../money';
 import { isImei, unitCodeFault, type UnitCodeFault } from '../scan/codes';
-import { codesOf, type UnitCodes } from '../stock/api';
+import { codesOf, hasLeft, type Unit, type UnitCodes } from '../stock/api';
 
 /** A line of a receipt that is still being scanned. */
 export interface DraftLine {
@@ -40,4 +40,10 @@ export function scanUnit(
       ? [...line.units.slice(0, -1), { ...last, imei2: code }]
       : [...line.units, { imei: code }],
   );
+}
+
+/** Why a unit that is on file cannot come in as this product. One that has left may come back. */
+export function objectionToArrival(unit: Pick<Unit, 'status' | 'productId'>, productId: string) {
+  if (!hasLeft(unit)) return 'unit_already_in_stock';
+  return unit.productId === productId ? null : 'unit_wrong_product';
 }

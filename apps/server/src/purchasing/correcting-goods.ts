@@ -1,0 +1,127 @@
+import {
+  codesOf,
+  hasLeft,
+  Problem,
+  shareStillInStock,
+  type Fen,
+  type UnitCodes,
+} from '@phone-retail/core';
+import { sql } from 'kysely';
+import type { Work } from '../platform';
+import {
+  bringIn,
+  lockShelf,
+  lockUnitsByCode,
+  moveStock,
+  updateUnits,
+  type UnitRow,
+} from '../stock';
+import { latestDeliveries, lockUnitsOf, requireAtHand, subjectOf, undoArrivals } from './goods';
+import type { LineRow, ReceiptRow } from './tables';
+import { checkCodes, fileCodes, freeCodes } from './unit-codes';
+
+/** What a line should have said. */
+export type Truth = Pick<LineRow, 'productId' | 'qty' | 'unitCost'>;
+
+const causeOf = (work: Work, { id }: ReceiptRow) =>
+  ({ reason: 'receipt_correction', refId: id, happenedAt: work.now }) as const;
+
+export async function strikeOut(work: Work, receipt: ReceiptRow, lines: readonly LineRow[]) {
+  moveStock(work, causeOf(work, receipt), await undoArrivals(work, receipt, lines));
+}
+
+async function recode(work: Work, unit: UnitRow, codes: UnitCodes): Promise<void> {
+  checkCodes([codes]);
+  const onFile = await lockUnitsByCode(work, codesOf(codes));
+  const subject = codesOf(codes).find((code) => (onFile.get(code) ?? unit).id !== unit.id);
+  if (subject) throw new Problem('unit_codes_conflict', { subject });
+
+  const { imei = null, imei2 = null, sn = null } = codes;
+  freeCodes(work, [unit]);
+  fileCodes(work, [{ ...codes, id: unit.id }]);
+  updateUnits(work, [unit], { imei, imei2, sn });
+}
+
+/**
+ * Takes each unit out of the books as it was and puts it in as it should be, in whichever store it
+ * now is. For one that has left, only the cost can change, and then only what is owed for it.
+ */
+export async function correctUnits(
+  work: Work,
+  receipt: ReceiptRow,
+  lines: readonly LineRow[],
+  { productId, unitCost, codes }: Truth & { codes: UnitCodes | undefined },
+): Promise<void> {
+  const locked = await lockUnitsOf(work, lines);
+  const deliveries = await latestDeliveries(
+    work,
+    locked.map(({ unit }) => unit),
+  );
+  const held: UnitRow[] = [];
+  for (const { unit, line } of locked) {
+    const isHeld = !hasLeft(unit) && deliveries.get(unit.id)?.receiptId === receipt.id;
+    if (codes || productId !== line.productId) {
+      if (!isHeld) throw new Problem('goods_have_moved', subjectOf(unit));
+      if (line.unitBefore) throw new Problem('unit_has_history', subjectOf(unit));
+    }
+    if (!isHeld) continue;
+    requireAtHand(unit);
+    if (codes) await recode(work, unit, codes);
+    held.push(unit);
+  }
+
+  updateUnits(work, held, { productId, cost: unitCost });
+  moveStock(
+    work,
+    causeOf(work, receipt),
+    held.flatMap((unit) => {
+      const place = { storeId: unit.storeId, unitId: unit.id, faulty: unit.status === 'faulty' };
+      return [
+        { ...place, productId: unit.productId, qty: -1, value: -unit.cost },
+        { ...place, productId, qty: 1, value: unitCost },
+      ];
+    }),
+  );
+}
+
+/** A level's movements after this receipt first reached it, oldest first. */
+function movementsSince({ db }: Work, receipt: ReceiptRow, productId: string) {
+  const ofLevel = db
+    .from('stockMovements')
+    .where('productId', '=', productId)
+    .where('storeId', '=', receipt.storeId)
+    .where('faulty', '=', false);
+  const first = ofLevel.select('id').where('refId', '=', receipt.id).orderBy('id').limit(1);
+  return ofLevel
+    .select(['qty', sql<boolean>`reason = 'receipt_correction'`.as('isCorrection')])
+    .where('id', '>=', first)
+    .orderBy('id')
+    .execute();
+}
+
+/** Changes a level's value by the part of the mistake that is still in it. */
+async function recost(work: Work, receipt: ReceiptRow, line: LineRow, unitCost: Fen) {
+  const { storeId } = receipt;
+  const { productId, qty } = line;
+  const level = (await lockShelf(work, storeId, [line])).levelOf(productId);
+  const share = shareStillInStock(qty, await movementsSince(work, receipt, productId), level.qty);
+  const value = Math.round((unitCost - line.unitCost) * qty * share);
+  if (value === 0) return;
+  moveStock(work, causeOf(work, receipt), [
+    { productId, storeId, unitId: null, qty: 0, value: Math.max(value, -level.value) },
+  ]);
+}
+
+/** Corrects a line of goods that have no units. */
+export async function correctPieces(work: Work, receipt: ReceiptRow, line: LineRow, truth: Truth) {
+  const { productId, unitCost } = truth;
+  const kept = productId === line.productId ? Math.min(line.qty, truth.qty) : 0;
+  if (kept < line.qty) await strikeOut(work, receipt, [{ ...line, qty: line.qty - kept }]);
+  if (kept > 0) await recost(work, receipt, { ...line, qty: kept }, unitCost);
+
+  const qty = truth.qty - kept;
+  if (qty === 0) return;
+  await bringIn(work, causeOf(work, receipt), [
+    { productId, storeId: receipt.storeId, unitId: null, qty, value: qty * unitCost },
+  ]);
+}

@@ -1,0 +1,36 @@
+import { codesOf, normalizeCode, Problem, unitCodeFault, type UnitCodes } from '@phone-retail/core';
+import { anyOf, type Work } from '../platform';
+
+const serialFault = (code: string) =>
+  unitCodeFault(code) === 'serial_shape' ? 'serial_shape' : null;
+
+export function checkCodes(units: readonly UnitCodes[]): void {
+  const seen = new Set<string>();
+  for (const unit of units) {
+    for (const code of codesOf(unit)) {
+      // A maker's serial number may be any run of digits, so only IMEIs are held to their shape.
+      const fault = code === unit.sn ? serialFault(code) : unitCodeFault(code);
+      if (fault) throw new Problem(fault, { subject: code });
+      if (seen.has(code)) throw new Problem('unit_repeated', { subject: code });
+      seen.add(code);
+    }
+  }
+}
+
+export function fileCodes({ db }: Work, units: readonly (UnitCodes & { id: string })[]): void {
+  db.insert(
+    'unitCodes',
+    units.flatMap((unit) => codesOf(unit).map((code) => ({ code, unitId: unit.id }))),
+  );
+}
+
+/** After this the codes name nothing, and may be received afresh. */
+export function freeCodes({ db }: Work, units: readonly UnitCodes[]): void {
+  db.send(db.remove('unitCodes').where('code', '=', anyOf(units.flatMap(codesOf))));
+}
+
+export async function findUnitsOnFile({ db }: Work, input: { codes: string }) {
+  const codes = normalizeCode(input.codes).split(',');
+  const ids = db.from('unitCodes').select('unitId').where('code', '=', anyOf(codes));
+  return { units: await db.from('units').selectAll().where('id', 'in', ids).execute() };
+}
