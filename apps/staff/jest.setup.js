@@ -44,5 +44,11 @@ jest.mock('expo-camera', () => ({
 }));
 jest.mock('./src/device/feedback/output', () => ({ playSound: jest.fn(), vibrate: jest.fn() }));
 
+// A test chooses a file with pickFile.mockResolvedValueOnce({ name, bytes }).
+jest.mock('./src/device/files', () => ({
+  pickFile: jest.fn(async () => null),
+  saveFile: jest.fn(async () => {}),
+}));
+
 // React Native's mock of TextInput lacks this method of the real one.
 require('react-native').TextInput.prototype.setSelection = jest.fn();

@@ -1,0 +1,3 @@
+export type { NamedFile } from './contract';
+export { pickFile } from './pick';
+export { saveFile } from './save';
