@@ -1,3 +1,5 @@
+import type { Journal } from '../journal';
+import { alipayBillZip, type AlipayMovement } from './bills';
 import { isPaymentCode, randomDigits, sampleKindOf } from './payment-codes';
 import { beijingTime, businessFailure, type Fields } from './wire';
 
@@ -58,11 +60,17 @@ export class AlipayBooks {
   readonly refunds: AlipayRefund[] = [];
   /** The most, in yuan, that the merchant's balance can refund. Null is no limit. */
   balance: string | null = null;
+  /** Where this stand-in serves bills, once it is listening. */
+  billsUrl = '';
+  private readonly sellerId = `2088${randomDigits(12)}`;
   private readonly usedCodes = new Set<string>();
   private readonly cancelledNumbers = new Set<string>();
 
   /** `onPendingSample` is told of each trade that is meant to succeed by itself. */
-  constructor(private readonly onPendingSample: (outTradeNo: string) => void) {}
+  constructor(
+    private readonly journal: Journal<AlipayMovement>,
+    private readonly onPendingSample: (outTradeNo: string) => void,
+  ) {}
 
   list(): AlipayTrade[] {
     return [...this.trades.values()].map(
@@ -102,11 +110,18 @@ export class AlipayBooks {
     const instalments = (content.extend_params as Partial<Fields> | undefined)?.hb_fq_num;
     const trade = { tradeNo, outTradeNo, status, amount, subject, notifyUrl, instalments };
     this.trades.set(outTradeNo, trade);
+    if (status === 'SUCCESS') this.record('交易', trade);
     if (kind === 'pending') this.onPendingSample(outTradeNo);
 
     if (status === 'FAIL') return businessFailure('ACQ.BUYER_BALANCE_NOT_ENOUGH');
     if (status === 'PENDING') return waitingReply(trade);
     return { ...OK, ...identify(trade), receipt_amount: amount, gmt_payment: beijingTime() };
+  }
+
+  /** The buyer of a pending trade has finished. */
+  settle(trade: BookedTrade, status: 'SUCCESS' | 'FAIL'): void {
+    trade.status = status;
+    if (status === 'SUCCESS') this.record('交易', trade);
   }
 
   query({ out_trade_no = '' }: Fields): Fields {
@@ -121,7 +136,10 @@ export class AlipayBooks {
     const trade = this.trades.get(out_trade_no);
     if (!trade) return done;
 
-    if (trade.status === 'SUCCESS') trade.status = 'REFUNDED';
+    if (trade.status === 'SUCCESS') {
+      trade.status = 'REFUNDED';
+      this.record('退款', trade);
+    }
     if (trade.status === 'PENDING') trade.status = 'CLOSED';
     const action = trade.status === 'REFUNDED' ? 'refund' : 'close';
     return { ...done, trade_no: trade.tradeNo, action };
@@ -148,6 +166,7 @@ export class AlipayBooks {
     if (this.balance !== null && toFen(amount) > toFen(this.balance))
       return businessFailure('ACQ.SELLER_BALANCE_NOT_ENOUGH');
     this.refunds.push({ outTradeNo, outRequestNo, amount });
+    this.record('退款', { ...trade, amount }, outRequestNo);
     if (toFen(amount) === left) trade.status = 'REFUNDED';
     return { ...OK, ...identify(trade), fund_change: 'Y' };
   }
@@ -157,6 +176,24 @@ export class AlipayBooks {
       (refund) => refund.outTradeNo === out_trade_no && refund.outRequestNo === out_request_no,
     );
     return isDone ? { ...OK, out_trade_no, out_request_no, refund_status: 'REFUND_SUCCESS' } : OK;
+  }
+
+  /** Alipay gives one answer for a day without trades and for a bill that is not made yet. */
+  queryBill({ bill_type, bill_date: day = '' }: Fields): Fields {
+    if (bill_type !== 'trade' || !/^\d{4}-\d\d-\d\d$/.test(day))
+      return businessFailure('isv.invalid_arguments');
+    if (!this.journal.isReady(day) || this.journal.of(day).length === 0)
+      return businessFailure('isp.bill_not_exist');
+    return { ...OK, bill_download_url: `${this.billsUrl}?bizDates=${day}` };
+  }
+
+  bill(day: string): Buffer {
+    return alipayBillZip(this.sellerId, day, this.journal.of(day));
+  }
+
+  private record(type: AlipayMovement['type'], trade: BookedTrade, outRequestNo?: string): void {
+    const { tradeNo, outTradeNo, subject, amount } = trade;
+    this.journal.record({ type, tradeNo, outTradeNo, outRequestNo, subject, fen: toFen(amount) });
   }
 }
 

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { AlipayBooks } from './books';
 import { invalidArguments, isSignedRequest, replyBody, type Fields } from './wire';
 
-export type AlipayCall = 'pay' | 'query' | 'cancel' | 'refund' | 'queryRefund';
+export type AlipayCall = 'pay' | 'query' | 'cancel' | 'refund' | 'queryRefund' | 'queryBill';
 
 export type AlipayFault =
   /** The request is neither carried out nor answered. */
@@ -38,6 +38,7 @@ const CALLS = new Map<string, AlipayCall>([
   ['alipay.trade.cancel', 'cancel'],
   ['alipay.trade.refund', 'refund'],
   ['alipay.trade.fastpay.refund.query', 'queryRefund'],
+  ['alipay.data.dataservice.bill.downloadurl.query', 'queryBill'],
 ]);
 
 /** Far less than an hour, so that a timestamp in another zone is refused. */

@@ -1,3 +1,4 @@
+export { alipayBillText, toGbk } from './bills';
 export type { AlipayMode, AlipayTrade } from './books';
 export type { AlipayCall, AlipayFault } from './gateway';
 export { SAMPLE_CODE_PREFIXES, samplePaymentCode, type SampleCodeKind } from './payment-codes';

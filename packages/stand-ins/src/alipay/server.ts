@@ -4,7 +4,9 @@ import { ALIPAY_MODES, type AlipayMode } from './books';
 import { answerRequest, type GatewayParts } from './gateway';
 import type { Fields } from './wire';
 
-/** Alipay's gateway, and two routes of our own for scripts that drive the stand-in. */
+export const BILLS_PATH = '/downloadBillFile.resource';
+
+/** Alipay's gateway and bills, and two routes of our own for scripts that drive the stand-in. */
 export function createServer(parts: GatewayParts) {
   const server = Fastify({ forceCloseConnections: true });
   void server.register(formbody);
@@ -16,6 +18,10 @@ export function createServer(parts: GatewayParts) {
     reply.hijack();
     if (answer === 'drop') request.socket.destroy();
   });
+
+  server.get<{ Querystring: Fields }>(BILLS_PATH, ({ query }, reply) =>
+    reply.type('application/zip').send(parts.books.bill(query.bizDates ?? '')),
+  );
 
   const modeSchema = {
     type: 'object',

@@ -1,3 +1,4 @@
+import { Journal } from '../journal';
 import {
   AlipayBooks,
   describeTrade,
@@ -7,7 +8,7 @@ import {
 } from './books';
 import type { AlipayCall, AlipayFault } from './gateway';
 import { randomDigits } from './payment-codes';
-import { createServer } from './server';
+import { BILLS_PATH, createServer } from './server';
 import { beijingTime, newKeyPair, signedNotification, type Fields } from './wire';
 
 export interface AlipayStandIn {
@@ -18,6 +19,8 @@ export interface AlipayStandIn {
   setMode(mode: AlipayMode): void;
   trades(): AlipayTrade[];
   refunds(): AlipayRefund[];
+  /** A day's bill as it now stands, as the merchant would download it. */
+  bill(day: string): Buffer;
   /** Refunds above this many yuan are refused for want of money. Null lifts the limit. */
   setBalance(yuan: string | null): void;
   /** The buyer finishes typing, on one pending trade or on all of them, and the merchant is told. */
@@ -36,6 +39,8 @@ interface Options {
   port?: number;
   /** How long the buyer of a pending sample code takes over the password. */
   buyerDelayMs?: number;
+  /** The clock that dates trades on bills. */
+  now?: () => Date;
 }
 
 const LOOPBACK_HOSTS = new Set(['127.0.0.1', 'localhost', '[::1]']);
@@ -43,13 +48,14 @@ const LOOPBACK_HOSTS = new Set(['127.0.0.1', 'localhost', '[::1]']);
 export async function startAlipayStandIn({
   port = 0,
   buyerDelayMs = 4000,
+  now = () => new Date(),
 }: Options = {}): Promise<AlipayStandIn> {
   const [merchantKeys, alipayKeys] = await Promise.all([newKeyPair(), newKeyPair()]);
   const appId = `2021${randomDigits(12)}`;
   const stopping = new AbortController();
   let faults: { call: AlipayCall; fault: AlipayFault; times: number }[] = [];
 
-  const books = new AlipayBooks((outTradeNo) => {
+  const books = new AlipayBooks(new Journal(now), (outTradeNo) => {
     setTimeout(() => void settle(outTradeNo), buyerDelayMs).unref();
   });
 
@@ -92,7 +98,7 @@ export async function startAlipayStandIn({
     const settled = [...books.trades.values()].filter(
       (trade) => trade.status === 'PENDING' && (!outTradeNo || trade.outTradeNo === outTradeNo),
     );
-    for (const trade of settled) trade.status = status;
+    for (const trade of settled) books.settle(trade, status);
     await Promise.all(settled.map((trade) => notify(trade.outTradeNo)));
   }
 
@@ -104,6 +110,7 @@ export async function startAlipayStandIn({
     nextFault,
   });
   const url = await server.listen({ host: '127.0.0.1', port });
+  books.billsUrl = url + BILLS_PATH;
 
   return {
     url,
@@ -122,6 +129,7 @@ export async function startAlipayStandIn({
     },
     trades: () => books.list(),
     refunds: () => [...books.refunds],
+    bill: (day) => books.bill(day),
     setBalance(yuan) {
       books.balance = yuan;
     },

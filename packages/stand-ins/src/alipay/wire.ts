@@ -5,8 +5,8 @@ export type Fields = Record<string, string>;
 
 export const newKeyPair = () => promisify(generateKeyPair)('rsa', { modulusLength: 2048 });
 
-export const beijingTime = (): string =>
-  new Date().toLocaleString('sv-SE', { timeZone: 'Asia/Shanghai' });
+export const beijingTime = (at = new Date()): string =>
+  new Date(at.getTime() + 8 * 3_600_000).toISOString().slice(0, 19).replace('T', ' ');
 
 const signText = (text: string, key: KeyObject): string =>
   sign('sha256', Buffer.from(text), key).toString('base64');

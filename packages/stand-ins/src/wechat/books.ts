@@ -1,4 +1,6 @@
 import { randomDigits } from '../alipay/payment-codes';
+import type { Journal } from '../journal';
+import type { WechatMovement } from './bills';
 import type { Fields } from './wire';
 
 /** A code that starts with one of these behaves so, whatever the stand-in's mode. */
@@ -17,6 +19,7 @@ export interface WechatTrade {
   outTradeNo: string;
   transactionId: string;
   state: 'SUCCESS' | 'USERPAYING' | 'PAYERROR' | 'REVOKED' | 'REFUND';
+  body: string;
   /** In fen. */
   amount: number;
   /** Each refund's amount, by its number. */
@@ -47,7 +50,10 @@ export class WechatBooks {
   readonly trades = new Map<string, WechatTrade>();
   private readonly usedCodes = new Set<string>();
 
-  constructor(private readonly onPendingSample: (outTradeNo: string) => void) {}
+  constructor(
+    private readonly journal: Journal<WechatMovement>,
+    private readonly onPendingSample: (outTradeNo: string) => void,
+  ) {}
 
   micropay({
     out_trade_no: outTradeNo = '',
@@ -74,13 +80,21 @@ export class WechatBooks {
       outTradeNo,
       transactionId: `4200${randomDigits(24)}`,
       state,
+      body,
       amount: Number(fee),
       refunds: new Map<string, number>(),
     };
     this.trades.set(outTradeNo, trade);
+    if (state === 'SUCCESS') this.record(state, trade);
     if (sampleMode === 'PENDING') this.onPendingSample(outTradeNo);
     if (state === 'SUCCESS') return { ...OK, ...describe(trade) };
     return failure(state === 'USERPAYING' ? 'USERPAYING' : 'NOTENOUGH');
+  }
+
+  /** The buyer of a pending trade has finished. */
+  settle(trade: WechatTrade, state: 'SUCCESS' | 'PAYERROR'): void {
+    trade.state = state;
+    if (state === 'SUCCESS') this.record(state, trade);
   }
 
   orderquery({ out_trade_no = '' }: Fields): Fields {
@@ -93,6 +107,7 @@ export class WechatBooks {
   reverse({ out_trade_no = '' }: Fields): Fields {
     const trade = this.trades.get(out_trade_no);
     if (!trade) return { ...failure('INVALID_TRANSACTIONID'), recall: 'N' };
+    if (trade.state === 'SUCCESS') this.record('REVOKED', trade);
     trade.state = 'REVOKED';
     return { ...OK, recall: 'N' };
   }
@@ -117,6 +132,7 @@ export class WechatBooks {
       return failure('PARAM_ERROR');
     if (amount > this.balance) return failure('NOTENOUGH');
     trade.refunds.set(refundNo, amount);
+    this.record('REFUND', { ...trade, amount }, refundNo);
     trade.state = 'REFUND';
     return OK;
   }
@@ -126,5 +142,10 @@ export class WechatBooks {
     return isDone
       ? { ...OK, refund_count: '1', refund_status_0: 'SUCCESS' }
       : failure('REFUNDNOTEXIST');
+  }
+
+  private record(state: WechatMovement['state'], trade: WechatTrade, outRefundNo?: string): void {
+    const { transactionId, outTradeNo, body, amount: fen } = trade;
+    this.journal.record({ state, transactionId, outTradeNo, outRefundNo, body, fen });
   }
 }

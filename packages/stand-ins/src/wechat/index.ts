@@ -8,15 +8,19 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { TLSSocket } from 'node:tls';
 import { generate } from 'selfsigned';
 import { randomDigits } from '../alipay/payment-codes';
-import { WechatBooks, type WechatMode } from './books';
+import { Journal } from '../journal';
+import { wechatBillText, type WechatMovement } from './bills';
+import { sampleWechatCode, WechatBooks, type WechatMode } from './books';
 import { readXml, signatureOf, writeXml, type Fields } from './wire';
 
+export { wechatBillText } from './bills';
 export { sampleWechatCode, WECHAT_CODE_PREFIXES } from './books';
 
 const CALLS = {
   '/pay/micropay': 'micropay',
   '/pay/orderquery': 'orderquery',
   '/pay/refundquery': 'refundquery',
+  '/pay/downloadbill': 'downloadbill',
   '/secapi/pay/reverse': 'reverse',
   '/secapi/pay/refund': 'refund',
 } as const;
@@ -43,7 +47,7 @@ const certificateFor = (name: string) =>
   });
 
 /** WeChat Pay's version 2 API on loopback, over TLS, asking for the merchant's certificate where WeChat does. */
-export async function startWechatStandIn({ buyerDelayMs = 4000 } = {}) {
+export async function startWechatStandIn({ buyerDelayMs = 4000, now = () => new Date() } = {}) {
   const mchId = `19${randomDigits(8)}`;
   const [own, merchant] = await Promise.all([
     certificateFor('WeChat Pay stand-in'),
@@ -56,7 +60,8 @@ export async function startWechatStandIn({ buyerDelayMs = 4000 } = {}) {
     certificate: merchant.cert,
     privateKey: merchant.private,
   };
-  const books = new WechatBooks((outTradeNo) =>
+  const journal = new Journal<WechatMovement>(now);
+  const books = new WechatBooks(journal, (outTradeNo) =>
     setTimeout(() => settle(outTradeNo), buyerDelayMs).unref(),
   );
   const faults: { call: WechatCall; fault: WechatFault }[] = [];
@@ -65,7 +70,7 @@ export async function startWechatStandIn({ buyerDelayMs = 4000 } = {}) {
   function settle(outTradeNo?: string, state: 'SUCCESS' | 'PAYERROR' = 'SUCCESS'): void {
     for (const trade of books.trades.values()) {
       if (trade.state === 'USERPAYING' && (outTradeNo ?? trade.outTradeNo) === trade.outTradeNo)
-        trade.state = state;
+        books.settle(trade, state);
     }
   }
 
@@ -80,8 +85,22 @@ export async function startWechatStandIn({ buyerDelayMs = 4000 } = {}) {
     return { ...reply, sign: signatureOf(reply, key) };
   }
 
+  /** Neither a bill nor its refusal is signed. */
+  function downloadBill({ bill_date = '', bill_type }: Fields): Fields | string {
+    const day = bill_date.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+    const refusal = (message: string, code = '20002') => ({
+      return_code: 'FAIL',
+      return_msg: message,
+      error_code: code,
+    });
+    if (day === bill_date || bill_type !== 'ALL') return refusal('invalid bill_date', '20001');
+    if (!journal.isReady(day)) return refusal('Bill Creating');
+    const movements = journal.of(day);
+    return movements.length > 0 ? wechatBillText(account, movements) : refusal('No Bill Exist');
+  }
+
   /** Null drops the connection. */
-  async function answer(request: IncomingMessage): Promise<Fields | null> {
+  async function answer(request: IncomingMessage): Promise<Fields | string | null> {
     const call = Object.entries(CALLS).find(([path]) => path === request.url)?.[1];
     const fields = readXml(await text(request));
     const hasCertificate = request.socket instanceof TLSSocket && request.socket.authorized;
@@ -94,6 +113,7 @@ export async function startWechatStandIn({ buyerDelayMs = 4000 } = {}) {
 
     const next = faults.findIndex((queued) => queued.call === call);
     const fault = next < 0 ? undefined : faults.splice(next, 1)[0]?.fault;
+    if (call === 'downloadbill') return fault ? null : downloadBill(fields);
     if (typeof fault === 'object')
       void sleep(fault.lateMs, undefined, { ref: false }).then(() => books[call](fields));
     if (typeof fault === 'object' || fault === 'lost_request') return null;
@@ -115,7 +135,10 @@ export async function startWechatStandIn({ buyerDelayMs = 4000 } = {}) {
   const server = createServer(tls, (request, response) => {
     void answer(request)
       .catch(() => null)
-      .then((reply) => (reply ? response.end(writeXml(reply)) : response.destroy()));
+      .then((reply) => {
+        if (reply) response.end(typeof reply === 'string' ? reply : writeXml(reply));
+        else response.destroy();
+      });
   });
   await once(server.listen(0, LOOPBACK), 'listening');
 
@@ -127,6 +150,16 @@ export async function startWechatStandIn({ buyerDelayMs = 4000 } = {}) {
     account,
     settle,
     trades: () => [...books.trades.values()],
+    /** A customer pays this merchant past the system, as on the shop's own QR code. */
+    takeElsewhere(fen: number): void {
+      books.micropay({
+        out_trade_no: randomDigits(20),
+        auth_code: sampleWechatCode('success'),
+        total_fee: String(fen),
+        body: '二维码收款',
+        spbill_create_ip: LOOPBACK,
+      });
+    },
     setMode(mode: WechatMode): void {
       books.mode = mode;
     },

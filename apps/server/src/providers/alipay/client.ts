@@ -12,6 +12,7 @@ const replySchema = z.object({
   action: z.string().optional(),
   fund_change: z.string().optional(),
   refund_status: z.string().optional(),
+  bill_download_url: z.string().optional(),
 });
 
 export type AlipayReply = z.infer<typeof replySchema>;
@@ -22,10 +23,11 @@ export interface AlipayClientOptions {
 }
 
 export interface AlipayClient {
+  gatewayUrl: string;
   /** Null unless Alipay's signed answer about this trade came back. */
   call(
     method: string,
-    content: { out_trade_no: string } & Record<string, string | object>,
+    content: Record<string, string | object>,
     notifyUrl?: string,
   ): Promise<AlipayReply | null>;
   isSignedNotification(fields: Record<string, string>): boolean;
@@ -65,6 +67,8 @@ export async function createAlipayClient(
   });
 
   return {
+    gatewayUrl,
+
     async call(method, content, notifyUrl) {
       const request = {
         timestamp: beijingTimestamp(),

@@ -1,7 +1,9 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
 import { request } from 'node:https';
 import { text } from 'node:stream/consumers';
 import * as z from 'zod';
+import { BILL_TIMEOUT_MS, readDownload } from '../bills';
 import type { WechatAccount } from './account';
 
 export type Fields = Partial<Record<string, string>>;
@@ -41,7 +43,15 @@ export async function createWechatClient(
   // Every value stays as it was written, or a 28-digit number would not match its signature.
   const parser = new XMLParser({ parseTagValue: false, ignoreDeclaration: true });
 
-  function post(path: string, body: string): Promise<string> {
+  function post(path: string, fields: Fields, withinMs: number): Promise<IncomingMessage> {
+    const unsigned = {
+      ...fields,
+      appid: account.appId,
+      mch_id: account.mchId,
+      nonce_str: randomBytes(16).toString('hex'),
+      sign_type: 'HMAC-SHA256',
+    };
+    const body = toXml({ ...unsigned, sign: signFields(unsigned, account.apiKey, 'HMAC-SHA256') });
     const identity = path.startsWith('/secapi/') && {
       cert: account.certificate,
       key: account.privateKey,
@@ -51,10 +61,10 @@ export async function createWechatClient(
       headers: { 'content-type': 'text/xml' },
       ca,
       ...identity,
-      signal: AbortSignal.timeout(timeoutMs),
+      signal: AbortSignal.timeout(withinMs),
     };
     return new Promise((resolve, reject) => {
-      request(url + path, options, (response) => resolve(text(response)))
+      request(url + path, options, resolve)
         .on('error', reject)
         .end(body);
     });
@@ -71,24 +81,21 @@ export async function createWechatClient(
     );
   }
 
-  return async (path: string, fields: Fields): Promise<Fields | null> => {
-    const unsigned = {
-      ...fields,
-      appid: account.appId,
-      mch_id: account.mchId,
-      nonce_str: randomBytes(16).toString('hex'),
-      sign_type: 'HMAC-SHA256',
-    };
+  async function call(path: string, fields: Fields): Promise<Fields | null> {
     try {
-      const body = toXml({
-        ...unsigned,
-        sign: signFields(unsigned, account.apiKey, 'HMAC-SHA256'),
-      });
-      const { xml } = Reply.parse(parser.parse(await post(path, body)));
+      const { xml } = Reply.parse(parser.parse(await text(await post(path, fields, timeoutMs))));
       return isGenuine(xml, fields) ? xml : null;
     } catch {
       // The error goes no further: it can quote the request, payment code included.
       return null;
     }
-  };
+  }
+
+  /** For a bill, which is not signed: only TLS vouches for it. This one throws. */
+  const download = async (path: string, fields: Fields) =>
+    readDownload(await post(path, fields, BILL_TIMEOUT_MS));
+
+  return Object.assign(call, { download });
 }
+
+export type WechatClient = Awaited<ReturnType<typeof createWechatClient>>;

@@ -1,0 +1,16 @@
+import { BillProvider, Problem } from '@phone-retail/core';
+import { ALIPAY_BILL } from './alipay/bills';
+import { readBillAs } from './bill-files';
+import type { ProviderBill } from './bills';
+import { WECHAT_BILL } from './wechat/bills';
+
+const FORMATS = { wechat: WECHAT_BILL, alipay: ALIPAY_BILL };
+
+/** Reads a file from either provider, or throws the problem that says what is wrong with it. */
+export function readBillFile(bytes: Buffer): ProviderBill & { provider: BillProvider } {
+  for (const provider of BillProvider.options) {
+    const bill = readBillAs(FORMATS[provider], bytes);
+    if (bill) return { ...bill, provider };
+  }
+  throw new Problem('bill_unrecognised');
+}
