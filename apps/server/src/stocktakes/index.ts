@@ -1,23 +1,24 @@
-import type { ApprovalKind } from '../approvals';
-import { api, DONE } from '@phone-retail/core';
-import { handleDevice, type Area, type Work } from '../platform';
+import { api } from '@phone-retail/core';
+import { handle, handleDevice, type Area } from '../platform';
+import { stocktakeChecks } from './checks';
+import { uploadCount } from './counting';
+import { getStocktake, listCounts, listStocktakeLines, listStocktakes } from './reading';
+import { cancelStocktake, openStocktake, reopenStocktake, submitStocktake } from './stocktakes';
+
+export { allowForLateSale } from './late-sales';
+export { stocktakeApproval } from './posting';
 
 export const stocktakesArea: Area = {
-  handlers: [handleDevice(api.uploadCount, () => Promise.resolve(DONE))],
+  handlers: [
+    handle(api.openStocktake, openStocktake),
+    handle(api.listStocktakes, listStocktakes),
+    handle(api.getStocktake, getStocktake),
+    handle(api.listStocktakeLines, listStocktakeLines),
+    handle(api.listCounts, listCounts),
+    handleDevice(api.uploadCount, uploadCount),
+    handle(api.submitStocktake, submitStocktake),
+    handle(api.reopenStocktake, reopenStocktake),
+    handle(api.cancelStocktake, cancelStocktake),
+  ],
+  checks: stocktakeChecks,
 };
-
-export const stocktakeApproval: ApprovalKind<'stocktake'> = {
-  raisedWith: 'stock.count',
-  covers: () => true,
-  lock: () => Promise.resolve(),
-  decided: () => Promise.resolve(),
-};
-
-export async function allowForLateSale(
-  _work: Work,
-  _sale: {
-    storeId: string;
-    happenedAt: string;
-    lines: readonly { productId: string; qty: number; imei?: string | null | undefined }[];
-  },
-): Promise<void> {}

@@ -1,2 +1,4 @@
 export * from './api';
 export * from './problems';
+export * from './stocktake';
+export * from './tally';
