@@ -1,1 +1,5 @@
-export const ADJUSTMENT_PROBLEMS = {} as const;
+export const ADJUSTMENT_PROBLEMS = {
+  adjustment_closed: 409,
+  unit_not_faulty: 409,
+  unit_not_lost: 409,
+} as const;
