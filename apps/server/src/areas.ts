@@ -1,11 +1,20 @@
 import { accountsArea } from './accounts';
 import { approvalsArea } from './approvals';
 import { catalogArea } from './catalog';
+import { couponBelongings, couponsArea } from './coupons';
+import { customersArea } from './customers';
 import { Attempts, paymentsArea, Payouts } from './payments';
 import { feedArea, type Area } from './platform';
 import { printingArea } from './printing';
 import { refundApproval, refundPayouts, returnsArea } from './returns';
-import { discountApproval, orderPayments, salesArea, takingsEffect } from './sales';
+import {
+  benefitsEffect,
+  discountApproval,
+  orderBelongings,
+  orderPayments,
+  salesArea,
+  takingsEffect,
+} from './sales';
 import { stockArea } from './stock';
 import { purchasingArea } from './purchasing';
 import { transfersArea, transferApproval, transferLossApproval } from './transfers';
@@ -17,9 +26,11 @@ import { shiftsArea } from './shifts';
 import { reconciliationArea } from './reconciliation';
 
 /** What follows from a sale and is undone by its refunds. The totals are locked last. */
-const effects = [invoiceEffect, takingsEffect];
+const effects = [benefitsEffect, invoiceEffect, takingsEffect];
 const attempts = new Attempts(orderPayments(effects));
-const payouts = new Payouts(refundPayouts);
+const payouts = new Payouts(refundPayouts(effects));
+/** What is kept under a customer's id, and so follows when they are merged or erased. */
+const belongings = [orderBelongings, couponBelongings];
 
 /** From the bottom up. Here the lower ones are handed what they need from the higher. */
 const businessAreas: Area[] = [
@@ -34,6 +45,8 @@ const businessAreas: Area[] = [
     stocktake: stocktakeApproval,
   }),
   stockArea,
+  customersArea(belongings),
+  couponsArea,
   purchasingArea,
   transfersArea,
   adjustmentsArea,

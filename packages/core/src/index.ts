@@ -19,3 +19,5 @@ export * from './transfers';
 export * from './adjustments';
 export * from './stocktakes';
 export * from './imports';
+export * from './customers';
+export * from './coupons';

@@ -23,6 +23,7 @@ export { hasSignedInOn } from './devices';
 export { createGatekeeper } from './gatekeeper';
 export { loadStaffMember } from './members';
 export { companyIdOf } from './sign-in';
+export { companyDay, companyTimeZone } from './time-zone';
 export { believedTime, vetAuthor, type Upload } from './uploads';
 export { resetPasswordAsOperator } from './operator-reset';
 

@@ -8,10 +8,16 @@ create table orders (
   revision integer not null,
   staff_id uuid not null,
   salesperson_id uuid not null,
+  customer_id uuid,
+  coupon_id uuid,
   note text not null,
   subtotal bigint not null,
   discount bigint not null,
   order_discount bigint not null,
+  coupon_discount bigint not null,
+  points_discount bigint not null,
+  points_spent bigint not null,
+  points_earned bigint not null,
   total bigint not null check (total >= 0 and total = subtotal - discount),
   approval_id uuid,
   invoice_status text not null,
@@ -29,6 +35,8 @@ create index orders_by_time on orders (company_id, created_at, id);
 create index orders_of_store on orders (company_id, store_id, created_at, id);
 create index orders_unpaid on orders (company_id, store_id, created_at, id) where paid_at is null;
 create index orders_by_number on orders (number, company_id);
+create index orders_of_customer on orders (customer_id, company_id, created_at, id)
+  where customer_id is not null;
 call protect('orders');
 
 create table order_lines (
@@ -48,6 +56,7 @@ create table order_lines (
   unit_price bigint not null,
   line_discount bigint not null,
   order_share bigint not null,
+  benefit bigint not null,
   total bigint not null check (total = unit_price * qty - line_discount - order_share),
   cost bigint not null,
   primary key (company_id, order_id, position),

@@ -16,6 +16,8 @@ import transfers from './014-transfers';
 import adjustments from './015-adjustments';
 import stocktakes from './016-stocktakes';
 import imports from './017-imports';
+import customers from './018-customers';
+import coupons from './019-coupons';
 
 export const migrations: Migration[] = [
   { name: '001-platform', sql: platform },
@@ -35,4 +37,6 @@ export const migrations: Migration[] = [
   { name: '015-adjustments', sql: adjustments },
   { name: '016-stocktakes', sql: stocktakes },
   { name: '017-imports', sql: imports },
+  { name: '018-customers', sql: customers },
+  { name: '019-coupons', sql: coupons },
 ];

@@ -18,5 +18,6 @@ export * from './jobs';
 export * from './json';
 export * from './logger';
 export type * from './services';
+export * from './spellings';
 export * from './vault';
 export * from './work';

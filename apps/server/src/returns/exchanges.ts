@@ -1,14 +1,16 @@
 import {
+  listPriceFor,
   priceExchange,
   type LineRequest,
   type RefundLine,
   type Replacement,
 } from '@phone-retail/core';
+import { companyTimeZone } from '../accounts';
 import { holdProducts } from '../catalog';
+import { findCustomer } from '../customers';
 import { recordCredit } from '../payments';
 import { found, newId, type Work } from '../platform';
 import {
-  companyTimeZone,
   composeOrder,
   paymentContextOf,
   refuseViolations,
@@ -18,6 +20,11 @@ import {
 } from '../sales';
 import type { OpenedRefund } from './refunds';
 
+async function buyerOf(work: Work, { customerId }: OpenedOrder) {
+  const customer = customerId ? await findCustomer(work, customerId) : undefined;
+  return customer?.listed ? customer : undefined;
+}
+
 export async function priceReplacement(
   work: Work,
   order: OpenedOrder,
@@ -25,6 +32,7 @@ export async function priceReplacement(
   asked: readonly LineRequest[],
 ): Promise<Replacement> {
   const products = await holdProducts(work, asked);
+  const buyer = await buyerOf(work, order);
   const back = returned.map(({ orderLineId, qty, amount }) => ({
     sold: found(order.lines.find(({ id }) => id === orderLineId)),
     qty,
@@ -32,7 +40,7 @@ export async function priceReplacement(
   }));
   const wanted = asked.map((line) => {
     const product = found(products.get(line.productId));
-    return { ...line, product, listPrice: product.retailPrice };
+    return { ...line, product, listPrice: listPriceFor(product, buyer) };
   });
   const { total, need, lines } = priceExchange(back, wanted);
   return { orderId: newId(), total, need, lines };
@@ -52,6 +60,7 @@ export async function composeReplacement(
     storeId,
     staffId,
     salespersonId,
+    customerId: (await buyerOf(work, sale))?.id,
     lines,
   });
   refuseViolations(composed.order, composed.goods);

@@ -43,7 +43,11 @@ async function restock(work: Work, { order, refund, refunds }: LockedRefund): Pr
 }
 
 /** A refund is done when all its money is back, and an order when all its lines are. */
-function noteProgress(work: Work, { order, refund, refunds }: LockedRefund): void {
+async function noteProgress(
+  work: Work,
+  effects: readonly SaleEffect[],
+  { order, refund, refunds }: LockedRefund,
+): Promise<void> {
   const isPaidOut = refund.payouts.every(({ status }) => status === 'paid');
   updateRefund(work, refund, { status: isPaidOut ? 'refunded' : 'owed' });
 
@@ -51,6 +55,7 @@ function noteProgress(work: Work, { order, refund, refunds }: LockedRefund): voi
   if (sum(done.map(({ qty }) => qty)) === sum(order.lines.map(({ qty }) => qty))) {
     order.status = 'refunded';
     storeOrder(work, order);
+    for (const effect of effects) await effect.repaid?.(work, order);
   }
 }
 
@@ -72,7 +77,7 @@ export async function grant(
     amount,
     asCredit,
   );
-  noteProgress(work, locked);
+  await noteProgress(work, effects, locked);
   // The parts paid toward an order that was never a sale were never takings.
   if (!order.paidAt) return;
 
@@ -107,7 +112,8 @@ export const refundApproval = (refunding: Refunding): ApprovalKind<'refund'> => 
   },
 });
 
-export const refundPayouts: PaymentSubject = {
+export const refundPayouts = (effects: readonly SaleEffect[]): PaymentSubject => ({
   lock: lockRefund,
-  paymentChanged: async (work, refundId) => noteProgress(work, await lockRefund(work, refundId)),
-};
+  paymentChanged: async (work, refundId) =>
+    noteProgress(work, effects, await lockRefund(work, refundId)),
+});

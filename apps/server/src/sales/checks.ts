@@ -59,6 +59,14 @@ export const salesChecks = [
         and not exists (select from orders where id = reserved_by and held_until is not null)`,
   ),
   noRows(
+    'A coupon differs from the paid order that used it',
+    sql`
+      select number, coupons.id as coupon_id
+      from (select * from orders where coupon_id is not null and status = 'paid') orders
+      left join coupons on coupons.id = coupon_id
+      where redeemed_order_id is distinct from orders.id`,
+  ),
+  noRows(
     "A day's total differs from its orders",
     sql`
       select store_id, day, salesperson_id, sum(orders) as orders_over, sum(total) as total_over

@@ -1,5 +1,9 @@
 import {
+  applyBenefits,
   discountNeed,
+  faultOnLines,
+  listPriceFor,
+  pointsEarnedOn,
   MAX_FEN,
   priceOrder,
   Problem,
@@ -8,6 +12,7 @@ import {
   type OrderRequest,
 } from '@phone-retail/core';
 import { found, newId, randomCode, type Work } from '../platform';
+import { lockBenefits } from './benefits';
 import { lockGoods } from './goods';
 import { releaseGoods } from './holds';
 import type { OpenedOrder } from './orders';
@@ -25,14 +30,22 @@ export interface Composition extends OrderRequest {
 
 /** Prices a request into a draft, in place of an earlier state of the order, with its goods locked. */
 export async function composeOrder(work: Work, asked: Composition, earlier?: OpenedOrder) {
+  const benefits = await lockBenefits(work, asked);
   if (earlier) releaseGoods(work, earlier);
   const goods = await lockGoods(work, asked, asked.lines);
   const terms = asked.lines.map((line, index) => {
     const facts = found(goods.lines[index]);
-    return { ...line, ...facts, listPrice: line.listPrice ?? facts.product.retailPrice };
+    return {
+      ...line,
+      ...facts,
+      listPrice: line.listPrice ?? listPriceFor(facts.product, benefits?.customer),
+    };
   });
-  const price = priceOrder(terms, asked.finalTotal);
-  if (price.subtotal > MAX_FEN) throw new Problem('amount_too_large');
+  const byHand = priceOrder(terms, asked.finalTotal);
+  if (byHand.subtotal > MAX_FEN) throw new Problem('amount_too_large');
+  const fault = benefits?.coupon && faultOnLines(benefits.coupon, byHand.lines);
+  if (fault) throw new Problem(fault);
+  const price = applyBenefits(byHand, benefits ?? {});
 
   const lines = price.lines.map((line): LineRow => ({
     id: newId(),
@@ -45,6 +58,7 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     unitPrice: line.unitPrice,
     lineDiscount: line.lineDiscount,
     orderShare: line.orderShare,
+    benefit: line.benefit,
     total: line.total,
     ...line.binding,
   }));
@@ -57,10 +71,16 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     revision: (earlier?.revision ?? 0) + 1,
     staffId: asked.staffId,
     salespersonId: asked.salespersonId ?? asked.staffId,
+    customerId: benefits?.customer.id ?? null,
+    couponId: benefits?.coupon?.id ?? null,
     note: asked.note ?? '',
     subtotal: price.subtotal,
     discount: price.discount,
     orderDiscount: price.orderDiscount,
+    couponDiscount: price.couponDiscount,
+    pointsDiscount: price.pointsDiscount,
+    pointsSpent: price.pointsSpent,
+    pointsEarned: benefits ? pointsEarnedOn(price.total, benefits.rule) : 0,
     total: price.total,
     approvalId: earlier?.approvalId ?? null,
     invoiceStatus: 'none',
@@ -74,5 +94,5 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     payments: earlier?.payments ?? [],
     stored: earlier !== undefined,
   };
-  return { order, goods, need: discountNeed(price) };
+  return { order, goods, customer: benefits?.customer, need: discountNeed(byHand) };
 }

@@ -1,10 +1,12 @@
 import {
   isInHand,
+  pointsEarnedOn,
   Problem,
   type Api,
   type OrderChange,
   type ParsedInputOf,
 } from '@phone-retail/core';
+import { getPointsRule, lockListedCustomer } from '../customers';
 import { restateInHand } from '../payments';
 import { found, newId, type Command } from '../platform';
 import { worksAt } from './editing';
@@ -16,9 +18,20 @@ import { rebind } from './rebinding';
 
 type Change<Kind> = OrderChange & { kind: Kind };
 
-async function changeSalesperson(
+async function reassign(
   command: Command,
   { effects }: Checkout,
+  order: OpenedOrder,
+  changes: Partial<OpenedOrder>,
+) {
+  const former = { ...order };
+  storeOrder(command, Object.assign(order, changes));
+  for (const effect of effects) await effect.reassign?.(command, order, former);
+}
+
+async function changeSalesperson(
+  command: Command,
+  checkout: Checkout,
   order: OpenedOrder,
   { salespersonId }: Change<'salesperson'>,
 ) {
@@ -32,12 +45,24 @@ async function changeSalesperson(
         .where('id', '=', userId)
         .executeTakeFirstOrThrow()
     ).name;
-  const formerId = order.salespersonId;
+  const before = await nameOf(order.salespersonId);
+  await reassign(command, checkout, order, { salespersonId });
+  return { before, after: await nameOf(salespersonId) };
+}
 
-  order.salespersonId = salespersonId;
-  storeOrder(command, order);
-  for (const effect of effects) await effect.reassign?.(command, order, formerId);
-  return { before: await nameOf(formerId), after: await nameOf(salespersonId) };
+async function changeCustomer(
+  command: Command,
+  checkout: Checkout,
+  order: OpenedOrder,
+  asked: Change<'customer'>,
+) {
+  // They were that customer's to spend.
+  if (order.couponId ?? order.pointsSpent > 0) throw new Problem('not_correctable');
+  const customerId = asked.customerId && (await lockListedCustomer(command, asked.customerId)).id;
+  const pointsEarned = customerId ? pointsEarnedOn(order.total, await getPointsRule(command)) : 0;
+  const before = order.customerId ?? '';
+  await reassign(command, checkout, order, { customerId, pointsEarned });
+  return { before, after: customerId ?? '' };
 }
 
 async function changeUnit(
@@ -87,6 +112,8 @@ function applyChange(
   switch (change.kind) {
     case 'salesperson':
       return changeSalesperson(command, checkout, order, change);
+    case 'customer':
+      return changeCustomer(command, checkout, order, change);
     case 'unit':
       return changeUnit(command, order, change);
     case 'payment':

@@ -15,8 +15,10 @@ export interface SaleEffect {
   /** `day` is the day on which the sale counts, in the company's time zone. */
   post(work: Work, order: OpenedOrder, day: string): void | Promise<void>;
   reverse(work: Work, order: OpenedOrder, reversal: Reversal): void | Promise<void>;
-  /** For an effect that belongs to the salesperson, when a correction has named another. */
-  reassign?(work: Work, order: OpenedOrder, formerId: string): Promise<void>;
+  /** When the last of its money is back. */
+  repaid?(work: Work, order: OpenedOrder): Promise<void>;
+  /** When a correction has named another salesperson or customer. */
+  reassign?(work: Work, order: OpenedOrder, former: OpenedOrder): Promise<void>;
 }
 
 /** What selling is handed at start-up. */

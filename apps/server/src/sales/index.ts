@@ -21,7 +21,9 @@ export { voidPartPaid } from './editing';
 export { closeFlagsOf } from './flags';
 export { findOrder, lockOrder, lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
 export { orderPayments, paymentContextOf } from './paying';
-export { companyTimeZone, deductFromTakings, takingsEffect } from './takings';
+export { companyTimeZone } from '../accounts';
+export { benefitsEffect, orderBelongings } from './benefits';
+export { deductFromTakings, takingsEffect } from './takings';
 
 export const salesArea = (checkout: Checkout): Area => ({
   handlers: [

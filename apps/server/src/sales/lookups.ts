@@ -1,4 +1,5 @@
-import { codesOf, Id, type Api, type ParsedInputOf } from '@phone-retail/core';
+import { codesOf, Id, readCustomerQuery, type Api, type ParsedInputOf } from '@phone-retail/core';
+import { matching } from '../customers';
 import { anyOf, found, newestFirst, readPage, type Command, type Work } from '../platform';
 import { findUnit } from '../stock';
 import { findOrder, withContents } from './orders';
@@ -9,11 +10,13 @@ export async function getOrder(command: Command, { orderId }: { orderId: string 
   return order;
 }
 
-/** The orders that have this id or receipt number, or a unit that has this code. */
+/** The orders that have this id or receipt number, a unit that has this code, or a buyer with this phone. */
 async function idsMatching(work: Work, code: string): Promise<string[]> {
   const { db } = work;
   const id = Id.safeParse(code).data;
   if (id) return [id];
+  const buyers = matching(work, code).select('id');
+  const isPhone = readCustomerQuery(code).by !== 'name';
   const unit = await findUnit(work, code);
   const codes = unit ? codesOf(unit) : [code];
   const rows = await db
@@ -21,6 +24,9 @@ async function idsMatching(work: Work, code: string): Promise<string[]> {
     .select('id')
     .where('number', '=', code)
     .union(db.from('orderLines').select('orderId as id').where('imei', '=', anyOf(codes)))
+    .$if(isPhone, (query) =>
+      query.union(db.from('orders').select('id').where('customerId', 'in', buyers)),
+    )
     .execute();
   return rows.map((row) => row.id);
 }
@@ -36,6 +42,7 @@ export async function listOrders(command: Command, input: ParsedInputOf<Api['lis
     query = query.where('paidAt', 'is', null);
   if (status === 'open') query = query.where('status', '<>', 'void');
   else if (status) query = query.where('status', '=', status);
+  if (input.customerId) query = query.where('customerId', '=', input.customerId);
   if (q) query = query.where('id', '=', anyOf(await idsMatching(command, q)));
 
   const page = await readPage(query, newestFirst('createdAt'), input);

@@ -8,9 +8,10 @@ import {
   type NewPayment,
   type ParsedInputOf,
 } from '@phone-retail/core';
+import { companyTimeZone } from '../accounts';
 import { recordInHand, type PaymentContext, type PaymentSubject } from '../payments';
 import { FollowUp, found, newId, runWork, type Command } from '../platform';
-import { companyTimeZone } from './takings';
+import { assertBenefitsFree } from './benefits';
 import { settleOrHold } from './complete';
 import { submitOrder } from './editing';
 import type { Checkout, SaleEffect } from './effects';
@@ -86,6 +87,7 @@ export async function createOrder(
     return order;
   }
   assertPayable(order, payments);
+  await assertBenefitsFree(command, order);
   return takePayments(command, checkout, submitted, payments);
 }
 
@@ -97,6 +99,7 @@ export async function payOrder(
   const order = await lockOwnOrder(command, orderId);
   if (order.payments.some(({ id }) => id === payment.id)) return order;
   assertPayable(order, [payment], revision);
+  await assertBenefitsFree(command, order);
   if (order.heldUntil) return takePayments(command, checkout, { order }, [payment]);
 
   const goods = await lockGoods(command, order, order.lines);

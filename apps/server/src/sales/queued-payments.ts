@@ -1,7 +1,15 @@
-import { amountDue, DONE, pendingPayment, Problem, type QueuedPayment } from '@phone-retail/core';
+import {
+  amountDue,
+  DONE,
+  isProblem,
+  pendingPayment,
+  Problem,
+  type QueuedPayment,
+} from '@phone-retail/core';
 import { believedTime, vetAuthor, type Upload } from '../accounts';
 import { findPayments, recordInHand } from '../payments';
 import { found } from '../platform';
+import { assertBenefitsFree } from './benefits';
 import { settleOrHold } from './complete';
 import type { Checkout } from './effects';
 import { raiseFlags } from './flags';
@@ -9,8 +17,14 @@ import { bindLines, lockGoods } from './goods';
 import { lockOrder, type OpenedOrder } from './orders';
 import { paymentContextOf } from './paying';
 
-/** Whether the order's goods are held, or are free to be. */
+/** Whether the order's goods, coupon and points are held, or are free to be. */
 async function secureGoods(upload: Upload, order: OpenedOrder): Promise<boolean> {
+  try {
+    await assertBenefitsFree(upload, order);
+  } catch (error) {
+    if (isProblem(error)) return false;
+    throw error;
+  }
   if (order.heldUntil) return true;
   const goods = await lockGoods(upload, order, order.lines);
   bindLines(order, goods);

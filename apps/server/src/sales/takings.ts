@@ -7,6 +7,7 @@ import {
   type Fen,
   type ParsedInputOf,
 } from '@phone-retail/core';
+import { companyDay, companyTimeZone } from '../accounts';
 import { anyOf, statement, type Command, type Tables, type Work } from '../platform';
 import type { SaleEffect } from './effects';
 import type { OrderRow } from './tables';
@@ -26,23 +27,21 @@ const addToDay = statement((db, increment: Increment) =>
     ),
 );
 
-export async function companyTimeZone({ db }: Work): Promise<string> {
-  return (await db.from('companies').select('timeZone').executeTakeFirstOrThrow()).timeZone;
-}
-
 /** A refund counts on its own day, so that no closed day changes. */
 export async function deductFromTakings(
   work: Work,
   { id, storeId, salespersonId }: Pick<OrderRow, 'id' | 'storeId' | 'salespersonId'>,
   refunded: Fen,
 ): Promise<void> {
-  const day = dayOf(work.now, await companyTimeZone(work));
+  const day = await companyDay(work);
   work.db.send(addToDay(work.db, { storeId, salespersonId, day, orders: 0, total: 0, refunded }));
   work.changed('orders', id, storeId);
 }
 
 /** The sale and each of its refunds stay on their own days. */
-async function moveTakings(work: Work, order: OrderRow, formerId: string): Promise<void> {
+async function moveTakings(work: Work, order: OrderRow, former: OrderRow): Promise<void> {
+  const formerId = former.salespersonId;
+  if (formerId === order.salespersonId) return;
   const { db } = work;
   const timeZone = await companyTimeZone(work);
   const refunds = await db

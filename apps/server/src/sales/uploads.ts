@@ -3,6 +3,7 @@ import {
   discountViolations,
   holdsMoney,
   isOpen,
+  listPriceFor,
   Problem,
   sameTerms,
   type QueuedDraft,
@@ -10,6 +11,7 @@ import {
 } from '@phone-retail/core';
 import { believedTime, vetAuthor, type Upload } from '../accounts';
 import { createProduct, holdProducts } from '../catalog';
+import { findCustomer, type CustomerRow } from '../customers';
 import { findPayments, recordInHand } from '../payments';
 import { newId, type Work } from '../platform';
 import { allowForLateSale } from '../stocktakes';
@@ -48,12 +50,23 @@ async function reviveMissingProducts(work: Work, lines: QueuedSale['lines']): Pr
   }
 }
 
-function priceConcerns(order: OpenedOrder, goods: Goods): Concern[] {
-  return goods.lines.flatMap(({ product }, line): Concern[] =>
-    product.retailPrice === order.lines[line]?.listPrice
+function priceConcerns(
+  order: OpenedOrder,
+  goods: Goods,
+  customer: CustomerRow | undefined,
+): Concern[] {
+  return goods.lines.flatMap(({ product }, line): Concern[] => {
+    const currentPrice = listPriceFor(product, customer);
+    return currentPrice === order.lines[line]?.listPrice
       ? []
-      : [{ kind: 'price_differs', line, currentPrice: product.retailPrice }],
-  );
+      : [{ kind: 'price_differs', line, currentPrice }];
+  });
+}
+
+/** Undefined for a customer who was never sent, or has been erased. */
+async function knownCustomerId(work: Work, { customerId }: QueuedDraft) {
+  const customer = customerId ? await findCustomer(work, customerId) : undefined;
+  return customer?.listed ? customer.id : undefined;
 }
 
 /** The device names its own list prices, so equal terms alone do not vouch for them. */
@@ -87,8 +100,9 @@ export async function uploadSale(upload: Upload, { effects }: Checkout, sale: Qu
   const soldAt = believedTime(upload, sale.deviceTime);
   const paidAt = soldAt ?? upload.now;
   await allowForLateSale(upload, { storeId: sale.storeId, happenedAt: paidAt, lines: sale.lines });
-  const asked = { ...sale, ...seller, id: conflicts ? newId() : sale.id };
-  const { order, goods, need } = await composeOrder(upload, asked, earlier);
+  const customerId = await knownCustomerId(upload, sale);
+  const asked = { ...sale, ...seller, customerId, id: conflicts ? newId() : sale.id };
+  const { order, goods, customer, need } = await composeOrder(upload, asked, earlier);
   order.deviceTime = new Date(sale.deviceTime).toISOString();
   order.createdAt = earlier?.createdAt ?? paidAt;
   for (const cash of unbooked)
@@ -96,12 +110,14 @@ export async function uploadSale(upload: Upload, { effects }: Checkout, sale: Qu
   if (amountDue(order) !== 0) throw new Problem('payment_mismatch');
 
   const concerns: Concern[] = [];
-  if (!earlier || !pricedAlike(earlier, order)) concerns.push(...priceConcerns(order, goods));
+  if (!earlier || !pricedAlike(earlier, order))
+    concerns.push(...priceConcerns(order, goods, customer));
   if ((await carryOverApproval(upload, order, earlier)) !== 'granted') {
     dropApproval(upload, order);
     concerns.push(...discountViolations(need, rights).map((kind) => ({ kind })));
   }
   if (!allowed || !salespersonKnown) concerns.push({ kind: 'seller_not_allowed' });
+  if (sale.customerId && !customerId) concerns.push({ kind: 'customer_unknown' });
   if (!soldAt) concerns.push({ kind: 'device_time' });
   if (conflicts) concerns.push({ kind: 'order_conflict' });
 
@@ -123,7 +139,12 @@ export async function uploadDraft(upload: Upload, draft: QueuedDraft) {
       holdsMoney(earlier.payments) ||
       Date.parse(earlier.updatedAt) > Date.parse(draft.deviceTime));
   if (!overtaken) {
-    const { order } = await composeOrder(upload, { ...draft, staffId, salespersonId }, earlier);
+    const customerId = await knownCustomerId(upload, draft);
+    const { order } = await composeOrder(
+      upload,
+      { ...draft, staffId, salespersonId, customerId },
+      earlier,
+    );
     await carryOverApproval(upload, order, earlier);
     // Dated by the device, so that its next edit of this draft does not count as overtaken.
     storeOrder(upload, order, believedTime(upload, draft.deviceTime) ?? upload.now);

@@ -27,6 +27,16 @@ export const line = (product: Product, more = {}) => ({ productId: product.id, q
 
 export const cash = (amount: number, more = {}) => ({ method: 'cash' as const, amount, ...more });
 
+export const campaign = (more = {}) => ({
+  name: '立减 200',
+  type: 'fixed' as const,
+  value: 20000,
+  validFrom: '2020-01-01',
+  validTo: '2099-12-31',
+  totalQty: 100,
+  ...more,
+});
+
 export const expectRefusal = (call: Promise<unknown>, code: string) =>
   expect(call).rejects.toMatchObject({ code });
 

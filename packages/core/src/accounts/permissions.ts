@@ -36,6 +36,12 @@ export const PERMISSIONS = [
   'data.import',
   'data.export',
   'devices.manage',
+  'customers.view',
+  'customers.manage',
+  'customers.export',
+  'coupons.send',
+  'coupons.create',
+  'marketing.configure',
 ] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];
@@ -56,6 +62,8 @@ const ASSISTANT: Permission[] = [
   'invoices.issue',
   'stock.transfer',
   'stock.count',
+  'customers.view',
+  'coupons.send',
 ];
 const MANAGER: Permission[] = [
   ...ASSISTANT,
@@ -73,6 +81,8 @@ const MANAGER: Permission[] = [
   'stock.approve',
   'purchasing.manage',
   'data.export',
+  'customers.manage',
+  'coupons.create',
 ];
 
 /** A new company's roles. The owner's is fixed; the other two can be edited. */
@@ -100,6 +110,10 @@ const NEEDS: Partial<Record<Permission, Permission[]>> = {
   'purchasing.manage': ['stock.receive', 'stock.view', 'cost.view'],
   'purchasing.pay': ['cost.view'],
   'data.import': ['products.edit', 'stock.receive', 'stock.view', 'cost.view'],
+  'customers.manage': ['customers.view'],
+  'customers.export': ['customers.view'],
+  'coupons.send': ['customers.view'],
+  'coupons.create': ['coupons.send', 'customers.view'],
   'staff.manage': ['staff.passwords'],
 };
 

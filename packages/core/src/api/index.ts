@@ -3,6 +3,8 @@ import { sessionRoutes } from '../accounts/sessions';
 import { staffRoutes } from '../accounts/staff';
 import { approvalRoutes } from '../approvals/api';
 import { catalogRoutes } from '../catalog/api';
+import { customerRoutes } from '../customers/api';
+import { couponRoutes } from '../coupons/api';
 import { paymentRoutes } from '../payments/api';
 import { printingRoutes } from '../printing/api';
 import { returnRoutes } from '../returns/api';
@@ -38,6 +40,8 @@ export const api = {
   ...adjustmentRoutes,
   ...stocktakeRoutes,
   ...importRoutes,
+  ...customerRoutes,
+  ...couponRoutes,
   ...syncRoutes,
 };
 

@@ -8,6 +8,8 @@ import { ADJUSTMENT_PROBLEMS } from '../adjustments/problems';
 import { STOCKTAKE_PROBLEMS } from '../stocktakes/problems';
 import { IMPORT_PROBLEMS } from '../imports/problems';
 import { CATALOG_PROBLEMS } from '../catalog/problems';
+import { CUSTOMER_PROBLEMS } from '../customers/problems';
+import { COUPON_PROBLEMS } from '../coupons/problems';
 import { Violation } from '../sales/violations';
 
 /** Every reason for which the server refuses a request, with its HTTP status. The app words them. */
@@ -106,6 +108,8 @@ export const PROBLEM_STATUS = {
   ...STOCKTAKE_PROBLEMS,
   ...IMPORT_PROBLEMS,
   ...CATALOG_PROBLEMS,
+  ...CUSTOMER_PROBLEMS,
+  ...COUPON_PROBLEMS,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

@@ -44,7 +44,7 @@ export const salesRoutes = {
   listOrders: route({
     method: 'GET',
     path: '/api/orders',
-    summary: 'List orders, newest first, or find them by id, receipt number or IMEI',
+    summary: 'List orders, newest first, or find them by id, receipt number, IMEI or phone number',
     access: 'sales.view',
     scope: 'own-stores',
     input: PageQuery.extend({
@@ -52,6 +52,7 @@ export const salesRoutes = {
       /** `open` is any order that is neither paid nor void. */
       status: z.enum([...OrderStatus.options, 'open']).optional(),
       q: Code.optional(),
+      customerId: Id.optional(),
     }),
     reply: pageOf(Order),
     topics: ['orders'],
@@ -97,7 +98,7 @@ export const salesRoutes = {
   correctOrder: route({
     method: 'POST',
     path: '/api/orders/{orderId}/corrections',
-    summary: "Correct a paid order's salesperson, unit or hand-recorded payment",
+    summary: "Correct a paid order's salesperson, customer, unit or hand-recorded payment",
     access: 'sales.correct',
     scope: 'own-stores',
     input: z.object({ change: OrderChange, reason: requiredText(200) }),

@@ -1,14 +1,27 @@
 import { LIMITS } from '../api/fields';
 import type { Product } from '../catalog/api';
+import type { Coupon } from '../coupons/coupon';
+import type { CustomerCard } from '../customers/customer';
 import type { Fen } from '../money';
+import { applyBenefits, listPriceFor, type Benefits } from './benefits';
 import type { OrderRequest } from './order';
 import { priceOrder, type LineTerms } from './pricing';
 
 /** All that a cart keeps of a product. It is saved on the device, so it holds no cost. */
 export type CartProduct = Pick<
   Product,
-  'id' | 'name' | 'serialTracked' | 'service' | 'giftable' | 'floorPrice'
+  | 'id'
+  | 'name'
+  | 'serialTracked'
+  | 'service'
+  | 'giftable'
+  | 'floorPrice'
+  | 'category'
+  | 'retailPrice'
+  | 'memberPrice'
 >;
+
+export type CartCustomer = Pick<CustomerCard, 'id' | 'name' | 'maskedPhone' | 'member'>;
 
 export interface CartLine extends LineTerms {
   key: number;
@@ -20,6 +33,9 @@ export interface Cart {
   lines: CartLine[];
   finalTotal?: Fen | undefined;
   salespersonId?: string | undefined;
+  customer?: CartCustomer | undefined;
+  coupon?: Coupon | undefined;
+  points?: Benefits['points'];
   note: string;
 }
 
@@ -28,12 +44,16 @@ export const EMPTY_CART: Cart = { lines: [], note: '' };
 export type LineEdit = Partial<Omit<CartLine, 'key' | 'product' | 'listPrice'>>;
 
 export type CartAction =
-  | { type: 'add'; product: CartProduct & { retailPrice: Fen }; imei?: string | undefined }
+  | { type: 'add'; product: CartProduct; imei?: string | undefined }
   | { type: 'edit_line'; key: number; edit: LineEdit }
   | { type: 'remove_line'; key: number }
-  | { type: 'edit_order'; edit: Partial<Omit<Cart, 'lines'>> };
+  | { type: 'edit_order'; edit: Partial<Omit<Cart, 'lines' | 'customer'>> }
+  | { type: 'set_customer'; customer: CartCustomer | undefined };
 
-export const priceCart = (cart: Cart) => priceOrder(cart.lines, cart.finalTotal);
+/** The price after the discounts given by hand, which is what a limit and a coupon are held against. */
+export const priceByHand = (cart: Cart) => priceOrder(cart.lines, cart.finalTotal);
+
+export const priceCart = (cart: Cart) => applyBenefits(priceByHand(cart), cart);
 
 export const lacksUnit = (line: CartLine): boolean =>
   line.product.serialTracked && line.imei === null;
@@ -41,14 +61,21 @@ export const lacksUnit = (line: CartLine): boolean =>
 const isPlain = (line: CartLine) =>
   !line.gift && line.unitPrice === undefined && !line.lineDiscount && !line.discountPct;
 
-const toCartProduct = ({
-  id,
-  name,
-  serialTracked,
-  service,
-  giftable,
-  floorPrice,
-}: CartProduct) => ({ id, name, serialTracked, service, giftable, floorPrice });
+function toCartProduct(product: CartProduct): CartProduct {
+  const { id, name, category, serialTracked, service, giftable } = product;
+  const { retailPrice, memberPrice, floorPrice } = product;
+  return {
+    id,
+    name,
+    category,
+    serialTracked,
+    service,
+    giftable,
+    retailPrice,
+    memberPrice,
+    floorPrice,
+  };
+}
 
 function edited(lines: CartLine[], key: number, edit: LineEdit): CartLine[] {
   return lines.map((line) => {
@@ -59,7 +86,7 @@ function edited(lines: CartLine[], key: number, edit: LineEdit): CartLine[] {
 }
 
 function added(
-  lines: CartLine[],
+  { lines, customer }: Cart,
   { product, imei }: Extract<CartAction, { type: 'add' }>,
 ): CartLine[] {
   if (imei && lines.some((line) => line.imei === imei)) return lines;
@@ -74,7 +101,7 @@ function added(
     {
       key,
       product: toCartProduct(product),
-      listPrice: product.retailPrice,
+      listPrice: listPriceFor(product, customer),
       qty: 1,
       imei: imei ?? null,
     },
@@ -87,10 +114,19 @@ function withLines(cart: Cart, lines: CartLine[]): Cart {
   return { ...cart, lines, finalTotal: samePrice ? cart.finalTotal : undefined };
 }
 
+/** The coupon and points were the last customer's. */
+function withCustomer(cart: Cart, customer: CartCustomer | undefined): Cart {
+  const lines = cart.lines.map((line) => ({
+    ...line,
+    listPrice: listPriceFor(line.product, customer),
+  }));
+  return { ...withLines(cart, lines), customer, coupon: undefined, points: undefined };
+}
+
 export function reduceCart(cart: Cart, action: CartAction): Cart {
   switch (action.type) {
     case 'add':
-      return withLines(cart, added(cart.lines, action));
+      return withLines(cart, added(cart, action));
     case 'edit_line':
       return withLines(cart, edited(cart.lines, action.key, action.edit));
     case 'remove_line':
@@ -98,12 +134,16 @@ export function reduceCart(cart: Cart, action: CartAction): Cart {
         cart,
         cart.lines.filter((line) => line.key !== action.key),
       );
+    case 'set_customer':
+      return withCustomer(cart, action.customer);
     case 'edit_order':
       return { ...cart, ...action.edit };
   }
 }
 
-export function toOrderRequest({ lines, finalTotal, salespersonId, note }: Cart): OrderRequest {
+export function toOrderRequest(cart: Cart): OrderRequest {
+  const { lines, finalTotal, salespersonId, customer, coupon, note } = cart;
+  const { couponDiscount, pointsSpent } = priceCart(cart);
   return {
     lines: lines.map(({ product, qty, imei, unitPrice, lineDiscount, discountPct, gift }) => ({
       productId: product.id,
@@ -116,12 +156,20 @@ export function toOrderRequest({ lines, finalTotal, salespersonId, note }: Cart)
     })),
     finalTotal,
     salespersonId,
+    customerId: customer?.id,
+    // A coupon that no longer fits stays in the cart, which says why, and is not asked for.
+    couponId: couponDiscount > 0 ? coupon?.id : undefined,
+    points: pointsSpent > 0 ? pointsSpent : undefined,
     note,
   };
 }
 
 /** The cart of a parked order, at today's list prices. */
-export function toCart(request: OrderRequest, productOf: (id: string) => Product): Cart {
+export function toCart(
+  request: OrderRequest,
+  productOf: (id: string) => Product,
+  brought: Pick<Cart, 'customer' | 'coupon' | 'points'> = {},
+): Cart {
   const lines = request.lines.map(({ productId, imei, unitPrice, ...terms }, index): CartLine => {
     const product = productOf(productId);
     const { qty, lineDiscount, discountPct, gift } = terms;
@@ -130,10 +178,11 @@ export function toCart(request: OrderRequest, productOf: (id: string) => Product
       ...line,
       key: index + 1,
       product: toCartProduct(product),
-      listPrice: product.retailPrice,
+      listPrice: listPriceFor(product, brought.customer),
     };
   });
   return {
+    ...brought,
     lines,
     finalTotal: request.finalTotal,
     salespersonId: request.salespersonId,

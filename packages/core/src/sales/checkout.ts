@@ -101,9 +101,16 @@ export function paymentInDoubt({ started, order }: Ticket): boolean {
 export const ticketDue = ({ order, cart }: Ticket): Fen =>
   order ? amountDue(order) : priceCart(cart).total;
 
+/** Only the server can say that a coupon or points have not been spent elsewhere. */
+export function needsServer(ticket: Ticket): boolean {
+  const { couponDiscount, pointsDiscount } = billOf(ticket);
+  return couponDiscount + pointsDiscount > 0;
+}
+
 /** Cash may be taken without the server only if it is the order's one and only payment. */
 export const mayQueueCash = (ticket: Ticket, amount: Fen): boolean =>
   amount === ticketDue(ticket) &&
+  !needsServer(ticket) &&
   !paymentInDoubt(ticket) &&
   !holdsMoney(ticket.order?.payments ?? []);
 
@@ -155,7 +162,13 @@ export function requestOf(order: Order): OrderRequest {
         lineDiscount: gift || lineDiscount === 0 ? undefined : lineDiscount,
       }),
     ),
-    finalTotal: order.orderDiscount > 0 ? order.total : undefined,
+    finalTotal:
+      order.orderDiscount > 0
+        ? order.total + order.couponDiscount + order.pointsDiscount
+        : undefined,
+    customerId: order.customerId ?? undefined,
+    couponId: order.couponId ?? undefined,
+    points: order.pointsSpent || undefined,
     salespersonId: order.salespersonId,
     note: order.note,
   };
@@ -179,7 +192,7 @@ export function toQueuedSale(
   context: OrderIdentity & Pick<QueuedSale, 'storeId' | 'authorId' | 'deviceTime' | 'payments'>,
 ): QueuedSale {
   const { lines, total } = billOf(ticket);
-  const { salespersonId, note } = ticket.cart;
+  const { salespersonId, customer, note } = ticket.cart;
   return {
     ...context,
     format: QUEUE_FORMAT,
@@ -197,6 +210,7 @@ export function toQueuedSale(
     ),
     finalTotal: total,
     salespersonId,
+    customerId: customer?.id,
     note,
   };
 }

@@ -5,6 +5,7 @@ import { InHandMethod, Reference } from '../payments/api';
 /** What a manager may put right in a paid order. Its total never changes. */
 export const OrderChange = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('salesperson'), salespersonId: Id }),
+  z.object({ kind: z.literal('customer'), customerId: Id.nullable() }),
   z.object({ kind: z.literal('unit'), orderLineId: Id, imei: Code }),
   z.object({
     kind: z.literal('payment'),
@@ -17,8 +18,8 @@ export type OrderChange = z.output<typeof OrderChange>;
 
 export const Correction = z.object({
   id: Id,
-  kind: z.enum(['salesperson', 'unit', 'payment']),
-  /** A person's name, a unit's code, or a payment's reference, which for cash is empty. */
+  kind: z.enum(['salesperson', 'customer', 'unit', 'payment']),
+  /** A salesperson's name, a customer's id, a unit's code, or a payment's reference. Empty for none. */
   before: z.string(),
   after: z.string(),
   reason: z.string(),

@@ -87,11 +87,14 @@ interface BoundLine {
   productId: string;
   qty: number;
   total: Fen;
+  benefit?: Fen;
 }
 
-/** An approval binds to products, quantities and prices. Swapping a unit or a note keeps it. */
+/** An approval binds to products, quantities and prices. Swapping a unit, a note or a coupon keeps it. */
 export function sameTerms(a: readonly BoundLine[], b: readonly BoundLine[]): boolean {
   const terms = (lines: readonly BoundLine[]) =>
-    lines.map(({ productId, qty, total }) => `${productId} ${qty} ${total}`).sort();
+    lines
+      .map(({ productId, qty, total, benefit = 0 }) => `${productId} ${qty} ${total + benefit}`)
+      .sort();
   return terms(a).join() === terms(b).join();
 }

@@ -7,3 +7,4 @@ export * from './order';
 export * from './pricing';
 export * from './violations';
 export * from './corrections';
+export * from './benefits';

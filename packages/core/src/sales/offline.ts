@@ -17,7 +17,8 @@ const Queued = z.object({
   deviceTime: Instant,
 });
 
-const QueuedOrder = OrderRequest.extend(Queued.shape);
+/** A coupon and points need a connection. */
+const QueuedOrder = OrderRequest.omit({ couponId: true, points: true }).extend(Queued.shape);
 
 const MoneyInHand = NewPayment.omit({ authCode: true, instalments: true }).extend({
   id: Id,
@@ -48,6 +49,7 @@ export const FlagKind = z.enum([
   'over_limit',
   'below_floor',
   'seller_not_allowed',
+  'customer_unknown',
   'device_time',
   /** The order had been paid or voided elsewhere, so this cash was booked as a sale of its own. */
   'order_conflict',

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { Amount, Code, Id, Instant, LIMITS, Percent, Price, Qty, text } from '../api/fields';
 import { restricted } from '../api/visibility';
+import { Points } from '../customers/points';
 import { Payment } from '../payments/api';
 
 export const OrderStatus = z.enum([
@@ -31,6 +32,8 @@ export const OrderLine = z.object({
   unitPrice: z.int(),
   lineDiscount: z.int(),
   orderShare: z.int(),
+  /** The part of `orderShare` that the coupon and points took off. */
+  benefit: z.int(),
   total: z.int(),
   /** Of the whole line. An estimate until the order is paid. */
   cost: restricted('cost.view', z.int()),
@@ -47,10 +50,18 @@ export const Order = z.object({
   /** The cashier. */
   staffId: Id,
   salespersonId: Id,
+  customerId: Id.nullable(),
+  couponId: Id.nullable(),
   note: z.string(),
   subtotal: z.int(),
+  /** All that is taken off: on the lines, on the order, by the coupon and by points. */
   discount: z.int(),
   orderDiscount: z.int(),
+  couponDiscount: z.int(),
+  pointsDiscount: z.int(),
+  pointsSpent: z.int(),
+  /** Credited when the order is paid. */
+  pointsEarned: z.int(),
   total: z.int(),
   /** The request, pending or decided, that covers the order as it stands. */
   approvalId: Id.nullable(),
@@ -81,9 +92,13 @@ export const ReceiptNumber = z.string().regex(/^[0-9A-Z-]{4,20}$/);
 /** What a till says about an order. The server does the pricing. */
 export const OrderRequest = z.object({
   lines: z.array(LineRequest).min(1).max(LIMITS.lines),
-  /** A typed total, or one rounded down (抹零). */
+  /** A typed total, or one rounded down (抹零). A coupon and points come off after it. */
   finalTotal: Amount.optional(),
   salespersonId: Id.optional(),
+  customerId: Id.optional(),
+  /** These two are the customer's. Points beyond what is left to pay are not spent. */
+  couponId: Id.optional(),
+  points: Points.optional(),
   note: text(200).optional(),
 });
 export type OrderRequest = z.output<typeof OrderRequest>;

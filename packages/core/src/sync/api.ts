@@ -3,6 +3,7 @@ import { Colleague, Store } from '../accounts/staff';
 import { Id, Instant, text } from '../api/fields';
 import { route } from '../api/route';
 import { Product } from '../catalog/api';
+import { CustomerCard } from '../customers/customer';
 import { Printer, PrintTemplate } from '../printing/api';
 import { ProductStock, Unit } from '../stock/api';
 import { COLLECTION_NAMES, Topic, type CollectionName } from './topics';
@@ -16,6 +17,8 @@ const recordLists = {
   stock: z.array(ProductStock),
   printTemplates: z.array(PrintTemplate),
   printers: z.array(Printer),
+  /** Only those who were added or have bought in the store that the device works in. */
+  customers: z.array(CustomerCard),
 } satisfies Record<CollectionName, z.ZodType>;
 
 export const Records = z.object(recordLists).partial();

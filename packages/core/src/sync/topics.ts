@@ -9,6 +9,7 @@ export const COLLECTION_NAMES = [
   'stock',
   'printTemplates',
   'printers',
+  'customers',
 ] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
@@ -34,5 +35,8 @@ export const Topic = z.enum([
   'adjustments',
   'stocktakes',
   'imports',
+  'tags',
+  'pointsRule',
+  'coupons',
 ]);
 export type Topic = z.output<typeof Topic>;

@@ -4,6 +4,8 @@ import { isProblem, type ProblemCode } from '@phone-retail/core';
 import { StorageFailure, Unreachable } from '../failures';
 import { adjustmentWording } from './adjustments';
 import { catalogWording } from './catalog';
+import { customerWording } from './customers';
+import { couponWording } from './coupons';
 import { importWording } from './imports';
 import { invoiceWording } from './invoices';
 import { purchasingWording } from './purchasing';
@@ -104,6 +106,8 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   ...stocktakeWording,
   ...importWording,
   ...catalogWording,
+  ...couponWording,
+  ...customerWording,
 };
 
 export function describeProblem(code: ProblemCode, subject?: string): string {

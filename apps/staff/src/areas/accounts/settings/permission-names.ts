@@ -35,4 +35,10 @@ export const PERMISSION_NAMES: Record<Permission, MessageDescriptor> = {
   'data.import': msg`Import from Excel`,
   'data.export': msg`Export to Excel`,
   'devices.manage': msg`Revoke devices`,
+  'customers.view': msg`Look up, add and tag customers`,
+  'customers.manage': msg`Merge and erase customers, and adjust points`,
+  'customers.export': msg`Export customers with their phone numbers`,
+  'coupons.send': msg`Send coupons`,
+  'coupons.create': msg`Create coupon campaigns`,
+  'marketing.configure': msg`Set up points, the mall and WeChat`,
 };

@@ -1,0 +1,5 @@
+export * from './api';
+export * from './customer';
+export * from './points';
+export * from './problems';
+export * from './tags';
