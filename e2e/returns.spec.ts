@@ -103,7 +103,7 @@ test('@payments a sale found by its receipt is exchanged for a dearer phone, pai
     payments: [{ method: 'cash', amount: 299900 }],
   });
   const till = await signedIn(shop.manager, '/orders');
-  await till.fill({ '订单号、串码或小票二维码': `${server.url}/receipts/${sale.id}` });
+  await till.fill({ '订单号、串码、手机号或小票码': `${server.url}/receipts/${sale.id}` });
   await till.text('¥2,999.00').click();
   await till.tap('退换货');
   await till.text('换货').click();

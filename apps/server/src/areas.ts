@@ -1,5 +1,6 @@
 import { accountsArea } from './accounts';
 import { approvalsArea } from './approvals';
+import { balancesArea } from './balances';
 import { catalogArea } from './catalog';
 import { couponBelongings, couponsArea } from './coupons';
 import { customersArea } from './customers';
@@ -45,6 +46,7 @@ const businessAreas: Area[] = [
     stocktake: stocktakeApproval,
   }),
   stockArea,
+  balancesArea,
   customersArea(belongings),
   couponsArea,
   purchasingArea,

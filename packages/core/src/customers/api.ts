@@ -197,5 +197,6 @@ export const customerRoutes = {
     scope: 'company',
     input: Audience.partial().extend({ rule: TagRule.optional() }),
     reply: z.object({ count: z.int() }),
+    topics: ['customers', 'tags'],
   }),
 };

@@ -80,6 +80,13 @@ const PAGES: Place[] = [
     permission: 'printers.manage',
     group: COUNTER,
   },
+  {
+    label: msg`Points`,
+    icon: 'gift',
+    href: '/settings/points',
+    permission: 'marketing.configure',
+    group: COUNTER,
+  },
   { label: msg`My account`, icon: 'user', href: '/account', group: PERSONAL },
 ];
 

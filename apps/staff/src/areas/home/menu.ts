@@ -17,6 +17,7 @@ export interface Place {
 
 const TRADE = msg`Trade`;
 const GOODS = msg`Goods`;
+const MARKETING = msg`Marketing and customers`;
 const MANAGE = msg`Manage`;
 
 const PLACES: Place[] = [
@@ -96,6 +97,20 @@ const PLACES: Place[] = [
     href: '/products',
     permission: 'products.edit',
     group: GOODS,
+  },
+  {
+    label: msg`Customers`,
+    icon: 'users',
+    href: '/customers',
+    permission: 'customers.view',
+    group: MARKETING,
+  },
+  {
+    label: msg`Coupons`,
+    icon: 'ticket',
+    href: '/coupons',
+    permission: 'coupons.send',
+    group: MARKETING,
   },
   { label: msg`Approvals`, icon: 'stamp', href: '/approvals', group: MANAGE },
   {

@@ -8,7 +8,6 @@ import {
   requestOf,
   SECOND,
   ticketDue,
-  toCart,
   toOrderRequest,
   toQueuedSale,
   QUEUE_FORMAT,
@@ -17,13 +16,12 @@ import {
   type NewPayment,
   type Order,
   type OrderIdentity,
-  type OrderRequest,
-  type Product,
   type QueuedPayment,
   type QueuedSale,
 } from '@phone-retail/core';
 import {
   command,
+  describeError,
   isInDoubt,
   mayHaveArrived,
   newId,
@@ -31,7 +29,8 @@ import {
   till,
   type Workplace,
 } from '@/data';
-import { confirm } from '@/ui';
+import { confirm, toast } from '@/ui';
+import { cartOf } from './resuming';
 import type { TicketHandle } from './ticket';
 
 export type InHand = Omit<QueuedSale['payments'][number], 'id'>;
@@ -166,8 +165,9 @@ export class Counter {
     const draft = queued?.kind === 'draft' ? queued.payload : undefined;
     const order = draft ? null : await till.account.call(api.getOrder, { orderId });
     const source = draft ?? order;
-    if (source?.storeId !== this.workplace.storeId) throw new Problem('forbidden');
-    const cart = await this.cartOf(order ? requestOf(order) : source);
+    const request = order ? requestOf(order) : draft;
+    if (!request || source?.storeId !== this.workplace.storeId) throw new Problem('forbidden');
+    const cart = await cartOf(this.workplace, request);
 
     const isLeftOnServer =
       ticket.stage === 'paying' && (ticket.order ?? ticket.queuedSale) !== null;
@@ -233,8 +233,21 @@ export class Counter {
     } catch (error) {
       // An earlier payment that was in doubt still is.
       if (!mayHaveArrived(error)) await dispatch({ type: 'payment_refused', earlier });
+      if (isProblem(error, 'coupon_used', 'coupon_expired', 'too_few_points'))
+        await this.dropBenefits(error);
       throw error;
     }
+  }
+
+  /** Another till has spent them. The cart shows the price without, before any money moves. */
+  private async dropBenefits(reason: Problem): Promise<void> {
+    const { dispatch } = this.handle;
+    toast.error(describeError(reason));
+    await dispatch({ type: 'back_to_cart' });
+    await dispatch({
+      type: 'edit_order',
+      edit: reason.code === 'too_few_points' ? { points: undefined } : { coupon: undefined },
+    });
   }
 
   /** Null if the cashier decides against selling what the books lack. */
@@ -282,15 +295,6 @@ export class Counter {
   private authorship() {
     const { storeId, userId } = this.workplace;
     return { storeId, authorId: userId, deviceTime: till.now() };
-  }
-
-  private async cartOf(request: OrderRequest) {
-    const products = new Map<string, Product>();
-    for (const { productId } of request.lines) {
-      const cached = this.workplace.cache.of('products').get(productId);
-      products.set(productId, cached ?? (await till.account.call(api.getProduct, { productId })));
-    }
-    return toCart(request, (id) => products.get(id) as Product);
   }
 }
 

@@ -91,6 +91,8 @@ function placeOf({ kind, payload }: Entry): string {
       return `/orders/${payload.id}`;
     case 'draft':
       return `/sell?orderId=${payload.id}`;
+    case 'customer':
+      return '/customers';
     case 'count':
       return `/stocktakes/${payload.stocktakeId}`;
   }
@@ -101,14 +103,20 @@ function QueueRow({ entry }: { entry: Entry }) {
   const { storeId } = useWorkplace();
   const nameOf = useNames('colleagues');
   const dateTime = useDateTime();
-  const { number, authorId, deviceTime } = entry.payload;
+  const { authorId, deviceTime } = entry.payload;
+  const title = entry.kind === 'customer' ? entry.payload.name : entry.payload.number;
+  const kinds: Partial<Record<Entry['kind'], string>> = {
+    draft: t`Parked`,
+    count: t`Stocktake`,
+    customer: t`New customer`,
+  };
 
   // Another store's sales on a shared device are counted here, but not shown.
   if (entry.payload.storeId !== storeId)
-    return <ListRow title={number} subtitle={t`From another store`} />;
+    return <ListRow title={kinds[entry.kind] ?? title} subtitle={t`From another store`} />;
   return (
     <ListRow
-      title={number}
+      title={title}
       subtitle={
         <>
           <Text variant="secondary" muted>{`${dateTime(deviceTime)} · ${nameOf(authorId)}`}</Text>
@@ -123,7 +131,7 @@ function QueueRow({ entry }: { entry: Entry }) {
         moneyOf(entry).length > 0 ? (
           <Money bold fen={sum(moneyOf(entry).map(({ amount }) => amount))} />
         ) : (
-          <Badge label={entry.kind === 'draft' ? t`Parked` : t`Stocktake`} />
+          <Badge label={kinds[entry.kind] ?? ''} />
         )
       }
       onPress={() => router.navigate(placeOf(entry))}

@@ -1,4 +1,11 @@
-import { can, formatDateTime, type Permission, type Profile, type Store } from '@phone-retail/core';
+import {
+  can,
+  dayOf,
+  formatDateTime,
+  type Permission,
+  type Profile,
+  type Store,
+} from '@phone-retail/core';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { till } from '../instance';
@@ -29,3 +36,6 @@ export function useDateTime(): (instant: string) => string {
 
 export const useOnline = (): boolean =>
   useStore(till.account.connection.state, (state) => state.online);
+
+/** The company's day, by the server's clock. */
+export const useToday = (): string => dayOf(till.now(), useWorkplace().company.timeZone);

@@ -45,6 +45,7 @@ export function useApiPages<R extends Route>(route: R, input: InputOf<R>) {
     items: useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]),
     error,
     loading: isPending || isFetchingNextPage,
+    hasMore: hasNextPage,
     loadMore: () => void (hasNextPage && !isFetchingNextPage && query.fetchNextPage()),
     retry: () => void till.account.connection.check().then(() => query.refetch()),
   };

@@ -3,6 +3,7 @@ import {
   toRequest,
   type ProblemCode,
   type QueuedCount,
+  type QueuedCustomer,
   type QueuedDraft,
   type QueuedPayment,
   type QueuedSale,
@@ -12,6 +13,7 @@ export type Item =
   | { kind: 'sale'; payload: QueuedSale }
   | { kind: 'payment'; payload: QueuedPayment }
   | { kind: 'draft'; payload: QueuedDraft }
+  | { kind: 'customer'; payload: QueuedCustomer }
   | { kind: 'count'; payload: QueuedCount };
 
 /** An item as it is stored. Its payload carries the format version, the author and the ids. */
@@ -52,6 +54,8 @@ export function requestFor(item: Item) {
       return toRequest(api.uploadPayment, item.payload);
     case 'draft':
       return toRequest(api.uploadDraft, item.payload);
+    case 'customer':
+      return toRequest(api.uploadCustomer, item.payload);
     case 'count':
       return toRequest(api.uploadCount, item.payload);
   }

@@ -87,7 +87,7 @@ interface PickerProps extends FieldProps, PropsWithChildren {
   footer?: ReactNode;
 }
 
-function Picker({
+export function Picker({
   chosen,
   placeholder,
   isOpen,

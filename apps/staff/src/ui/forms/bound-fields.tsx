@@ -1,6 +1,8 @@
 import { formatMoney } from '@phone-retail/core';
 import { useSelector } from '@tanstack/react-form';
 import { SwitchRow, type ToggleProps } from '../controls/Toggles';
+import { DayField } from '../fields/DayField';
+import type { FieldProps } from '../fields/Field';
 import { MoneyField, NumberField, type NumericProps } from '../fields/NumberField';
 import { MultiSelect, Select, type SelectProps } from '../fields/Select';
 import { TextField, type TextFieldProps } from '../fields/TextField';
@@ -57,6 +59,10 @@ function BoundNumber({
   return <NumberField {...useEnter(submitOnEnter)} {...props} {...useNumericBinding()} />;
 }
 
+function BoundDay(props: Unbound<FieldProps>) {
+  return <DayField {...props} {...useBinding<string>()} />;
+}
+
 function BoundSwitch(props: Unbound<ToggleProps>) {
   const { value, onChange } = useBinding<boolean>();
   return <SwitchRow flush {...props} value={value} onChange={onChange} />;
@@ -74,6 +80,7 @@ export const boundFields = {
   Text: BoundText,
   Money: BoundMoney,
   Number: BoundNumber,
+  Day: BoundDay,
   Switch: BoundSwitch,
   Select: BoundSelect,
   MultiSelect: BoundMultiSelect,

@@ -1,10 +1,11 @@
 import { Failure } from '../feedback/Loaded';
 import { DataList, type DataListProps } from './DataList';
 
-interface Pages<Item> {
+export interface Pages<Item> {
   items: readonly Item[];
   error: unknown;
   loading: boolean;
+  hasMore?: boolean;
   loadMore: () => void;
   retry: () => void;
 }

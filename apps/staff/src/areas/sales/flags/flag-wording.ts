@@ -46,6 +46,11 @@ export const FLAG_WORDING: Record<FlagKind, FlagWording> = {
     advice: msg`The cashier or salesperson was disabled, or not of this store. Check that the cash is in the drawer.`,
     action: CHECKED,
   },
+  customer_unknown: {
+    title: msg`Customer not on file`,
+    advice: msg`The sale is booked without a customer. Correct the order if you know who it was.`,
+    action: CHECKED,
+  },
   device_time: {
     title: msg`The till's clock was wrong`,
     advice: msg`The sale counts on the day it arrived. Correct the clock of that till.`,

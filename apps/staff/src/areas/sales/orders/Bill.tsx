@@ -5,6 +5,11 @@ import { KeyValue, ListRow, Money, Section } from '@/ui';
 /** An order's lines and totals, to read. */
 export function Bill({ bill }: { bill: ReturnType<typeof billOf> }) {
   const { t } = useLingui();
+  const cuts = [
+    { label: t`Discount`, fen: bill.discount - bill.couponDiscount - bill.pointsDiscount },
+    { label: t`Coupons`, fen: bill.couponDiscount },
+    { label: t`Paid in points`, fen: bill.pointsDiscount },
+  ];
   return (
     <Section>
       {bill.lines.map(({ name, imei, qty, gift, unitPrice, lineDiscount }, index) => (
@@ -23,7 +28,10 @@ export function Bill({ bill }: { bill: ReturnType<typeof billOf> }) {
         />
       ))}
       {bill.discount > 0 && <KeyValue label={t`Subtotal`} value={<Money fen={bill.subtotal} />} />}
-      {bill.discount > 0 && <KeyValue label={t`Discount`} value={<Money fen={-bill.discount} />} />}
+      {cuts.map(
+        ({ label, fen }) =>
+          fen > 0 && <KeyValue key={label} label={label} value={<Money fen={-fen} />} />,
+      )}
       <KeyValue bold label={t`Total`} value={<Money bold variant="heading" fen={bill.total} />} />
     </Section>
   );

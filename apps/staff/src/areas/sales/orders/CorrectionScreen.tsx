@@ -9,6 +9,7 @@ import {
 } from '@phone-retail/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { CustomerChoice, useCustomerName } from '@/areas/customers';
 import { useMethodNames } from '@/areas/payments';
 import { command, useApi, useCollection, useNames } from '@/data';
 import {
@@ -41,9 +42,10 @@ export function CorrectionScreen() {
 }
 
 /** What can be corrected in this order, each as the change that starts from how it stands. */
-function useSubjects({ salespersonId, lines, payments }: Order) {
+function useSubjects({ salespersonId, customerId, lines, payments }: Order) {
   const { t } = useLingui();
   const nameOf = useNames('colleagues');
+  const customerName = useCustomerName(customerId);
   const methodNames = useMethodNames();
   const subjects: { label: string; hint: string; change: OrderChange }[] = [
     {
@@ -51,6 +53,7 @@ function useSubjects({ salespersonId, lines, payments }: Order) {
       hint: nameOf(salespersonId),
       change: { kind: 'salesperson', salespersonId },
     },
+    { label: t`Customer`, hint: customerName || '—', change: { kind: 'customer', customerId } },
   ];
   for (const { id, name, imei } of lines) {
     if (imei)
@@ -154,6 +157,13 @@ function ChangeFields({ order: { storeId, lines }, change, onChange }: ChangeFie
           options={asOptions(colleagues)}
           value={change.salespersonId}
           onChange={(salespersonId) => onChange({ ...change, salespersonId })}
+        />
+      );
+    case 'customer':
+      return (
+        <CustomerChoice
+          customerId={change.customerId}
+          onChange={(customerId) => onChange({ ...change, customerId })}
         />
       );
     case 'unit': {

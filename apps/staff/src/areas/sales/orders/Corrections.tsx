@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, type Correction } from '@phone-retail/core';
 import { router } from 'expo-router';
+import { useCustomerName } from '@/areas/customers';
 import { useApi, useCan, useDateTime, useNames } from '@/data';
 import { ListRow, Section } from '@/ui';
 
@@ -8,21 +9,13 @@ import { ListRow, Section } from '@/ui';
 export function Corrections({ orderId }: { orderId: string }) {
   const { t } = useLingui();
   const mayCorrect = useCan('sales.correct');
-  const nameOf = useNames('colleagues');
-  const dateTime = useDateTime();
   const corrections = useApi(api.listCorrections, { orderId }).data?.items ?? [];
   if (corrections.length === 0 && !mayCorrect) return null;
 
-  const describe = ({ kind, before, after }: Correction) =>
-    [before, after].map((value) => value || (kind === 'payment' ? t`Cash` : '—')).join(' → ');
   return (
     <Section title={t`Corrections`}>
       {corrections.map((correction) => (
-        <ListRow
-          key={correction.id}
-          title={describe(correction)}
-          subtitle={`${correction.reason} · ${nameOf(correction.correctedBy)} · ${dateTime(correction.at)}`}
-        />
+        <CorrectionRow key={correction.id} correction={correction} />
       ))}
       {mayCorrect && (
         <ListRow
@@ -32,5 +25,27 @@ export function Corrections({ orderId }: { orderId: string }) {
         />
       )}
     </Section>
+  );
+}
+
+function CorrectionRow({
+  correction: { kind, before, after, reason, correctedBy, at },
+}: {
+  correction: Correction;
+}) {
+  const { t } = useLingui();
+  const nameOf = useNames('colleagues');
+  const dateTime = useDateTime();
+  const isCustomer = kind === 'customer';
+  const customers = [
+    useCustomerName(isCustomer ? before : null),
+    useCustomerName(isCustomer ? after : null),
+  ];
+  const none = kind === 'payment' ? t`Cash` : '—';
+  const title = (isCustomer ? customers : [before, after])
+    .map((value) => value || none)
+    .join(' → ');
+  return (
+    <ListRow title={title} subtitle={`${reason} · ${nameOf(correctedBy)} · ${dateTime(at)}`} />
   );
 }

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, holdsMoney, type Order, type Payment } from '@phone-retail/core';
 import { router, useLocalSearchParams } from 'expo-router';
+import { CustomerLink } from '@/areas/customers';
 import { OrderInvoices } from '@/areas/invoices';
 import { useMethodNames } from '@/areas/payments';
 import { RefundBadge } from '@/areas/returns';
@@ -104,6 +105,7 @@ function Particulars({ order }: { order: Order }) {
   const dateTime = useDateTime();
   return (
     <Section>
+      {order.customerId && <CustomerLink customerId={order.customerId} />}
       <KeyValue label={t`Status`} value={<OrderBadge order={order} />} />
       <KeyValue label={t`Time`} value={dateTime(order.paidAt ?? order.createdAt)} />
       <KeyValue label={t`Store`} value={storeName(order.storeId)} />

@@ -43,7 +43,7 @@ export function OrdersScreen() {
   const header = (
     <>
       <ScanField
-        label={t`Order number, IMEI or receipt code`}
+        label={t`Order number, IMEI, phone or receipt code`}
         value={typed}
         onChangeText={setTyped}
         onScan={setTyped}

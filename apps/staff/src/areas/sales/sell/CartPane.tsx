@@ -5,11 +5,12 @@ import {
   formatMoney,
   goodsViolations,
   lacksUnit,
+  priceByHand,
   priceCart,
   type CartLine,
 } from '@phone-retail/core';
 import { useState } from 'react';
-import { describeProblem, useIsLoaded, useNames, useStock, useWorkplace } from '@/data';
+import { describeProblem, useCan, useIsLoaded, useNames, useStock, useWorkplace } from '@/data';
 import {
   Banner,
   Button,
@@ -33,6 +34,7 @@ import { confirmShortStock } from '../counter';
 import { useTicket } from '../ticket';
 import { useCounter } from '../useCounter';
 import { CartLineRow } from './CartLineRow';
+import { CustomerRows } from './CustomerRows';
 import { LineSheet } from './LineSheet';
 import { DetailsSheet, TotalSheet } from './OrderSheets';
 
@@ -40,6 +42,7 @@ export function CartPane({ onAskUnit }: { onAskUnit: (key: number) => void }) {
   const { t } = useLingui();
   const { userId } = useWorkplace();
   const { cart } = useTicket().ticket;
+  const seesCustomers = useCan('customers.view');
   const nameOf = useNames('colleagues');
   const [sheet, setSheet] = useState<'total' | 'details' | CartLine['key'] | null>(null);
   const close = () => setSheet(null);
@@ -61,6 +64,7 @@ export function CartPane({ onAskUnit }: { onAskUnit: (key: number) => void }) {
               />
             ))}
           </Section>
+          {seesCustomers && <CustomerRows />}
           <Section>
             <ListRow
               icon="user"
@@ -95,7 +99,7 @@ function ChargeBar({
 
   const price = priceCart(cart);
   const isEmpty = cart.lines.length === 0;
-  const needsApproval = discountViolations(discountNeed(price), role).length > 0;
+  const needsApproval = discountViolations(discountNeed(priceByHand(cart)), role).length > 0;
   const [subtotal, discount] = [formatMoney(price.subtotal), formatMoney(price.discount)];
 
   /** With no server to ask, the till holds the order to the same rules from what it knows. */
@@ -112,6 +116,8 @@ function ChargeBar({
     const fault = violations.find(({ code }) => code !== 'short_stock');
     if (needsApproval)
       toast.error(t`Approval needs a connection. Lower the discount, or park the order.`);
+    else if (price.couponDiscount + price.pointsDiscount > 0)
+      toast.error(t`Coupons and points need a connection. Take them off, or wait.`);
     else if (fault) toast.error(describeProblem(fault.code, goods[fault.line]?.imei ?? undefined));
     else return violations.length === 0 || confirmShortStock();
     return false;

@@ -1,0 +1,1 @@
+export { NewCampaign as default } from '@/areas/coupons';

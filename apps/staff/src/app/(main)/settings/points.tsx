@@ -1,0 +1,1 @@
+export { PointsSettings as default } from '@/areas/customers';

@@ -1,0 +1,15 @@
+import { guarded } from '@/areas/accounts';
+import { CustomersScreen } from './CustomersScreen';
+import { PointsRuleScreen } from './PointsRuleScreen';
+import { TagsScreen } from './TagsScreen';
+
+export { CustomerChoice, CustomerLink, useCustomerName } from './CustomerLink';
+export { CustomerPicker } from './CustomerPicker';
+export { CustomerScreen, type CustomerSection } from './CustomerScreen';
+export { useSourceNames } from './names';
+export { AudienceField, HeadCount } from './TagParts';
+export { cardOf } from './useCustomerSearch';
+
+export const Customers = guarded('customers.view', CustomersScreen);
+export const PointsSettings = guarded('marketing.configure', PointsRuleScreen);
+export const Tags = guarded('customers.view', TagsScreen);

@@ -1,0 +1,8 @@
+import { guarded } from '@/areas/accounts';
+import { CustomerCoupons } from '@/areas/coupons';
+import { CustomerScreen, type CustomerSection } from '@/areas/customers';
+
+/** These areas build on customers, so it is here that they are put on a customer's page. */
+const SECTIONS: CustomerSection[] = [CustomerCoupons];
+
+export const CustomerPage = guarded('customers.view', () => <CustomerScreen sections={SECTIONS} />);
