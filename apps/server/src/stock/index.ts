@@ -13,6 +13,7 @@ export {
   type StockItem,
 } from './shelf';
 export { bringIn, incrementLevels, moveStock } from './ledger';
+export { pickGoods, unitsAmong } from './picking';
 export type { Movement, MovementCause, UnitRow } from './tables';
 export { findUnit, lockUnits, lockUnitsByCode, lockUnitsById, updateUnits } from './units';
 

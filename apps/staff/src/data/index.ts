@@ -8,4 +8,5 @@ export * from './hooks/server';
 export { newId, till } from './instance';
 export { moneyOf, type Entry } from './outbox/entries';
 export { describeError, describeProblem } from './wording';
+export { ADJUSTMENT_NAMES } from './wording/adjustments';
 export { besideFields } from './refusals';

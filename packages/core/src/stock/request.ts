@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { AdjustmentKind } from '../adjustments/kinds';
 import { restricted } from '../api/visibility';
 
 /** `transfer_loss` writes off what never arrived. */
@@ -7,6 +8,8 @@ export const StockRequestType = z.enum(['transfer', 'transfer_loss', 'stocktake'
 /** What an approver is shown of a change to stock. The request's `refId` opens the whole document. */
 export const StockRequest = z.object({
   type: StockRequestType,
+  /** Of an adjustment. */
+  kind: AdjustmentKind.optional(),
   number: z.string(),
   note: z.string(),
   /** The first lines, if there are many. A negative quantity is a loss. */

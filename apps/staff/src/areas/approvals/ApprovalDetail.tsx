@@ -121,7 +121,13 @@ function Particulars({ approval }: { approval: Approval }) {
   );
 }
 
-function DecisionKeys({ approval, onDecided }: { approval: Approval; onDecided: () => void }) {
+export function DecisionKeys({
+  approval,
+  onDecided,
+}: {
+  approval: Approval;
+  onDecided: () => void;
+}) {
   const { t } = useLingui();
   const { role } = useWorkplace();
   const [note, setNote] = useState('');

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { StockRequest } from '@phone-retail/core';
 import { router } from 'expo-router';
+import { ADJUSTMENT_NAMES } from '@/data';
 import { KeyValue, ListRow, Money, Section, Text } from '@/ui';
 
 const PLACES: Record<StockRequest['type'], string> = {
@@ -14,7 +15,7 @@ export function StockSummary({ request, refId }: { request: StockRequest; refId:
   const { t } = useLingui();
   const signed = (qty: number) => (qty > 0 && request.type !== 'transfer' ? `+${qty}` : qty);
   return (
-    <Section>
+    <Section title={request.kind && t(ADJUSTMENT_NAMES[request.kind])}>
       {request.lines.map(({ name, qty, codes }, index) => (
         <ListRow
           key={index}

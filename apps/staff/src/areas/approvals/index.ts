@@ -1,3 +1,4 @@
+export { DecisionKeys } from './ApprovalDetail';
 export { ApprovalsScreen } from './ApprovalsScreen';
 export { ApproveByPin } from './ApproveByPin';
 export { Difference, RefundSummary } from './RefundSummary';
