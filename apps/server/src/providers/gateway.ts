@@ -1,4 +1,5 @@
 import type { Fen } from '@phone-retail/core';
+import type { BillOutcome } from './bills';
 
 /** `amount` is what the provider says it took: the caller holds it against what was asked. */
 export type ChargeOutcome =
@@ -46,6 +47,8 @@ export interface PaymentGateway {
   }): Promise<RefundOutcome>;
   /** Whether the provider, over its signature, says that it has no such trade. That proves the keys. */
   accepts(unusedTradeNo: string): Promise<boolean>;
+  /** The trades of one Beijing day, where the provider publishes them. */
+  fetchBill?(day: string): Promise<BillOutcome>;
   /** Null unless the provider signed it for this merchant. */
   readNotification(
     fields: Record<string, string>,

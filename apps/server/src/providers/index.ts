@@ -1,5 +1,7 @@
 export { alipayAccountFault, type AlipayAccount, type AlipayAccountFault } from './alipay/account';
 export { ALIPAY_GATEWAY_URL, createAlipayGateway } from './alipay/gateway';
+export { readBillFile } from './bill-upload';
+export type { BillLine, BillOutcome, ProviderBill } from './bills';
 export type { CancelOutcome, ChargeOutcome, DeclineReason, PaymentGateway } from './gateway';
 export { wechatAccountFault, type WechatAccount } from './wechat/account';
 export type { WechatEndpoint } from './wechat/client';

@@ -28,13 +28,13 @@ export async function createScratchDatabase(): Promise<string> {
 
 /** The real server on a database of its own, with open sign-up, a movable clock and stand-ins. */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
+  const clock = new MovableClock();
   const [alipay, wechat, terminal, nuonuo] = await Promise.all([
-    startAlipayStandIn(),
-    startWechatStandIn(),
+    startAlipayStandIn({ now: () => clock.now() }),
+    startWechatStandIn({ now: () => clock.now() }),
     startTerminalStandIn(),
     startNuonuoStandIn(),
   ]);
-  const clock = new MovableClock();
   const options: ServerOptions = {
     databaseUrl: overrides.databaseUrl ?? (await createScratchDatabase()),
     masterKey: randomBytes(32),

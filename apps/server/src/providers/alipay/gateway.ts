@@ -1,6 +1,7 @@
 import { toYuan } from '@phone-retail/core';
 import { UNKNOWN, type ChargeOutcome, type PaymentGateway } from '../gateway';
 import type { AlipayAccount } from './account';
+import { fetchAlipayBill } from './bills';
 import { createAlipayClient, type AlipayClientOptions } from './client';
 import { cancelOutcome, payOutcome, queryOutcome, refundOutcome, tradeOutcome } from './outcomes';
 
@@ -74,6 +75,8 @@ export async function createAlipayGateway(
       const record = await client.call('alipay.trade.fastpay.refund.query', refund);
       return record?.refund_status === 'REFUND_SUCCESS' ? { status: 'paid' } : outcome;
     },
+
+    fetchBill: (day) => fetchAlipayBill(client, day),
 
     readNotification(fields) {
       // Alipay may sign many merchants' notifications with one key, so the app must match too.

@@ -1,6 +1,7 @@
 import { SECOND } from '@phone-retail/core';
 import type { PaymentGateway } from '../gateway';
 import type { WechatAccount } from './account';
+import { fetchWechatBill } from './bills';
 import { createWechatClient, type WechatEndpoint } from './client';
 import {
   chargeOutcome,
@@ -80,6 +81,8 @@ export async function createWechatGateway(
     },
 
     accepts: async (unusedTradeNo) => (await askAbout(unusedTradeNo))?.err_code === 'ORDERNOTEXIST',
+
+    fetchBill: (day) => fetchWechatBill(call, day),
 
     readNotification: () => null,
   };

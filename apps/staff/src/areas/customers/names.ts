@@ -5,7 +5,7 @@ import type { Option, Tone } from '@/ui';
 export function useSourceNames(): Record<CustomerSource, string> {
   const { t } = useLingui();
   return {
-    counter: t`At the counter`,
+    counter: t`Walked in`,
     import: t`Imported`,
     poster: t`Poster`,
     wechat: t`Official account`,
