@@ -1,4 +1,4 @@
-import type { Product } from '@phone-retail/core';
+import type { PriceChange, Product } from '@phone-retail/core';
 import type { CompanyRow } from '../platform';
 
 export type ProductRow = Product & { skuCode: string; wholesalePrice: number | null; cost: number };
@@ -6,5 +6,12 @@ export type ProductRow = Product & { skuCode: string; wholesalePrice: number | n
 declare module '../platform/database/tables' {
   interface Tables {
     products: CompanyRow & ProductRow;
+    priceChanges: CompanyRow & PriceChange & { productId: string };
+    productPhotos: CompanyRow & {
+      id: string;
+      productId: string;
+      thumbnail: Buffer;
+      picture: Buffer;
+    };
   }
 }

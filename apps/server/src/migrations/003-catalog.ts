@@ -9,6 +9,8 @@ create table products (
   barcode text,
   brand text not null default '',
   model text not null default '',
+  storage text not null default '',
+  color text not null default '',
   category text not null default '',
   serial_tracked boolean not null,
   service boolean not null default false,
@@ -19,6 +21,8 @@ create table products (
   floor_price bigint,
   wholesale_price bigint,
   cost bigint not null default 0,
+  low_stock integer,
+  photo_ids uuid[] not null default '{}',
   search_text text not null,
   primary key (company_id, id),
   constraint product_sku unique (sku_code, company_id),
@@ -26,4 +30,31 @@ create table products (
   check (not (service and serial_tracked))
 );
 call protect('products');
+
+create table price_changes (
+  company_id uuid,
+  id uuid,
+  product_id uuid not null,
+  before jsonb not null,
+  after jsonb not null,
+  source text not null,
+  changed_by uuid,
+  at timestamptz not null,
+  primary key (company_id, id),
+  foreign key (company_id, product_id) references products
+);
+create index price_changes_of_product on price_changes (product_id, company_id, at, id);
+call protect_ledger('price_changes');
+
+-- Both sizes are sealed by the vault.
+create table product_photos (
+  company_id uuid,
+  id uuid,
+  product_id uuid not null,
+  thumbnail bytea not null,
+  picture bytea not null,
+  primary key (company_id, id),
+  foreign key (company_id, product_id) references products
+);
+call protect('product_photos', 'select, insert, delete');
 `;

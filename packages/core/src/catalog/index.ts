@@ -1,3 +1,5 @@
 export * from './api';
-export * from './search';
+export * from './prices';
 export * from './problems';
+export * from './search';
+export * from './variants';
