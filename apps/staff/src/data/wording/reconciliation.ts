@@ -13,5 +13,5 @@ export const reconciliationWording: Wording<typeof RECONCILIATION_PROBLEMS> = {
   bill_numbers_rounded: msg`Excel has rounded the long numbers in this file. Upload the file as it was downloaded.`,
   bill_of_another_merchant: msg`This bill is not of a merchant account that is set up here. Check which account it came from.`,
   bill_day_not_over: msg`The bill includes today, which is not over. Download it up to yesterday.`,
-  difference_settled: msg`Someone has settled this already.`,
+  difference_settled: msg`Someone has already explained this difference.`,
 };

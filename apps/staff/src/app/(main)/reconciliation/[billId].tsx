@@ -1,0 +1,1 @@
+export { BillDetail as default } from '@/areas/reconciliation';
