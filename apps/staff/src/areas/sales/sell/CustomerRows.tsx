@@ -23,6 +23,7 @@ import {
   Section,
   Sheet,
   SwitchRow,
+  Text,
 } from '@/ui';
 import { useTicket } from '../ticket';
 
@@ -110,16 +111,33 @@ function CouponRow({ customerId }: { customerId: string }) {
       />
       {unfit && <Banner tone="warning" message={describeProblem(unfit)} />}
       <Sheet open={isOpen} title={t`Coupons`} padded={false} onClose={() => setOpen(false)}>
-        {offers.map(({ coupon, fault }) => (
-          <RadioRow
-            key={coupon.id}
-            label={`${coupon.name} · ${termsOf(coupon)}`}
-            hint={fault ? describeProblem(fault) : `${coupon.validFrom} – ${coupon.validTo}`}
-            disabled={fault !== null}
-            value={coupon.id === cart.coupon?.id}
-            onChange={() => choose(coupon)}
-          />
-        ))}
+        {offers.map(({ coupon, fault }) =>
+          fault ? (
+            <ListRow
+              key={coupon.id}
+              icon="ban"
+              title={coupon.name}
+              subtitle={
+                <>
+                  <Text variant="secondary" muted>
+                    {termsOf(coupon)}
+                  </Text>
+                  <Text variant="secondary" color="danger">
+                    {describeProblem(fault)}
+                  </Text>
+                </>
+              }
+            />
+          ) : (
+            <RadioRow
+              key={coupon.id}
+              label={coupon.name}
+              hint={`${termsOf(coupon)} · ${coupon.validTo}`}
+              value={coupon.id === cart.coupon?.id}
+              onChange={() => choose(coupon)}
+            />
+          ),
+        )}
         <RadioRow
           label={t`Use no coupon`}
           value={!cart.coupon}
