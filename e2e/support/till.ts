@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { PASSWORD } from '@phone-retail/server/testing';
 
@@ -124,6 +125,24 @@ export class Till {
 
   async goOnline() {
     await this.page.context().setOffline(false);
+  }
+
+  /** What is on screen fits the width, and axe finds nothing serious in it. */
+  async passesAxe() {
+    const where = this.page.url();
+    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
+    const serious = violations.filter(
+      ({ impact }) => impact === 'serious' || impact === 'critical',
+    );
+    expect
+      .soft(
+        serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+        where,
+      )
+      .toEqual([]);
+    expect
+      .soft(await this.page.evaluate(() => document.body.scrollWidth <= innerWidth), where)
+      .toBe(true);
   }
 
   /** Waits until the service worker holds the app. */

@@ -1,6 +1,5 @@
 import { CATALOG_LIMITS, Problem, type Api, type ParsedInputOf } from '@phone-retail/core';
-import { found, newId, type Work } from '../platform';
-import { openPicture } from './pictures';
+import { found, newId, type Work, openPicture } from '../platform';
 import { lockProducts } from './products';
 import type { ProductRow } from './tables';
 

@@ -17,6 +17,7 @@ export * from './ids';
 export * from './jobs';
 export * from './json';
 export * from './logger';
+export * from './pictures';
 export type * from './services';
 export * from './spellings';
 export * from './vault';

@@ -1,12 +1,10 @@
 import { LOGO_DOTS, MAX_LOGO_BYTES, toBitmap, type Bitmap, type Dots } from '@phone-retail/core';
+import { openPicture, type PictureRefusal } from '../platform';
 
 export const LOGO_LIMITS = { bytes: MAX_LOGO_BYTES, pixels: 25_000_000 } as const;
 
-export type LogoRefusal = 'too_many_bytes' | 'too_many_pixels' | 'not_an_image' | 'blank';
+export type LogoRefusal = PictureRefusal | 'blank';
 export type LogoResult = { ok: true; logo: Bitmap } | { ok: false; reason: LogoRefusal };
-
-/** PNG, JPEG and WebP, as hex. Checked first, so that no other decoder ever sees an upload. */
-const SIGNATURE = /^(89504e470d0a1a0a|ffd8ff|52494646.{8}57454250)/;
 
 /** Greys this close to white or black are taken as such, or a JPEG's noise prints as specks. */
 const CLEAN_MARGIN = 24;
@@ -41,21 +39,10 @@ const refuse = (reason: LogoRefusal): LogoResult => ({ ok: false, reason });
 
 /** Turns an uploaded picture into the dots that a receipt prints, on either width of paper. */
 export async function convertLogo(upload: Uint8Array): Promise<LogoResult> {
-  if (upload.length > LOGO_LIMITS.bytes) return refuse('too_many_bytes');
-  if (!SIGNATURE.test(Buffer.from(upload.subarray(0, 12)).toString('hex'))) {
-    return refuse('not_an_image');
-  }
-
-  // Loaded on first use, to keep it out of the server's start-up.
-  const { default: sharp } = await import('sharp');
-  const image = sharp(upload, { autoOrient: true, limitInputPixels: false });
-
-  const header = await image.metadata().catch(() => null);
-  if (!header) return refuse('not_an_image');
-  if (header.width * header.height > LOGO_LIMITS.pixels) return refuse('too_many_pixels');
+  const image = await openPicture(upload, LOGO_LIMITS);
+  if (typeof image === 'string') return refuse(image);
 
   const fitted = await image
-    .flatten({ background: 'white' })
     .resize({ ...LOGO_DOTS, fit: 'inside', withoutEnlargement: true })
     .greyscale()
     .raw()
