@@ -61,7 +61,8 @@ test('check 6: the receipt has logo, lines, total and QR code; a printer that is
     expect(text).toContain(words);
   expect(text).not.toContain('补打');
   expect([qr].flat()).toEqual([LINK]);
-  expect(bitmaps).toHaveLength(2);
+  // The logo, the template's code and the sale's own.
+  expect(bitmaps).toHaveLength(3);
 
   await expect(till.page.getByRole('img', { name: /补打/ })).toBeVisible();
   await till.tap('打印');

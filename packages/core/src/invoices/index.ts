@@ -1,2 +1,6 @@
 export * from './api';
+export * from './buyer';
+export * from './invoice';
+export * from './lines';
 export * from './problems';
+export * from './tax-number';

@@ -178,6 +178,22 @@ describe('a receipt', () => {
   });
 
   test.each([
+    [SAMPLE_RECEIPT.code, '售后凭证'],
+    [
+      {
+        content: `https://shop.example/invoice/AB12CD/${SAMPLE_RECEIPT.code.content}`,
+        isInvoiceLink: true,
+      },
+      '扫码开发票',
+    ],
+  ])("the sale's own code reads back from narrow paper (%#)", (code, caption) => {
+    const template = { ...DEFAULT_RECEIPT_TEMPLATE, widthMm: 58 };
+    const paper = readBack(slipToEscPos(layOutReceipt({ ...SAMPLE_RECEIPT, code }, template)));
+    expect(paper.qr).toBe(code.content);
+    expect(paper.text).toContain(caption);
+  });
+
+  test.each([
     ['码'.repeat(300), '码'.repeat(300)],
     ['a\ud800', 'a\ufffd'],
   ])('prints the longest and the oddest QR content on narrow paper (%#)', (content, scanned) => {

@@ -10,22 +10,26 @@ export interface ReceiptContext {
   nameOf: (userId: string) => string;
   dateTime: (instant: string) => string;
   reprint: boolean;
+  /** Where the buyer asks for this sale's invoice, if the company offers that. */
+  invoiceLink: string | null;
 }
 
 interface Sale extends Pick<
   Order,
-  'number' | 'staffId' | 'salespersonId' | 'note' | 'subtotal' | 'discount' | 'total'
+  'id' | 'number' | 'staffId' | 'salespersonId' | 'note' | 'subtotal' | 'discount' | 'total'
 > {
   paidAt: string;
   lines: (LinePrice & Pick<ReceiptLine, 'name' | 'imei' | 'qty' | 'gift'>)[];
   payments: (ReceiptPayment & { tendered: number | null })[];
 }
 
-function toReceipt(sale: Sale, { store, nameOf, dateTime, reprint }: ReceiptContext): Receipt {
+function toReceipt(sale: Sale, context: ReceiptContext): Receipt {
+  const { store, nameOf, dateTime, reprint, invoiceLink } = context;
   return {
     ...sale,
     store,
     reprint,
+    code: { content: invoiceLink ?? sale.id, isInvoiceLink: invoiceLink !== null },
     paidAt: dateTime(sale.paidAt),
     cashier: nameOf(sale.staffId),
     salesperson: sale.salespersonId === sale.staffId ? null : nameOf(sale.salespersonId),
@@ -41,14 +45,14 @@ export function receiptOfOrder(order: Order, context: ReceiptContext): Receipt {
 }
 
 export function receiptOfQueuedSale(sale: QueuedSale, context: ReceiptContext): Receipt {
-  const { number, authorId, salespersonId = authorId, note = '', deviceTime } = sale;
+  const { id, number, authorId, salespersonId = authorId, note = '', deviceTime } = sale;
   const payments = sale.payments.map((payment) => ({
     ...payment,
     tendered: payment.tendered ?? null,
   }));
   const price = priceOrder(sale.lines, sale.finalTotal);
   return toReceipt(
-    { ...price, number, staffId: authorId, salespersonId, note, paidAt: deviceTime, payments },
+    { ...price, id, number, staffId: authorId, salespersonId, note, paidAt: deviceTime, payments },
     context,
   );
 }

@@ -1,3 +1,4 @@
+import { BUYER_LINK_DAYS } from '../invoices/invoice';
 import { formatMoney, sum, toYuan, type Fen } from '../money';
 import type { Slip, SlipRow } from './slip';
 import type { ReceiptTemplate } from './template';
@@ -46,6 +47,8 @@ export interface Receipt {
   change: Fen;
   note?: string | null;
   reprint?: boolean;
+  /** Its text holds the order's id, by which a scan finds the sale. */
+  code?: { content: string; isInvoiceLink: boolean };
 }
 
 /** The rows for a value that may be absent, blank or zero. */
@@ -122,6 +125,18 @@ function closing(set: Typesetter, { store, note }: Receipt, template: ReceiptTem
   ];
 }
 
+/** It stands apart from the template's own code, so that a camera sees one at a time. */
+function saleCode(set: Typesetter, { code }: Receipt): SlipRow[] {
+  if (!code) return [];
+  return [
+    ...set.rule(),
+    ...set.centred(code.isInvoiceLink ? '扫码开发票' : '售后凭证', { bold: true }),
+    { kind: 'qr', content: code.content },
+    ...(code.isInvoiceLink ? set.centred(`${BUYER_LINK_DAYS} 天内可自助开票`) : []),
+    ...set.centred('退换货请出示此码'),
+  ];
+}
+
 export function layOutReceipt(receipt: Receipt, template: ReceiptTemplate): Slip {
   const set = typesetter(template.widthMm);
   return {
@@ -138,6 +153,7 @@ export function layOutReceipt(receipt: Receipt, template: ReceiptTemplate): Slip
       ...totals(set, receipt),
       ...payments(set, receipt),
       ...closing(set, receipt, template),
+      ...saleCode(set, receipt),
     ],
   };
 }

@@ -27,4 +27,5 @@ export const SAMPLE_RECEIPT: Receipt = {
     { method: 'cash', amount: 105_700, tendered: 110_000 },
   ],
   change: 4_300,
+  code: { content: '00000000-0000-7000-8000-000000000000', isInvoiceLink: false },
 };

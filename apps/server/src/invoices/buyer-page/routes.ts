@@ -1,0 +1,62 @@
+import formBody from '@fastify/formbody';
+import { buyerLink, Code, Id, MINUTE } from '@phone-retail/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import * as z from 'zod';
+import { companyIdOf } from '../../accounts';
+import { runWork, type Services } from '../../platform';
+import { noticePage } from './pages';
+import { UNKNOWN_SALE, visit, type Answer } from './visit';
+
+// A page that waits for its invoice asks 20 times a minute, and a shop's Wi-Fi is one address.
+const VISITS_PER_MINUTE = 120;
+
+const HEADERS = {
+  'content-type': 'text/html; charset=utf-8',
+  'content-security-policy':
+    "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
+  'cache-control': 'no-store',
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+  'x-robots-tag': 'noindex',
+};
+
+const Link = z.object({ companyCode: Code, orderId: Id });
+
+const Filled = z
+  .string()
+  .transform((value) => value.trim() || undefined)
+  .optional();
+const Form = z
+  .object({ kind: Filled, name: Filled, taxNumber: Filled, email: Filled, phone: Filled })
+  .catch({});
+
+/** The page behind a receipt's QR code. Holding the link is the only right that it asks for. */
+export async function serveBuyerPage(app: FastifyInstance, services: Services) {
+  const visits = new LRUCache<string, number>({ max: 10_000, ttl: MINUTE });
+
+  async function answer({ ip, params, method, body }: FastifyRequest): Promise<Answer> {
+    const count = (visits.get(ip) ?? 0) + 1;
+    visits.set(ip, count, { noUpdateTTL: count > 1 });
+    if (count > VISITS_PER_MINUTE) return { status: 429, page: noticePage('busy') };
+
+    const link = Link.safeParse(params).data;
+    if (!link) return UNKNOWN_SALE;
+    const typed = method === 'POST' ? Form.parse(body) : undefined;
+    const companyId = await companyIdOf(services, link.companyCode);
+    return runWork(services, companyId, (work) => visit(work, link.orderId, typed));
+  }
+
+  await app.register(formBody);
+  app.route({
+    method: ['GET', 'POST'],
+    url: buyerLink('', ':companyCode', ':orderId'),
+    schema: { hide: true },
+    bodyLimit: 4096,
+    async handler(request, reply) {
+      const shown = await answer(request);
+      if (!shown) return reply.redirect(request.url, 303);
+      return reply.status(shown.status).headers(HEADERS).send(shown.page.markup);
+    },
+  });
+}

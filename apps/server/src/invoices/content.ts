@@ -1,0 +1,41 @@
+import { invoiceLines, sum, taxIn } from '@phone-retail/core';
+import type { Work } from '../platform';
+import type { OpenedOrder } from '../sales';
+import type { Content } from './records';
+import { categoryTaxes } from './settings';
+import type { AccountRow } from './tables';
+
+const returnedLines = ({ db }: Work, orderId: string) =>
+  db
+    .from('refundLines')
+    .selectAll()
+    .where(
+      'refundId',
+      'in',
+      db
+        .from('refunds')
+        .select('id')
+        .where('orderId', '=', orderId)
+        .where('grantedAt', 'is not', null),
+    )
+    .execute();
+
+/** What the customer has paid for and still keeps, taxed as the settings now say. */
+export async function goodsToInvoice(
+  work: Work,
+  order: OpenedOrder,
+  account: AccountRow,
+): Promise<Omit<Content, 'buyer'>> {
+  const [taxes, returned] = await Promise.all([categoryTaxes(work), returnedLines(work, order.id)]);
+  const lines = invoiceLines(
+    order.paidAt ? order.lines : [],
+    [{ status: 'refunded', lines: returned }],
+    (category) => taxes.get(category) ?? account,
+  );
+  return {
+    sellerTaxNumber: account.sellerTaxNumber,
+    lines,
+    amount: sum(lines.map(({ amount }) => amount)),
+    tax: sum(lines.map(({ amount, taxRate }) => taxIn(amount, taxRate))),
+  };
+}

@@ -1,0 +1,45 @@
+import { api } from '@phone-retail/core';
+import { cash, eventually, line } from '../testing/fixtures';
+import type { Samples, World } from '../testing/samples';
+
+const buyer = { kind: 'person', name: '陈晓' } as const;
+const account = ({ server }: World) => ({ ...server.nuonuo.account, taxRate: 13 as const });
+const setUp = (world: World) =>
+  world.owner.call(api.saveInvoiceAccount, account(world)).then(() => ({}));
+
+/** Waits for the jobs, which would otherwise change the books while a test watches them. */
+const settled = ({ server, owner }: World) =>
+  eventually(server, () => owner.call(api.listInvoices, { status: 'pending' })).toMatchObject({
+    items: [],
+  });
+
+async function request(world: World) {
+  await settled(world);
+  await setUp(world);
+  const { assistant, storeA, film } = world;
+  const order = await assistant.call(api.createOrder, {
+    storeId: storeA,
+    lines: [line(film)],
+    payments: [cash(4900)],
+  });
+  return { orderId: order.id, buyer };
+}
+
+async function issued(world: World) {
+  const { id } = await world.assistant.call(api.issueInvoice, await request(world));
+  await settled(world);
+  return { invoiceId: id };
+}
+
+export default {
+  getInvoicing: setUp,
+  getInvoiceSettings: setUp,
+  saveInvoiceAccount: account,
+  testInvoiceAccount: setUp,
+  retireInvoiceAccount: setUp,
+  saveCategoryTax: () => ({ category: '服务', taxRate: 6 }),
+  issueInvoice: request,
+  retryInvoice: issued,
+  correctInvoice: async (world) => ({ ...(await issued(world)), reason: '抬头有误' }),
+  listInvoices: (world) => issued(world).then(() => ({})),
+} satisfies Samples;
