@@ -1,4 +1,4 @@
-import { invoiceLines, sum, taxIn } from '@phone-retail/core';
+import { invoiceLines, sum, taxIn, type Fen } from '@phone-retail/core';
 import type { Work } from '../platform';
 import type { OpenedOrder } from '../sales';
 import type { Content } from './records';
@@ -19,6 +19,12 @@ const returnedLines = ({ db }: Work, orderId: string) =>
         .where('grantedAt', 'is not', null),
     )
     .execute();
+
+/** What was paid and has not been refunded. */
+export async function amountToInvoice(work: Work, order: OpenedOrder): Promise<Fen> {
+  const returned = await returnedLines(work, order.id);
+  return order.paidAt ? order.total - sum(returned.map(({ amount }) => amount)) : 0;
+}
 
 /** What the customer has paid for and still keeps, taxed as the settings now say. */
 export async function goodsToInvoice(

@@ -4,8 +4,8 @@ import type { SaleEffect } from '../sales';
 import { serveBuyerPage } from './buyer-page/routes';
 import { invoiceChecks } from './checks';
 import { correctInvoice, invoiceWhatIsKept, issueInvoice, retryInvoice } from './issuing';
+import { getOrderInvoices, listInvoices } from './lookups';
 import { followJob, resumeFollowing } from './progress';
-import { listInvoices } from './records';
 import {
   getInvoicing,
   getSettings,
@@ -26,6 +26,7 @@ export const invoicesArea: Area = {
     handle(api.issueInvoice, issueInvoice),
     handle(api.retryInvoice, retryInvoice),
     handle(api.correctInvoice, correctInvoice),
+    handle(api.getOrderInvoices, getOrderInvoices),
     handle(api.listInvoices, listInvoices),
   ],
   jobs: [followJob],

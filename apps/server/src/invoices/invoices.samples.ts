@@ -38,6 +38,7 @@ export default {
   testInvoiceAccount: setUp,
   retireInvoiceAccount: setUp,
   saveCategoryTax: () => ({ category: '服务', taxRate: 6 }),
+  getOrderInvoices: async (world) => ({ orderId: (await request(world)).orderId }),
   issueInvoice: request,
   retryInvoice: issued,
   correctInvoice: async (world) => ({ ...(await issued(world)), reason: '抬头有误' }),

@@ -39,7 +39,7 @@ const refund = (position, qty) =>
     lines: [{ orderLineId: order.lines[position].id, qty }],
   });
 const ours = async () =>
-  (await shop.assistant.call(api.listInvoices, { orderId: order.id })).items.reverse();
+  (await shop.assistant.call(api.getOrderInvoices, { orderId: order.id })).invoices;
 const orderStatus = async () =>
   (await shop.assistant.call(api.getOrder, { orderId: order.id })).invoiceStatus;
 

@@ -1,20 +1,5 @@
-import {
-  maskedContacts,
-  type Api,
-  type Buyer,
-  type Invoice,
-  type ParsedInputOf,
-} from '@phone-retail/core';
-import {
-  anyOf,
-  found,
-  newestFirst,
-  newId,
-  randomCode,
-  readPage,
-  type Command,
-  type Work,
-} from '../platform';
+import { maskedContacts, type Buyer, type Invoice } from '@phone-retail/core';
+import { found, newId, randomCode, type Work } from '../platform';
 import { lockOrder, type OpenedOrder } from '../sales';
 import type { InvoiceRow } from './tables';
 
@@ -27,7 +12,7 @@ export interface InvoicedOrder {
 /** What an invoice says. */
 export type Content = Pick<InvoiceRow, 'sellerTaxNumber' | 'buyer' | 'lines' | 'amount' | 'tax'>;
 
-const allInvoices = ({ db }: Work) => db.from('invoices').selectAll();
+export const allInvoices = ({ db }: Work) => db.from('invoices').selectAll();
 
 export const invoicesOf = (work: Work, orderId: string): Promise<InvoiceRow[]> =>
   allInvoices(work).where('orderId', '=', orderId).orderBy('id').execute();
@@ -97,14 +82,4 @@ export const buyerOf = ({ services, companyId }: Work, { buyer }: InvoiceRow) =>
 export function toInvoice(work: Work, row: InvoiceRow): Invoice {
   const { email, phone, ...title } = buyerOf(work, row);
   return { ...row, buyer: { ...title, sentTo: maskedContacts({ email, phone }) } };
-}
-
-export async function listInvoices(command: Command, input: ParsedInputOf<Api['listInvoices']>) {
-  const { orderId, status, q } = input;
-  let query = allInvoices(command).where('storeId', '=', anyOf(command.stores.covering()));
-  query = status ? query.where('status', '=', status) : query.where('status', '<>', 'withdrawn');
-  if (orderId) query = query.where('orderId', '=', orderId);
-  if (q) query = query.where((is) => is('number', '=', q).or('orderNumber', '=', q));
-  const page = await readPage(query, newestFirst('createdAt'), input);
-  return { ...page, items: page.items.map((row) => toInvoice(command, row)) };
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Code, Done, Id, PageQuery, pageOf, requiredText } from '../api/fields';
+import { Code, Done, PageQuery, pageOf, requiredText } from '../api/fields';
 import { route } from '../api/route';
 import { secret } from '../api/visibility';
 import { Buyer } from './buyer';
@@ -97,6 +97,16 @@ export const invoiceRoutes = {
     }),
     reply: Done,
   }),
+  getOrderInvoices: route({
+    method: 'GET',
+    path: '/api/orders/{orderId}/invoices',
+    summary:
+      "An order's invoices and red letters, newest first, and the amount that is to be invoiced",
+    access: 'invoices.issue',
+    scope: 'own-stores',
+    reply: z.object({ orderNumber: z.string(), amount: z.int(), invoices: z.array(Invoice) }),
+    topics: ['invoices', 'refunds'],
+  }),
   issueInvoice: route({
     method: 'POST',
     path: '/api/orders/{orderId}/invoices',
@@ -130,7 +140,6 @@ export const invoiceRoutes = {
     access: 'invoices.issue',
     scope: 'own-stores',
     input: PageQuery.extend({
-      orderId: Id.optional(),
       status: InvoiceStatus.exclude(['withdrawn']).optional(),
       q: Code.optional(),
     }),

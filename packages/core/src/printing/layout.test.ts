@@ -42,6 +42,7 @@ const anySlip = fc
     layOutReceipt(
       {
         ...SAMPLE_RECEIPT,
+        code: undefined,
         store: { name, address },
         number,
         cashier,
@@ -143,7 +144,9 @@ describe('a receipt', () => {
       地址：示例市中山路 128 号一层
       电话：0571-00000000
       ================================
-      谢谢惠顾，请保留小票作为售后凭证"
+      谢谢惠顾，请保留小票作为售后凭证
+      --------------------------------
+              退换货请出示此码"
     `);
   });
 
@@ -178,7 +181,7 @@ describe('a receipt', () => {
   });
 
   test.each([
-    [SAMPLE_RECEIPT.code, '售后凭证'],
+    [SAMPLE_RECEIPT.code, '退换货请出示此码'],
     [
       {
         content: `https://shop.example/invoice/AB12CD/${SAMPLE_RECEIPT.code.content}`,

@@ -130,10 +130,9 @@ function saleCode(set: Typesetter, { code }: Receipt): SlipRow[] {
   if (!code) return [];
   return [
     ...set.rule(),
-    ...set.centred(code.isInvoiceLink ? '扫码开发票' : '售后凭证', { bold: true }),
+    ...set.centred(code.isInvoiceLink ? '扫码开发票' : '退换货请出示此码', { bold: true }),
     { kind: 'qr', content: code.content },
-    ...(code.isInvoiceLink ? set.centred(`${BUYER_LINK_DAYS} 天内可自助开票`) : []),
-    ...set.centred('退换货请出示此码'),
+    ...(code.isInvoiceLink ? set.centred(`${BUYER_LINK_DAYS} 天内有效，退换货也用此码`) : []),
   ];
 }
 

@@ -1,7 +1,7 @@
 import { Buyer, BUYER_LINK_DAYS, currentInvoice, DAY } from '@phone-retail/core';
 import { newId, type Work } from '../../platform';
 import { findOrder, lockOrder } from '../../sales';
-import { goodsToInvoice } from '../content';
+import { amountToInvoice } from '../content';
 import { requestInvoice } from '../issuing';
 import { buyerOf, invoicesOf, toInvoice } from '../records';
 import { accountOf, findAccount } from '../settings';
@@ -39,7 +39,7 @@ export async function visit(work: Work, orderId: string, typed?: Entry['values']
     return typed ? null : shown(invoicePage({ ...current, sellerName }, toInvoice(work, current)));
   }
 
-  const { amount } = await goodsToInvoice(work, order, account);
+  const amount = await amountToInvoice(work, order);
   if (amount === 0) return shown(noticePage('nothing'));
   if (!isOpenToBuyer(invoices)) return shown(noticePage('closed'));
   if (Date.parse(work.now) - Date.parse(order.paidAt) > BUYER_LINK_DAYS * DAY)

@@ -1,5 +1,6 @@
 import { api, receiptOfOrder, receiptOfQueuedSale, type Receipt } from '@phone-retail/core';
 import { useQuery } from '@tanstack/react-query';
+import { useBuyerLink } from '@/areas/invoices';
 import { till, useApi, useCollection, useDateTime, useNames, useWorkplace } from '@/data';
 
 const PRINTED_KEY = 'printed-receipts';
@@ -19,6 +20,7 @@ export function useReceipt(orderId: string) {
   const allStores = useCollection('stores');
   const nameOf = useNames('colleagues');
   const dateTime = useDateTime();
+  const invoiceLink = useBuyerLink(orderId);
   const fromServer = useApi(api.getOrder, { orderId });
   const prints = useApi(api.getReceiptPrints, { orderId }).data?.count ?? 0;
   const fromDevice = useQuery(
@@ -38,6 +40,7 @@ export function useReceipt(orderId: string) {
       store: allStores.find(({ id }) => id === storeId) ?? { name: company.name },
       nameOf,
       dateTime,
+      invoiceLink,
       reprint: wasPrinted || prints > 0,
     });
     if (order?.paidAt) return receiptOfOrder(order, contextIn(order.storeId));

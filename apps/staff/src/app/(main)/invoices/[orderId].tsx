@@ -1,0 +1,1 @@
+export { OrderInvoicing as default } from '@/areas/invoices';
