@@ -1,11 +1,17 @@
-import type { ApprovalKind } from '../approvals';
-import type { Area } from '../platform';
+import { api } from '@phone-retail/core';
+import { handle, type Area } from '../platform';
+import { getAdjustment, listAdjustments } from './adjustments';
+import { adjustmentChecks } from './checks';
+import { cancelAdjustment, createAdjustment } from './requesting';
 
-export const adjustmentsArea: Area = { handlers: [] };
+export { adjustmentApproval } from './requesting';
 
-export const adjustmentApproval: ApprovalKind<'adjustment'> = {
-  raisedWith: 'stock.count',
-  covers: () => true,
-  lock: () => Promise.resolve(),
-  decided: () => Promise.resolve(),
+export const adjustmentsArea: Area = {
+  handlers: [
+    handle(api.createAdjustment, createAdjustment),
+    handle(api.listAdjustments, listAdjustments),
+    handle(api.getAdjustment, getAdjustment),
+    handle(api.cancelAdjustment, cancelAdjustment),
+  ],
+  checks: adjustmentChecks,
 };
