@@ -18,9 +18,11 @@ const adjust = (kind, lines, person = shop.manager, more = {}) =>
 const decide = ({ approvalId }, status = 'approved') =>
   shop.manager.call(api.decideApproval, { approvalId, status });
 const read = ({ id }) => shop.owner.call(api.getAdjustment, { adjustmentId: id });
-const level = async (product) => (await shop.owner.call(api.listStock, { productId: product.id })).items[0];
+const level = async (product) =>
+  (await shop.owner.call(api.listStock, { productId: product.id })).items[0];
 const unit = async (code) => (await shop.owner.call(api.lookUpCode, { code })).unit;
-const order = (lines, more = {}) => shop.manager.call(api.createOrder, { storeId: shop.storeA, lines, ...more });
+const order = (lines, more = {}) =>
+  shop.manager.call(api.createOrder, { storeId: shop.storeA, lines, ...more });
 
 test("an assistant's write-off moves nothing until it is approved, and shows her no cost", async () => {
   const asked = await adjust('damage', [phone(I1), films(2)], shop.assistant);
@@ -39,7 +41,9 @@ test("an assistant's write-off moves nothing until it is approved, and shows her
 
 test('a manager posts at once, and once only under one id', async () => {
   const id = randomUUID();
-  const replies = await Promise.all([1, 2].map(() => adjust('own_use', [films(1)], shop.manager, { id })));
+  const replies = await Promise.all(
+    [1, 2].map(() => adjust('own_use', [films(1)], shop.manager, { id })),
+  );
   expect(replies).toMatchObject([{ status: 'posted', approvalId: null }, { status: 'posted' }]);
   expect(await shop.qty(shop.film)).toBe(9);
 });
@@ -63,7 +67,10 @@ test('goods that are reserved, or were sold while the request waited, are not wr
   await expectRefusal(decide(asked), 'unit_sold');
   expect(await read(asked)).toMatchObject({ status: 'awaiting_approval' });
 
-  await shop.manager.call(api.payOrder, { orderId: (await order([phone(I2), films(1)])).id, ...cash(100) });
+  await shop.manager.call(api.payOrder, {
+    orderId: (await order([phone(I2), films(1)])).id,
+    ...cash(100),
+  });
   await expectRefusal(adjust('loss', [phone(I2)]), 'unit_reserved');
   await expectRefusal(adjust('loss', [films(5), films(5)]), 'short_stock');
 });
@@ -81,7 +88,10 @@ test('a lost phone that is found comes back with its age and cost', async () => 
 test('a phone that went back to its supplier cannot be found', async () => {
   const { id: supplierId } = await shop.owner.call(api.createSupplier, { name: '华东通信' });
   const place = { storeId: shop.storeA, supplierId };
-  await shop.owner.call(api.receiveStock, { ...place, lines: [line(shop.phone, { units: [{ imei: I3 }] })] });
+  await shop.owner.call(api.receiveStock, {
+    ...place,
+    lines: [line(shop.phone, { units: [{ imei: I3 }] })],
+  });
   await shop.owner.call(api.returnToSupplier, { ...place, lines: [phone(I3)] });
   await expectRefusal(adjust('found', [phone(I3)]), 'unit_not_lost');
 });
@@ -92,7 +102,10 @@ test('faulty returns are repaired or scrapped at the cost at which they came bac
     orderId: sale.id,
     lines: sale.lines.map(({ id, qty }) => ({ orderLineId: id, qty, faulty: true })),
   });
-  await shop.owner.call(api.receiveStock, { storeId: shop.storeA, lines: [{ ...films(8), unitCost: 2000 }] });
+  await shop.owner.call(api.receiveStock, {
+    storeId: shop.storeA,
+    lines: [{ ...films(8), unitCost: 2000 }],
+  });
 
   await expectRefusal(adjust('repaired', [phone(I2)]), 'unit_not_faulty');
   await expectRefusal(adjust('scrapped', [films(3)]), 'short_stock');

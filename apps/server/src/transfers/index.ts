@@ -1,4 +1,4 @@
-import { api, type Api, type ParsedInputOf } from '@phone-retail/core';
+import { api, type PickedLine } from '@phone-retail/core';
 import { found, handle, type Area, type Command } from '../platform';
 import { transferChecks } from './checks';
 import { dispatch, land } from './moving';
@@ -13,6 +13,12 @@ import {
 
 export { transferApproval, transferLossApproval } from './requesting';
 
+interface StepRequest {
+  transferId: string;
+  id?: string | undefined;
+  lines: PickedLine[];
+}
+
 async function change(
   command: Command,
   transferId: string,
@@ -25,7 +31,7 @@ async function change(
 
 const takeStep =
   (kind: 'dispatch' | 'receive' | 'recall') =>
-  (command: Command, { transferId, id, lines }: ParsedInputOf<Api['dispatchTransfer']>) =>
+  (command: Command, { transferId, id, lines }: StepRequest) =>
     change(command, transferId, async (transfer) => {
       command.stores.require(kind === 'receive' ? transfer.toStoreId : transfer.fromStoreId);
       if (transfer.steps.some((step) => step.id === id)) return;

@@ -15,9 +15,15 @@ useShop(async (opened, running) => {
 const phones = (...codes) => codes.map((imei) => line(shop.phone, { imei }));
 const films = (qty) => [line(shop.film, { qty })];
 const ask = (person, lines, more = {}) =>
-  person.call(api.createTransfer, { fromStoreId: shop.storeA, toStoreId: shop.storeB, lines, ...more });
+  person.call(api.createTransfer, {
+    fromStoreId: shop.storeA,
+    toStoreId: shop.storeB,
+    lines,
+    ...more,
+  });
 const send = async (lines) => (await ask(shop.manager, lines, { dispatch: true })).id;
-const receive = (transferId, lines, more = {}) => atB.call(api.receiveTransfer, { transferId, lines, ...more });
+const receive = (transferId, lines, more = {}) =>
+  atB.call(api.receiveTransfer, { transferId, lines, ...more });
 const read = (transferId, person = shop.owner) => person.call(api.getTransfer, { transferId });
 const decide = (approvalId, status = 'approved', note = '') =>
   shop.manager.call(api.decideApproval, { approvalId, status, note });
@@ -29,9 +35,13 @@ const sell = (storeId, lines, amount) =>
 
 describe('a transfer', () => {
   test('is asked for by quantity, approved by the sender, scanned out and scanned in', async () => {
-    const { id: transferId, approval } = await ask(atB, [line(shop.phone, { qty: 2 }), ...films(4)]);
+    const { id: transferId, approval } = await ask(atB, [
+      line(shop.phone, { qty: 2 }),
+      ...films(4),
+    ]);
     const lines = [...phones(I1, I3), ...films(3)];
-    const dispatch = (person, goods = lines) => person.call(api.dispatchTransfer, { transferId, lines: goods });
+    const dispatch = (person, goods = lines) =>
+      person.call(api.dispatchTransfer, { transferId, lines: goods });
     await expectRefusal(dispatch(shop.assistant), 'transfer_moved_on');
     const managerAtB = await shop.hire('陈建国', shop.roles.manager, [shop.storeB]);
     await expectRefusal(
@@ -59,7 +69,11 @@ describe('a transfer', () => {
     const managerAtB = await shop.hire('陈建国', shop.roles.manager, [shop.storeB]);
     const { id, approval } = await ask(managerAtB, films(1), { dispatch: true });
     await decide(approval.id, 'rejected', '本店要用');
-    expect(await read(id, managerAtB)).toMatchObject({ status: 'rejected', steps: [], approval: { note: '本店要用' } });
+    expect(await read(id, managerAtB)).toMatchObject({
+      status: 'rejected',
+      steps: [],
+      approval: { note: '本店要用' },
+    });
   });
 
   test('is cancelled before dispatch, with its request, and not after', async () => {
@@ -77,7 +91,10 @@ describe('a transfer', () => {
   });
 
   test('refuses the same store, a closed store, and goods that are not there', async () => {
-    await expectRefusal(ask(shop.owner, films(1), { toStoreId: shop.storeA }), 'transfer_same_store');
+    await expectRefusal(
+      ask(shop.owner, films(1), { toStoreId: shop.storeA }),
+      'transfer_same_store',
+    );
     await expectRefusal(ask(atB, films(11)), 'short_stock');
     await expectRefusal(send(phones(I4)), 'unit_unknown');
     await expectRefusal(send([{ productId: randomUUID(), qty: 1 }]), 'not_found');
@@ -99,7 +116,10 @@ describe('a transfer', () => {
   });
 
   test("keeps a unit's age and cost, and loses no fen of other goods", async () => {
-    await shop.owner.call(api.receiveStock, { storeId: shop.storeA, lines: [line(shop.film, { unitCost: 807 })] });
+    await shop.owner.call(api.receiveStock, {
+      storeId: shop.storeA,
+      lines: [line(shop.film, { unitCost: 807 })],
+    });
     const before = await unit(I1);
     server.clock.set(Date.now() + DAY / 240);
     const transferId = await send([...phones(I1), ...films(11)]);
@@ -107,7 +127,9 @@ describe('a transfer', () => {
     await receive(transferId, films(7));
     expect(await unit(I1)).toEqual({ ...before, storeId: shop.storeB });
     expect(
-      await server.sql('select value::int from stock_levels where product_id = $1 order by value', [shop.film.id]),
+      await server.sql('select value::int from stock_levels where product_id = $1 order by value', [
+        shop.film.id,
+      ]),
     ).toEqual([{ value: 0 }, { value: 8807 }]);
   });
 
@@ -121,8 +143,13 @@ describe('a transfer', () => {
   });
 
   test('shows no cost to an assistant, and is announced to both stores', async () => {
-    const desks = [[shop.assistant, shop.storeA], [atB, shop.storeB]];
-    const starts = await Promise.all(desks.map(([person, storeId]) => person.call(api.pullChanges, { storeId })));
+    const desks = [
+      [shop.assistant, shop.storeA],
+      [atB, shop.storeB],
+    ];
+    const starts = await Promise.all(
+      desks.map(([person, storeId]) => person.call(api.pullChanges, { storeId })),
+    );
     const asked = await ask(shop.assistant, phones(I1, I2));
     const transferId = asked.id;
     expect((await decide(asked.approval.id)).detail.value).toBe(530000);
@@ -157,7 +184,11 @@ describe('a short delivery', () => {
     const { status, steps } = await read(transferId);
     expect(status).toBe('short');
     expect(stillInTransit(steps)).toMatchObject([{ codes: [I3], value: 265000 }]);
-    expect(await level(shop.phone, shop.storeB)).toMatchObject({ qty: 2, incoming: 1, cost: 265000 });
+    expect(await level(shop.phone, shop.storeB)).toMatchObject({
+      qty: 2,
+      incoming: 1,
+      cost: 265000,
+    });
     expect(await sell(shop.storeB, phones(I1, I2), 599800)).toMatchObject({ status: 'paid' });
 
     await expectRefusal(receive(transferId, phones(I1)), 'transfer_lacks_goods');
@@ -168,7 +199,10 @@ describe('a short delivery', () => {
   test('goes back to the sender, which withdraws a request to write it off', async () => {
     const transferId = await deliverTwoOfThree();
     const { approval } = await askToWriteOff(transferId);
-    await expectRefusal(atB.call(api.recallTransfer, { transferId, lines: phones(I3) }), 'forbidden');
+    await expectRefusal(
+      atB.call(api.recallTransfer, { transferId, lines: phones(I3) }),
+      'forbidden',
+    );
     await shop.assistant.call(api.recallTransfer, { transferId, lines: phones(I3) });
     await expectRefusal(decide(approval.id), 'approval_closed');
     expect(await unit(I3)).toMatchObject({ status: 'in_stock', storeId: shop.storeA });
@@ -184,7 +218,11 @@ describe('a short delivery', () => {
     expect(await read(transferId)).toMatchObject({ status: 'completed', lossReason: '快递丢件' });
     expect(await unit(I3)).toMatchObject({ status: 'gone' });
 
-    await shop.owner.call(api.createAdjustment, { storeId: shop.storeB, kind: 'found', lines: phones(I3) });
+    await shop.owner.call(api.createAdjustment, {
+      storeId: shop.storeB,
+      kind: 'found',
+      lines: phones(I3),
+    });
     expect(await level(shop.phone, shop.storeB)).toMatchObject({ qty: 3, incoming: 0 });
   });
 
@@ -198,7 +236,10 @@ describe('a short delivery', () => {
 
 test('verify notices an incoming quantity that no transfer explains', async () => {
   const shift = (by) =>
-    server.sql('update stock_levels set incoming = incoming + $1 where product_id = $2', [by, shop.film.id]);
+    server.sql('update stock_levels set incoming = incoming + $1 where product_id = $2', [
+      by,
+      shop.film.id,
+    ]);
   await shift(1);
   expect(await shop.verify()).toEqual([expect.stringContaining('incoming')]);
   await shift(-1);

@@ -1,0 +1,1 @@
+export { Adjustment as default } from '@/areas/adjustments';

@@ -1,0 +1,1 @@
+export { Adjustments as default } from '@/areas/adjustments';

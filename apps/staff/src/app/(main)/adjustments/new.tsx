@@ -1,0 +1,1 @@
+export { NewAdjustment as default } from '@/areas/adjustments';

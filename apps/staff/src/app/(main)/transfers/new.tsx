@@ -1,0 +1,1 @@
+export { NewTransfer as default } from '@/areas/transfers';

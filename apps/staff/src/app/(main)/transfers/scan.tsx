@@ -1,0 +1,1 @@
+export { TransferStep as default } from '@/areas/transfers';
