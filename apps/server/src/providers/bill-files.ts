@@ -23,6 +23,8 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 const ZIP_SLICE_BYTES = 8192;
 const MAX_ZIP_FILES = 200;
 const HEADER_WITHIN_ROWS = 20;
+const MAX_ROWS = BILL_LIMITS.lines + 2 * HEADER_WITHIN_ROWS;
+const OVERLONG_ROW = /^.{10000}/m;
 
 /** Counts what really comes out, since an archive can understate its sizes. */
 function unzipCsvFiles(archive: Buffer): Buffer[] {
@@ -58,6 +60,7 @@ function unzipCsvFiles(archive: Buffer): Buffer[] {
 function rowsOf(file: Buffer, format: BillFormat): string[][] {
   const text = new TextDecoder(isUtf8(file) ? 'utf-8' : 'gb18030').decode(file);
   if (!text.includes(format.telltale)) return [];
+  if (OVERLONG_ROW.test(text)) throw new Problem('bill_incomplete');
   let rows: string[][];
   try {
     rows = parse(text, {
@@ -65,13 +68,12 @@ function rowsOf(file: Buffer, format: BillFormat): string[][] {
       relax_column_count: true,
       relax_quotes: true,
       skip_empty_lines: true,
-      to: BILL_LIMITS.lines + 2 * HEADER_WITHIN_ROWS,
+      to: MAX_ROWS,
     });
   } catch {
     throw new Problem('bill_incomplete');
   }
-  if (rows.length >= BILL_LIMITS.lines + 2 * HEADER_WITHIN_ROWS)
-    throw new Problem('bill_too_large');
+  if (rows.length === MAX_ROWS) throw new Problem('bill_too_large');
   return rows.filter((cells) => cells.some((cell) => cell.trim() !== ''));
 }
 

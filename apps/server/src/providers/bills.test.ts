@@ -128,6 +128,7 @@ test.each([
   ['bill_column_missing', alipayText(ONE).replace('服务费', '费')],
   ['bill_partial', wechatText(ONE).replace('商户退款单号', '其他')],
   ['bill_incomplete', alipayText([...ONE, ...ONE]).replace(/2027010522.*\r\n/, '')],
+  ['bill_incomplete', `微信订单号${','.repeat(1_000_000)}`],
   ['bill_unrecognised', zipSync({ 'xl/workbook.xml': toGbk('<workbook/>') })],
   ['bill_too_large', zipSync({ 'a.csv': new Uint8Array(BILL_LIMITS.textBytes + 1) })],
   ['bill_too_large', `微信订单号\n${'1\n'.repeat(BILL_LIMITS.lines + 100)}`],

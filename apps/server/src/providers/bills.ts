@@ -1,4 +1,4 @@
-import { BILL_LIMITS, Problem, type Fen } from '@phone-retail/core';
+import { BILL_LIMITS, isProblem, Problem, type Fen } from '@phone-retail/core';
 
 /** One movement of money, as its provider saw it. */
 export interface BillLine {
@@ -24,7 +24,15 @@ export interface ProviderBill {
 
 /** `none` is the provider's word that it has no bill for the day. */
 export type BillOutcome =
-  { status: 'ready'; bill: ProviderBill } | { status: 'none' } | { status: 'unavailable' };
+  | { status: 'ready'; bill: ProviderBill }
+  | { status: 'none' }
+  | { status: 'unavailable'; reason: string };
+
+/** The reason is for the operator's log. */
+export function unavailable(cause: unknown): BillOutcome {
+  const reason = isProblem(cause) ? [cause.code, cause.details.subject].join(' ') : String(cause);
+  return { status: 'unavailable', reason };
+}
 
 export const BILL_TIMEOUT_MS = 60_000;
 

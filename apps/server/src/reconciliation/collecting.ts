@@ -3,7 +3,7 @@ import { gatewayOf } from '../payments';
 import { after, anyOf, runWork, type Chore, type Job, type Services, type Work } from '../platform';
 import type { BillOutcome } from '../providers';
 import { beginningOf, billDayOf, CLOCK_SLACK } from './days';
-import { billsOf, listMerchants, lockMerchant, type Merchant } from './merchants';
+import { billsOf, listMerchants, lockMerchant, nameOf, type Merchant } from './merchants';
 import { differencesOf, IS_WALLET_ENTRY, review } from './reviewing';
 import { expectBills, storeBill } from './storing';
 
@@ -28,7 +28,12 @@ export async function fetchBill(
   day: string,
 ): Promise<BillOutcome['status']> {
   const gateway = await runWork(services, companyId, (work) => gatewayOf(work, merchant.askWith));
-  const outcome = (await gateway.fetchBill?.(day)) ?? { status: 'unavailable' };
+  if (!gateway.fetchBill) throw new Error(`${merchant.provider} publishes no bills`);
+  const outcome = await gateway.fetchBill(day);
+  if (outcome.status === 'unavailable') {
+    const { reason } = outcome;
+    services.log.warn({ companyId, merchant: nameOf(merchant), day, reason }, 'bill not fetched');
+  }
 
   await runWork(services, companyId, async (work) => {
     lockMerchant(work, merchant);

@@ -8,7 +8,13 @@ import {
   type BillFormat,
   type BillTable,
 } from '../bill-files';
-import { BILL_TIMEOUT_MS, readDownload, type BillLine, type BillOutcome } from '../bills';
+import {
+  BILL_TIMEOUT_MS,
+  readDownload,
+  unavailable,
+  type BillLine,
+  type BillOutcome,
+} from '../bills';
 import type { AlipayClient } from './client';
 
 const KINDS = new Map<string, BillLine['kind']>([
@@ -85,15 +91,16 @@ export async function fetchAlipayBill(client: AlipayClient, day: string): Promis
     bill_date: day,
   });
   if (NO_BILL.test(reply?.sub_code ?? '')) return { status: 'none' };
-  const url = trustedDownloadUrl(reply?.bill_download_url ?? '', client.gatewayUrl);
-  if (!url) return { status: 'unavailable' };
+  if (!reply?.bill_download_url) return unavailable(reply?.sub_code ?? 'no signed reply');
+  const url = trustedDownloadUrl(reply.bill_download_url, client.gatewayUrl);
+  if (!url) return unavailable("the download address is not Alipay's");
 
   try {
     const signal = AbortSignal.timeout(BILL_TIMEOUT_MS);
     const { body } = await fetch(url, { redirect: 'error', signal });
     const bill = body && readBillAs(ALIPAY_BILL, await readDownload(body));
-    return bill ? { status: 'ready', bill } : { status: 'unavailable' };
-  } catch {
-    return { status: 'unavailable' };
+    return bill ? { status: 'ready', bill } : unavailable('the download is not a bill');
+  } catch (error) {
+    return unavailable(error);
   }
 }

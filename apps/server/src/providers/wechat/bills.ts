@@ -7,7 +7,7 @@ import {
   type BillFormat,
   type BillTable,
 } from '../bill-files';
-import type { BillLine, BillOutcome } from '../bills';
+import { unavailable, type BillLine, type BillOutcome } from '../bills';
 import type { WechatClient } from './client';
 
 /** A payment that was reversed has a SUCCESS line and a REVOKED one. */
@@ -18,7 +18,8 @@ const KINDS = new Map<string, BillLine['kind']>([
 ]);
 
 /** A refusal is unsigned XML. Error 20002 also covers a bill that is still being made. */
-const NO_BILL = /<return_msg>(<!\[CDATA\[)?No Bill Exist/i;
+const REFUSAL = /<return_msg>(?:<!\[CDATA\[)?([^<\]]{0,200})/;
+const NO_BILL = 'No Bill Exist';
 
 /** Every cell begins with a backtick, so a piece without one follows a comma in a name. */
 const withoutSplinters = (cells: string[]) =>
@@ -53,7 +54,7 @@ function readTable({ header, below }: BillTable) {
   if (!isWhole) throw new Problem('bill_incomplete');
   const rows = below.slice(0, end).map(withoutSplinters);
 
-  const holders = new Set(rows.map(merchant.number));
+  const holders = new Set(rows.map((cells) => merchant.number(cells)));
   if (holders.size > 1) throw new Problem('bill_of_another_merchant');
 
   const lines = rows.map((cells): BillLine => {
@@ -83,8 +84,9 @@ export async function fetchWechatBill(call: WechatClient, day: string): Promise<
     });
     const bill = readBillAs(WECHAT_BILL, reply);
     if (bill) return { status: 'ready', bill };
-    return { status: NO_BILL.test(reply.toString()) ? 'none' : 'unavailable' };
-  } catch {
-    return { status: 'unavailable' };
+    const refusal = REFUSAL.exec(reply.toString())?.[1] ?? 'the download is not a bill';
+    return refusal === NO_BILL ? { status: 'none' } : unavailable(refusal);
+  } catch (error) {
+    return unavailable(error);
   }
 }

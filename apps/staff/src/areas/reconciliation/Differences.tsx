@@ -7,6 +7,7 @@ import {
   Badge,
   Banner,
   Button,
+  confirmDiscard,
   Failure,
   FormSheet,
   KeyValue,
@@ -17,6 +18,7 @@ import {
   Stack,
   Text,
   useAppForm,
+  useHasUnsavedChanges,
 } from '@/ui';
 import { useDifferenceWording } from './names';
 
@@ -80,10 +82,11 @@ function SettleSheet({ difference, onClose }: DifferenceProps) {
       onClose();
     },
   });
+  const hasNote = useHasUnsavedChanges(form);
   return (
     <FormSheet form={form} title={title} submitLabel={t`Mark as explained`} onClose={onClose}>
       <Banner tone="warning" message={advice} />
-      <Facts difference={difference} onClose={onClose} />
+      <Facts difference={difference} hasNote={hasNote} onClose={onClose} />
       <form.AppField name="note">
         {(field) => (
           <field.Text label={t`Explanation`} hint={t`This only records why. No money moves.`} />
@@ -112,14 +115,15 @@ function SettledSheet({ difference, onClose }: DifferenceProps) {
   );
 }
 
-function Facts({ difference, onClose }: DifferenceProps) {
+function Facts({ difference, hasNote, onClose }: DifferenceProps & { hasNote?: boolean }) {
   const { t } = useLingui();
   const dateTime = useDateTime();
   const seesSales = useCan('sales.view');
   const { billed, booked, tradeNo, providerRef, orderId, orderNumber, refundId } = difference;
   const amount = (fen: number) => (fen === 0 ? '—' : <Money bold fen={fen} />);
 
-  function openPaper() {
+  async function openPaper() {
+    if (hasNote && !(await confirmDiscard())) return;
     onClose();
     router.push(refundId ? `/refunds/${refundId}` : `/orders/${orderId}`);
   }
@@ -134,7 +138,7 @@ function Facts({ difference, onClose }: DifferenceProps) {
         <Button
           icon="receipt-text"
           label={refundId ? t`Open the refund of ${orderNumber}` : t`Open order ${orderNumber}`}
-          onPress={openPaper}
+          onPress={() => void openPaper()}
         />
       )}
     </Stack>
