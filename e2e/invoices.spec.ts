@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { api } from '@phone-retail/core';
 import { I1 } from '@phone-retail/server/testing';
 import { readFileSync } from 'node:fs';
@@ -8,13 +7,6 @@ import { expect, test } from './support/fixtures';
 
 const COMPANY = '示例科技有限公司';
 const TAX_NUMBER = '91330106MA2AYNWD8M';
-
-async function isAccessible(till) {
-  if (process.env.PICTURES) await till.picture();
-  const { violations } = await new AxeBuilder({ page: till.page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
 
 test('@payments an invoice is issued from the paid screen, corrected, and red-lettered on a refund', async ({
   shop,
@@ -37,18 +29,18 @@ test('@payments an invoice is issued from the paid screen, corrected, and red-le
     'App Key': account.appKey,
     'App Secret': account.appSecret,
   });
-  await owner.tap(/^默认税率/);
+  await owner.page.getByRole('combobox', { name: '默认税率' }).click();
   await owner.text('13%').click();
   await owner.tap('保存');
   await owner.tap('测试连接');
   await owner.sees('连接正常，密钥有效。');
-  await isAccessible(owner);
+  await owner.passesAxe();
 
   await till.tap('填写抬头');
   await till.fill({ 购买方姓名: '陈晓', 收票手机号: '139 1234 5678' });
   await till.tap('确认开票');
   await till.sees('已开票');
-  await isAccessible(till);
+  await till.passesAxe();
 
   await till.tap('冲红重开');
   await till.text('单位').click();
@@ -58,7 +50,7 @@ test('@payments an invoice is issued from the paid screen, corrected, and red-le
   await till.fill({ 税号: TAX_NUMBER });
   await till.tap('确认重开');
   await expect(till.button('查看 PDF')).toHaveCount(3);
-  await isAccessible(till);
+  await till.passesAxe();
 
   const [{ id: orderId, lines }] = (await shop.manager.call(api.listOrders, {})).items;
   await shop.manager.call(api.createRefund, {
@@ -72,7 +64,7 @@ test('@payments an invoice is issued from the paid screen, corrected, and red-le
 
   await till.open('/invoices');
   await expect(till.text('-¥2,999.00')).toHaveCount(2);
-  await isAccessible(till);
+  await till.passesAxe();
 });
 
 test('the buyer fills in the title from a receipt that was printed offline', async ({
@@ -102,17 +94,17 @@ test('the buyer fills in the title from a receipt that was printed offline', asy
   await buyer.fill({ 发票抬头: COMPANY, 税号: '91330106' });
   await buyer.tap('申请开票');
   await buyer.sees(/^税号有误/);
-  await isAccessible(buyer);
+  await buyer.passesAxe();
   await buyer.fill({ 税号: TAX_NUMBER });
   await buyer.tap('申请开票');
   await expect(buyer.page.getByRole('link', { name: '查看发票 PDF' })).toBeVisible({
     timeout: 10_000,
   });
-  await isAccessible(buyer);
+  await buyer.passesAxe();
 
   await till.open('/orders');
   await till.page.getByRole('searchbox').fill(link);
   await till.text('¥2,999.00').click();
   await till.sees('已开票');
-  await isAccessible(till);
+  await till.passesAxe();
 });
