@@ -18,6 +18,7 @@ export default defineConfig({
     projects: [
       project('core', 'packages/core/src/**/*.test.ts', { testTimeout: 30_000 }),
       project('stand-ins', 'packages/stand-ins/src/**/*.test.ts', { testTimeout: 30_000 }),
+      project('mall', 'apps/mall/**/*.test.ts'),
       project('server', 'apps/server/src/**/*.test.ts', withDatabase),
       project('staff-data', 'apps/staff/src/**/*.node.test.ts', withDatabase),
       project('scripts', 'scripts/**/*.test.ts', { testTimeout: 30_000 }),

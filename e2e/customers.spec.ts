@@ -1,5 +1,7 @@
 import { api } from '@phone-retail/core';
 import { I1 } from '@phone-retail/server/testing';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
 import { expect, test } from './support/fixtures';
 
 const addCustomer = (shop, name, phone) =>
@@ -118,4 +120,67 @@ test('@customers offline, a customer is looked up and a new member buys at the m
     items.map(({ total }) => total),
     (await shop.manager.call(api.listFlags, {})).items,
   ]).toEqual([[289900], []]);
+});
+
+test('@customers one customer, from the poster to sign-up, a mall order, a chat, pickup and redemption', async ({
+  shop,
+  signedIn,
+  newBrowser,
+}) => {
+  const welcome = await startCampaign(shop, { name: '新人礼', value: 20000, minSpend: 200000 });
+  await shop.owner.call(api.saveMallSettings, {
+    open: true,
+    title: '星辰商城',
+    notice: '正品行货，到店验机',
+    look: 'red',
+    holdHours: 24,
+    welcomeCampaignId: welcome.id,
+  });
+  await shop.owner.call(api.publishProducts, {
+    productIds: [shop.phone.id, shop.film.id],
+    published: true,
+  });
+  const till = await signedIn(shop.assistant, '/posters', { deviceScaleFactor: 2 });
+  const poster = PNG.sync.read(await till.figure('poster').screenshot());
+
+  const phone = await newBrowser();
+  await phone.page.goto(jsQR(poster.data, poster.width, poster.height).data);
+  await phone.fill({ 称呼: '陈静', 手机号: '13712345678' });
+  await phone.passesAxe();
+  await phone.tap('加入会员');
+  await phone.sees('新人礼');
+  await till.sees('新增 1 人');
+
+  await phone.goTo('商城');
+  await phone.passesAxe();
+  await phone.text('华为 Mate 70').click();
+  await phone.passesAxe();
+  await phone.tap('预订，到店自提');
+  const pickupCode = await phone.text(/^M-\w{6}$/).innerText();
+  await phone.passesAxe();
+  await phone.goTo('咨询');
+  await phone.fill({ 留言: '下午去取可以吗' });
+  await phone.tap('发送');
+
+  await till.open('/messages');
+  await till.tap(/^陈静/);
+  await till.text('好的，已为您留货。').click();
+  await till.tap('发送');
+  await till.passesAxe();
+  await phone.sees(/好的，已为您留货。$/);
+
+  await till.goTo('开单');
+  await till.fill({ 搜索或扫码: pickupCode });
+  await till.field('搜索或扫码').press('Enter');
+  await till.tap('使用');
+  await till.charge();
+  await till.tap('¥2,799.00');
+  await till.sees('收款成功');
+  await phone.goTo('我的');
+  await phone.sees('已完成');
+  expect(await shop.manager.call(api.getCampaign, { campaignId: welcome.id })).toMatchObject({
+    claimedQty: 1,
+    redeemedQty: 1,
+    broughtIn: 279900,
+  });
 });

@@ -11,7 +11,13 @@ const SHARED_INPUTS = ['package-lock.json', 'tsconfig.base.json', 'packages/core
 export async function buildServer(): Promise<void> {
   const outDir = 'apps/server/dist';
   await buildIfChanged(ROOT, {
-    inputs: [...SHARED_INPUTS, 'scripts/build', 'apps/server', 'packages/stand-ins'],
+    inputs: [
+      ...SHARED_INPUTS,
+      'scripts/build',
+      'apps/server',
+      'apps/mall/src',
+      'packages/stand-ins',
+    ],
     outDir,
     async run() {
       await bundle({

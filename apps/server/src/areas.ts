@@ -4,6 +4,8 @@ import { balancesArea } from './balances';
 import { catalogArea } from './catalog';
 import { couponBelongings, couponsArea } from './coupons';
 import { customersArea } from './customers';
+import { mallArea } from './mall';
+import { messageBelongings, messagesArea } from './messages';
 import { Attempts, paymentsArea, Payouts } from './payments';
 import { feedArea, type Area } from './platform';
 import { printingArea } from './printing';
@@ -31,7 +33,7 @@ const effects = [benefitsEffect, invoiceEffect, takingsEffect];
 const attempts = new Attempts(orderPayments(effects));
 const payouts = new Payouts(refundPayouts(effects));
 /** What is kept under a customer's id, and so follows when they are merged or erased. */
-const belongings = [orderBelongings, couponBelongings];
+const belongings = [orderBelongings, couponBelongings, messageBelongings];
 
 /** From the bottom up. Here the lower ones are handed what they need from the higher. */
 const businessAreas: Area[] = [
@@ -60,6 +62,8 @@ const businessAreas: Area[] = [
   invoicesArea,
   shiftsArea,
   reconciliationArea,
+  messagesArea,
+  mallArea,
   importsArea,
 ];
 

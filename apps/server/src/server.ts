@@ -24,6 +24,7 @@ import {
   ALIPAY_GATEWAY_URL,
   NUONUO_ENDPOINT,
   TERMINAL_URL,
+  WECHAT_OPEN_URL,
   WECHAT_URL,
   type NuonuoEndpoint,
   type WechatEndpoint,
@@ -41,6 +42,7 @@ export interface ServiceOptions {
   wechat?: WechatEndpoint | undefined;
   terminalUrl?: string | undefined;
   nuonuo?: NuonuoEndpoint | undefined;
+  wechatOpenUrl?: string | undefined;
   clock?: Clock | undefined;
   demo?: DemoGuide | undefined;
 }
@@ -77,6 +79,7 @@ export async function openServices(options: ServiceOptions): Promise<Services> {
       wechat: options.wechat ?? { url: WECHAT_URL },
       terminalUrl: options.terminalUrl ?? TERMINAL_URL,
       nuonuo: options.nuonuo ?? NUONUO_ENDPOINT,
+      wechatOpenUrl: options.wechatOpenUrl ?? WECHAT_OPEN_URL,
       demo: options.demo ?? null,
     },
   };

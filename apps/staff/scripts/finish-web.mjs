@@ -16,7 +16,7 @@ await generateSW({
   inlineWorkboxRuntime: true,
   sourcemap: false,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/api\//],
+  navigateFallbackDenylist: [/^\/(api|mall)\//],
   clientsClaim: true,
 });
 

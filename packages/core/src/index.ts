@@ -21,3 +21,7 @@ export * from './stocktakes';
 export * from './imports';
 export * from './customers';
 export * from './coupons';
+export * from './mall';
+export * from './messages';
+export * from './xml';
+export * from './qr';

@@ -3,3 +3,4 @@ export * from './printer';
 export * from './wechat';
 export * from './terminal';
 export * from './nuonuo';
+export * from './wechat-open';

@@ -1,15 +1,18 @@
-import { Problem, type Api, type ParsedInputOf } from '@phone-retail/core';
+import { Problem, type Api, type Campaign, type ParsedInputOf } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { companyDay } from '../accounts';
 import { found, newestFirst, newId, readPage, type Command, type Work } from '../platform';
-import type { CampaignRow } from './tables';
 
-const redeemed = sql`coupons.company_id = campaigns.company_id and campaign_id = campaigns.id and redeemed_order_id is not null`;
+const ofCampaign = sql`coupons.company_id = campaigns.company_id and campaign_id = campaigns.id`;
+const redeemed = sql`${ofCampaign} and redeemed_order_id is not null`;
 
 const withResults = ({ db, actor }: Command) =>
   db
     .from('campaigns')
     .selectAll()
+    .select(
+      sql<number>`(select count(*) from coupons where ${ofCampaign} and claimed)`.as('claimedQty'),
+    )
     .select(sql<number>`(select count(*) from coupons where ${redeemed})`.as('redeemedQty'))
     .select(
       sql<number>`(
@@ -18,10 +21,7 @@ const withResults = ({ db, actor }: Command) =>
         where ${redeemed} and store_id = any(${actor.storeIds}))`.as('broughtIn'),
     );
 
-const withExpired = <Row extends CampaignRow & { redeemedQty: number }>(
-  row: Row,
-  today: string,
-) => ({
+const withExpired = <Row extends Campaign & { redeemedQty: number }>(row: Row, today: string) => ({
   ...row,
   expiredQty: today > row.validTo ? row.issuedQty - row.redeemedQty : 0,
 });
@@ -43,15 +43,14 @@ export async function getCampaign(command: Command, { campaignId }: { campaignId
   return withExpired(row, await companyDay(command));
 }
 
+export const findCampaign = ({ db }: Work, id: string): Promise<Campaign | undefined> =>
+  db.from('campaigns').selectAll().where('id', '=', id).executeTakeFirst();
+
 /** Whoever gives out its coupons takes turns on this lock, so its quantity and limits hold. */
-export const lockCampaign = async ({ db }: Work, id: string): Promise<CampaignRow> =>
+export const lockCampaign = async ({ db }: Work, id: string): Promise<Campaign> =>
   found(await db.from('campaigns').selectAll().where('id', '=', id).forUpdate().executeTakeFirst());
 
-export function writeCampaign(
-  work: Work,
-  campaign: CampaignRow,
-  changes: Partial<CampaignRow>,
-): void {
+export function writeCampaign(work: Work, campaign: Campaign, changes: Partial<Campaign>): void {
   Object.assign(campaign, changes);
   work.db.send(work.db.update('campaigns').set(changes).where('id', '=', campaign.id));
   work.changed('coupons', campaign.id);
@@ -70,7 +69,6 @@ export async function createCampaign(
     ...fields,
     id,
     issuedQty: 0,
-    claimedQty: 0,
     stopped: false,
     createdAt: work.now,
   };

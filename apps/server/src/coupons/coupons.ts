@@ -3,7 +3,7 @@ import { companyDay } from '../accounts';
 import type { CustomerBelongings } from '../customers';
 import { anyOf, found, newestFirst, readPage, type Tables, type Work } from '../platform';
 
-type CouponRow = Omit<Tables['coupons'], 'companyId'>;
+type CouponRow = Omit<Tables['coupons'], 'companyId' | 'claimed'>;
 
 async function withTerms(work: Work, rows: readonly CouponRow[]): Promise<Coupon[]> {
   const [today, campaigns] = await Promise.all([

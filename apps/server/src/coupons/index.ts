@@ -6,6 +6,7 @@ import { listCoupons } from './coupons';
 import { issueCoupon, issueToAudience } from './issuing';
 
 export { couponBelongings, findCoupon, listCoupons, markRedeemed } from './coupons';
+export { findCampaign } from './campaigns';
 export { issueCoupon } from './issuing';
 
 const issuedMatchesCoupons = noRows(

@@ -1,21 +1,40 @@
-import { Problem, type Api, type Coupon, type ParsedInputOf } from '@phone-retail/core';
+import {
+  Problem,
+  type Api,
+  type Campaign,
+  type Coupon,
+  type ParsedInputOf,
+} from '@phone-retail/core';
 import { sql } from 'kysely';
 import { companyDay } from '../accounts';
 import { inAudience, listedCustomers, lockListedCustomer } from '../customers';
 import { found, newId, type Work } from '../platform';
 import { lockCampaign, writeCampaign } from './campaigns';
 import { findCoupon } from './coupons';
-import type { CampaignRow } from './tables';
 
-async function assertRunning(work: Work, { stopped, validTo }: CampaignRow): Promise<void> {
+async function assertRunning(work: Work, { stopped, validTo }: Campaign): Promise<void> {
   if (stopped || validTo < (await companyDay(work))) throw new Problem('campaign_over');
 }
 
-function countIssued(work: Work, campaign: CampaignRow, count: number, claimed = 0): void {
+function countIssued(work: Work, campaign: Campaign, count: number): void {
   const issuedQty = campaign.issuedQty + count;
   if (issuedQty > campaign.totalQty)
     throw new Problem('campaign_run_out', { subject: `${issuedQty} > ${campaign.totalQty}` });
-  writeCampaign(work, campaign, { issuedQty, claimedQty: campaign.claimedQty + claimed });
+  writeCampaign(work, campaign, { issuedQty });
+}
+
+/** Anyone can invent sign-ups, so those whom nobody has vouched for hold at most half of a campaign. */
+async function assertRoomForStrangers({ db }: Work, { id, totalQty }: Campaign): Promise<void> {
+  const { held } = await db
+    .from('coupons')
+    .select(sql<number>`count(*)`.as('held'))
+    .where('campaignId', '=', id)
+    .where(
+      sql<boolean>`claimed and redeemed_order_id is null and not (
+      select phone_verified from customers where company_id = coupons.company_id and id = customer_id)`,
+    )
+    .executeTakeFirstOrThrow();
+  if (held >= totalQty / 2) throw new Problem('claims_paused');
 }
 
 /** `claimed`: the customer takes it themselves, or gets it for signing up. */
@@ -23,10 +42,10 @@ export async function issueCoupon(
   work: Work,
   asked: ParsedInputOf<Api['issueCoupon']> & { claimed?: boolean },
 ): Promise<Coupon> {
-  const { campaignId, id = newId(), claimed } = asked;
+  const { campaignId, id = newId(), claimed = false } = asked;
   // The campaign first, so that waiting behind a large mailing holds up no sale to this customer.
   const campaign = await lockCampaign(work, campaignId);
-  const { id: customerId } = await lockListedCustomer(work, asked.customerId);
+  const { id: customerId, phoneVerified } = await lockListedCustomer(work, asked.customerId);
   const held = await work.db
     .from('coupons')
     .select('id')
@@ -37,9 +56,10 @@ export async function issueCoupon(
   if (!held.some((coupon) => coupon.id === id)) {
     await assertRunning(work, campaign);
     if (held.length >= campaign.perCustomer) throw new Problem('coupon_limit_reached');
-    countIssued(work, campaign, 1, claimed ? 1 : 0);
+    if (claimed && !phoneVerified) await assertRoomForStrangers(work, campaign);
+    countIssued(work, campaign, 1);
     work.db.insert('coupons', [
-      { id, campaignId, customerId, redeemedOrderId: null, createdAt: work.now },
+      { id, campaignId, customerId, claimed, redeemedOrderId: null, createdAt: work.now },
     ]);
   }
   return found(await findCoupon(work, id));

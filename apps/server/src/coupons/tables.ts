@@ -1,12 +1,13 @@
 import type { Campaign, Coupon } from '@phone-retail/core';
+import type { Generated } from 'kysely';
 import type { CompanyRow } from '../platform';
-
-export type CampaignRow = Campaign & { claimedQty: number };
 
 declare module '../platform/database/tables' {
   interface Tables {
-    campaigns: CompanyRow & CampaignRow;
+    campaigns: CompanyRow & Campaign;
     coupons: CompanyRow &
-      Pick<Coupon, 'id' | 'campaignId' | 'customerId' | 'redeemedOrderId' | 'createdAt'>;
+      Pick<Coupon, 'id' | 'campaignId' | 'customerId' | 'redeemedOrderId' | 'createdAt'> & {
+        claimed: Generated<boolean>;
+      };
   }
 }

@@ -5,6 +5,7 @@ create table orders (
   number text not null,
   store_id uuid not null,
   status text not null,
+  channel text not null,
   revision integer not null,
   staff_id uuid not null,
   salesperson_id uuid not null,

@@ -12,7 +12,6 @@ create table campaigns (
   valid_to date not null,
   total_qty integer not null,
   issued_qty integer not null check (issued_qty <= total_qty),
-  claimed_qty integer not null,
   per_customer integer not null,
   claimable boolean not null,
   stopped boolean not null,
@@ -27,11 +26,13 @@ create table coupons (
   id uuid,
   campaign_id uuid not null,
   customer_id uuid not null,
+  claimed boolean not null default false,
   redeemed_order_id uuid,
   created_at timestamptz not null,
   primary key (company_id, id)
 );
 create index coupons_of_customer on coupons (customer_id, company_id, campaign_id);
 create index coupons_redeemed on coupons (campaign_id, company_id) where redeemed_order_id is not null;
+create index coupons_claimed on coupons (campaign_id, company_id) where claimed;
 call protect('coupons', 'select, insert, update');
 `;

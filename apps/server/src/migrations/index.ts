@@ -18,6 +18,8 @@ import stocktakes from './016-stocktakes';
 import imports from './017-imports';
 import customers from './018-customers';
 import coupons from './019-coupons';
+import messages from './020-messages';
+import mall from './021-mall';
 
 export const migrations: Migration[] = [
   { name: '001-platform', sql: platform },
@@ -39,4 +41,6 @@ export const migrations: Migration[] = [
   { name: '017-imports', sql: imports },
   { name: '018-customers', sql: customers },
   { name: '019-coupons', sql: coupons },
+  { name: '020-messages', sql: messages },
+  { name: '021-mall', sql: mall },
 ];

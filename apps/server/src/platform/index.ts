@@ -18,6 +18,8 @@ export * from './jobs';
 export * from './json';
 export * from './logger';
 export * from './pictures';
+export * from './public-pages';
+export * from './rate-limit';
 export type * from './services';
 export * from './spellings';
 export * from './vault';

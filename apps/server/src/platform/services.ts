@@ -23,6 +23,7 @@ export interface Settings {
   alipayGateway: string;
   wechat: { url: string; ca?: string | undefined };
   terminalUrl: string;
+  wechatOpenUrl: string;
   nuonuo: { tokenUrl: string; servicesUrl: string };
   demo: DemoGuide | null;
 }

@@ -10,3 +10,5 @@ export { keyPairFault } from './rsa-keys';
 export type { TerminalAccount } from './terminal/client';
 export { createTerminalGateway, TERMINAL_URL } from './terminal/gateway';
 export * from './nuonuo';
+export { WECHAT_OPEN_URL, WechatOpenClient, type WechatKeys } from './wechat-open/client';
+export { isFromWechat, readPush, type Push, type PushKeys } from './wechat-open/pushes';

@@ -68,6 +68,7 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     number: asked.number ?? earlier?.number ?? `W-${randomCode(8)}`,
     storeId: asked.storeId,
     status: 'draft',
+    channel: earlier?.channel ?? 'till',
     revision: (earlier?.revision ?? 0) + 1,
     staffId: asked.staffId,
     salespersonId: asked.salespersonId ?? asked.staffId,

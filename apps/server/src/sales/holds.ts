@@ -1,4 +1,4 @@
-import { holdsMoney, MINUTE } from '@phone-retail/core';
+import { awaitsPickup, holdsMoney, MINUTE } from '@phone-retail/core';
 import { after, runWork, type Job, type Work } from '../platform';
 import { release, reserve } from '../stock';
 import { stockItemsOf } from './goods';
@@ -7,12 +7,12 @@ import { lockOrder, storeOrder, type OpenedOrder } from './orders';
 const HOLD_FOR = 15 * MINUTE;
 
 /** Reserves the order's goods, or keeps them for longer. The caller stores the order. */
-export function holdGoods(work: Work, order: OpenedOrder): void {
+export function holdGoods(work: Work, order: OpenedOrder, forMs = HOLD_FOR): void {
   if (!order.heldUntil) reserve(work, order.id, stockItemsOf(order));
-  order.heldUntil = after(work.now, HOLD_FOR);
+  order.heldUntil = after(work.now, forMs);
   // While money is taken or in doubt, the goods stay held however long it takes.
   if (!holdsMoney(order.payments)) {
-    work.enqueue(releaseIdleOrder, order.id, { delayMs: HOLD_FOR, key: order.id });
+    work.enqueue(releaseIdleOrder, order.id, { delayMs: forMs, key: order.id });
   }
 }
 
@@ -30,6 +30,7 @@ export const releaseIdleOrder: Job<string> = {
 
       const delayMs = Date.parse(order.heldUntil) - Date.parse(work.now);
       if (delayMs > 0) return work.enqueue(releaseIdleOrder, orderId, { delayMs, key: orderId });
+      if (awaitsPickup(order)) order.status = 'void';
       releaseGoods(work, order);
       storeOrder(work, order);
     }),

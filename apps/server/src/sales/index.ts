@@ -18,8 +18,16 @@ export { refuseViolations } from './goods';
 export { discountApproval } from './discount-approval';
 export type { Checkout, Reversal, SaleEffect } from './effects';
 export { voidPartPaid } from './editing';
+export { holdGoods } from './holds';
 export { closeFlagsOf } from './flags';
-export { findOrder, lockOrder, lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
+export {
+  findOrder,
+  lockOrder,
+  lockOwnOrder,
+  storeOrder,
+  withContents,
+  type OpenedOrder,
+} from './orders';
 export { orderPayments, paymentContextOf } from './paying';
 export { companyTimeZone } from '../accounts';
 export { benefitsEffect, orderBelongings } from './benefits';

@@ -43,6 +43,7 @@ export async function listOrders(command: Command, input: ParsedInputOf<Api['lis
   if (status === 'open') query = query.where('status', '<>', 'void');
   else if (status) query = query.where('status', '=', status);
   if (input.customerId) query = query.where('customerId', '=', input.customerId);
+  if (input.channel) query = query.where('channel', '=', input.channel);
   if (q) query = query.where('id', '=', anyOf(await idsMatching(command, q)));
 
   const page = await readPage(query, newestFirst('createdAt'), input);

@@ -1,5 +1,6 @@
 import {
   amountDue,
+  awaitsPickup,
   isInHand,
   pendingPayment,
   Problem,
@@ -52,6 +53,7 @@ async function takePayments(
 ) {
   const { actor, now, services, companyId } = command;
   order.staffId = actor.userId;
+  if (awaitsPickup(order)) order.salespersonId = actor.userId;
   const context = paymentContextOf(order, now);
   for (const money of payments.filter(needsNoProvider))
     order.payments.push(recordInHand(command, context, money));

@@ -37,6 +37,15 @@ export const campaign = (more = {}) => ({
   ...more,
 });
 
+export const OPEN_MALL = {
+  open: true,
+  title: '星辰商城',
+  notice: '',
+  look: 'ink',
+  holdHours: 24,
+  welcomeCampaignId: null,
+} as const;
+
 export const expectRefusal = (call: Promise<unknown>, code: string) =>
   expect(call).rejects.toMatchObject({ code });
 

@@ -2,6 +2,7 @@ import {
   startAlipayStandIn,
   startNuonuoStandIn,
   startTerminalStandIn,
+  startWechatOpenStandIn,
   startWechatStandIn,
 } from '@phone-retail/stand-ins';
 import { randomBytes } from 'node:crypto';
@@ -29,11 +30,12 @@ export async function createScratchDatabase(): Promise<string> {
 /** The real server on a database of its own, with open sign-up, a movable clock and stand-ins. */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
   const clock = new MovableClock();
-  const [alipay, wechat, terminal, nuonuo] = await Promise.all([
+  const [alipay, wechat, terminal, nuonuo, wechatOpen] = await Promise.all([
     startAlipayStandIn({ now: () => clock.now() }),
     startWechatStandIn({ now: () => clock.now() }),
     startTerminalStandIn(),
     startNuonuoStandIn(),
+    startWechatOpenStandIn(),
   ]);
   const options: ServerOptions = {
     databaseUrl: overrides.databaseUrl ?? (await createScratchDatabase()),
@@ -44,6 +46,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     openSignup: true,
     alipayGateway: alipay.gatewayUrl,
     wechat: wechat.endpoint,
+    wechatOpenUrl: wechatOpen.url,
     terminalUrl: terminal.url,
     nuonuo: nuonuo.endpoint,
     clock,
@@ -58,6 +61,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     alipay,
     wechat,
     terminal,
+    wechatOpen,
     nuonuo,
     options,
     get services() {
@@ -83,7 +87,13 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     },
     async stop() {
       await running.stop();
-      await Promise.all([alipay.stop(), wechat.stop(), terminal.stop(), nuonuo.stop()]);
+      await Promise.all([
+        alipay.stop(),
+        wechat.stop(),
+        terminal.stop(),
+        wechatOpen.stop(),
+        nuonuo.stop(),
+      ]);
     },
   };
 }

@@ -1,8 +1,10 @@
 import { guarded } from '@/areas/accounts';
 import { CustomerCoupons } from '@/areas/coupons';
 import { CustomerScreen, type CustomerSection } from '@/areas/customers';
+import { MallSignIn } from '@/areas/mall';
+import { CustomerMessages } from '@/areas/messages';
 
 /** These areas build on customers, so it is here that they are put on a customer's page. */
-const SECTIONS: CustomerSection[] = [CustomerCoupons];
+const SECTIONS: CustomerSection[] = [CustomerMessages, MallSignIn, CustomerCoupons];
 
 export const CustomerPage = guarded('customers.view', () => <CustomerScreen sections={SECTIONS} />);

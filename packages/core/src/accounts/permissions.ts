@@ -42,6 +42,7 @@ export const PERMISSIONS = [
   'coupons.send',
   'coupons.create',
   'marketing.configure',
+  'messages.reply',
 ] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];
@@ -64,6 +65,7 @@ const ASSISTANT: Permission[] = [
   'stock.count',
   'customers.view',
   'coupons.send',
+  'messages.reply',
 ];
 const MANAGER: Permission[] = [
   ...ASSISTANT,
@@ -114,6 +116,8 @@ const NEEDS: Partial<Record<Permission, Permission[]>> = {
   'customers.export': ['customers.view'],
   'coupons.send': ['customers.view'],
   'coupons.create': ['coupons.send', 'customers.view'],
+  'messages.reply': ['customers.view'],
+  'marketing.configure': ['customers.view', 'coupons.send', 'messages.reply'],
   'staff.manage': ['staff.passwords'],
 };
 

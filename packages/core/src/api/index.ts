@@ -5,6 +5,8 @@ import { approvalRoutes } from '../approvals/api';
 import { catalogRoutes } from '../catalog/api';
 import { customerRoutes } from '../customers/api';
 import { couponRoutes } from '../coupons/api';
+import { mallRoutes } from '../mall/api';
+import { messageRoutes } from '../messages/api';
 import { paymentRoutes } from '../payments/api';
 import { printingRoutes } from '../printing/api';
 import { returnRoutes } from '../returns/api';
@@ -42,6 +44,8 @@ export const api = {
   ...importRoutes,
   ...customerRoutes,
   ...couponRoutes,
+  ...messageRoutes,
+  ...mallRoutes,
   ...syncRoutes,
 };
 

@@ -10,6 +10,7 @@ import { IMPORT_PROBLEMS } from '../imports/problems';
 import { CATALOG_PROBLEMS } from '../catalog/problems';
 import { CUSTOMER_PROBLEMS } from '../customers/problems';
 import { COUPON_PROBLEMS } from '../coupons/problems';
+import { MALL_PROBLEMS } from '../mall/problems';
 import { Violation } from '../sales/violations';
 
 /** Every reason for which the server refuses a request, with its HTTP status. The app words them. */
@@ -110,6 +111,7 @@ export const PROBLEM_STATUS = {
   ...CATALOG_PROBLEMS,
   ...CUSTOMER_PROBLEMS,
   ...COUPON_PROBLEMS,
+  ...MALL_PROBLEMS,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

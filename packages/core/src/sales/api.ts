@@ -53,6 +53,7 @@ export const salesRoutes = {
       status: z.enum([...OrderStatus.options, 'open']).optional(),
       q: Code.optional(),
       customerId: Id.optional(),
+      channel: Order.shape.channel.optional(),
     }),
     reply: pageOf(Order),
     topics: ['orders'],

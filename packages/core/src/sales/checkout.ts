@@ -4,7 +4,7 @@ import type { PaymentMethod } from '../payments/api';
 import { amountDue, changeOf, holdsMoney, pendingPayment } from '../payments/balance';
 import { EMPTY_CART, priceCart, reduceCart, type Cart, type CartAction } from './cart';
 import { QUEUE_FORMAT, type QueuedSale } from './offline';
-import { Order, type OrderRequest } from './order';
+import { awaitsPickup, Order, type OrderRequest } from './order';
 
 export interface OrderIdentity {
   id: string;
@@ -81,7 +81,10 @@ export function reduceTicket(ticket: Ticket, event: TicketEvent): Ticket {
       return { ...NEW_TICKET, cart: ticket.cart, identity: ticket.identity };
     case 'resumed': {
       const { cart, identity } = event;
-      const order = event.order?.status === 'draft' ? null : withoutCosts(event.order);
+      // A pickup opens in the cart, where its IMEI is checked against the box and more can be added.
+      const isEditable =
+        event.order && (event.order.status === 'draft' || awaitsPickup(event.order));
+      const order = isEditable ? null : withoutCosts(event.order);
       return { ...NEW_TICKET, cart, identity, order, stage: order ? 'paying' : 'cart' };
     }
     case 'finished':
@@ -169,7 +172,7 @@ export function requestOf(order: Order): OrderRequest {
     customerId: order.customerId ?? undefined,
     couponId: order.couponId ?? undefined,
     points: order.pointsSpent || undefined,
-    salespersonId: order.salespersonId,
+    salespersonId: awaitsPickup(order) ? undefined : order.salespersonId,
     note: order.note,
   };
 }

@@ -14,6 +14,10 @@ export const OrderStatus = z.enum([
 ]);
 export type OrderStatus = z.output<typeof OrderStatus>;
 
+/** A mall order that nobody in the store has taken up yet. Its cashier and salesperson only stand in. */
+export const awaitsPickup = ({ channel, status, revision, payments }: Order): boolean =>
+  channel === 'mall' && status === 'awaiting_payment' && revision === 1 && payments.length === 0;
+
 /** Whether an order can still be changed, paid or voided. */
 export const isOpen = (status: OrderStatus): boolean =>
   status === 'draft' || status === 'awaiting_approval' || status === 'awaiting_payment';
@@ -45,6 +49,7 @@ export const Order = z.object({
   number: z.string(),
   storeId: Id,
   status: OrderStatus,
+  channel: z.enum(['till', 'mall']),
   /** Goes up each time that the lines or prices are written anew. */
   revision: z.int(),
   /** The cashier. */

@@ -38,5 +38,8 @@ export const Topic = z.enum([
   'tags',
   'pointsRule',
   'coupons',
+  'messages',
+  'quickReplies',
+  'mall',
 ]);
 export type Topic = z.output<typeof Topic>;

@@ -6,6 +6,7 @@ import { StoresScreen } from './settings/StoresScreen';
 
 export { AccountScreen } from './AccountScreen';
 export { guarded } from './guarded';
+export { LoopbackNotice, PageCode, useOutsideAddress } from './OutsideAddress';
 export { PinSheet, useColleaguesHere } from './PinSheet';
 export { PhoneLinkScreen } from './settings/PhoneLinkScreen';
 export { CreateCompanyScreen } from './sign-in/CreateCompanyScreen';

@@ -2,15 +2,18 @@ import { useLingui } from '@lingui/react/macro';
 import {
   api,
   CampaignFields,
+  claimPath,
   type Audience,
   type Campaign,
   type CampaignResults,
 } from '@phone-retail/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { PageCode } from '@/areas/accounts';
 import { AudienceField, CustomerPicker, HeadCount } from '@/areas/customers';
-import { besideFields, command, useApi, useCan } from '@/data';
+import { besideFields, command, describeProblem, useApi, useCan, useWorkplace } from '@/data';
 import {
+  Banner,
   Button,
   Chrome,
   FormSheet,
@@ -60,6 +63,7 @@ export function CampaignScreen() {
         {(campaign) => (
           <>
             <Results campaign={campaign} />
+            {campaign.claimable && <ClaimCode campaignId={campaignId} />}
             {mayChange && <Controls campaign={campaign} />}
           </>
         )}
@@ -105,21 +109,42 @@ function Results({ campaign }: { campaign: CampaignResults }) {
   );
 }
 
+function ClaimCode({ campaignId }: { campaignId: string }) {
+  const { t } = useLingui();
+  const { company } = useWorkplace();
+  if (useApi(api.getMallSettings, {}).data?.open === false)
+    return <Banner tone="warning" message={describeProblem('mall_closed')} />;
+  return (
+    <Section padded>
+      <PageCode
+        path={claimPath(company.code, campaignId)}
+        label={t`Claim by QR code`}
+        hint={t`Customers scan it to take a coupon themselves.`}
+      />
+    </Section>
+  );
+}
+
 function Controls({ campaign }: { campaign: Campaign }) {
   const { t } = useLingui();
   const { run } = useAction();
   const [isEditing, setEditing] = useState(false);
-  const stop = (stopped: boolean) =>
-    run(() => command(api.updateCampaign, { campaignId: campaign.id, stopped }));
+  const change = (fields: { stopped: boolean } | { claimable: boolean }) =>
+    run(() => command(api.updateCampaign, { ...fields, campaignId: campaign.id }));
   return (
     <>
       <Section>
         <ListRow icon="pencil" title={t`Change the quantity`} onPress={() => setEditing(true)} />
         <SwitchRow
+          label={t`Claim by QR code`}
+          value={campaign.claimable}
+          onChange={(claimable) => change({ claimable })}
+        />
+        <SwitchRow
           label={t`Give out no more`}
           hint={t`Those that are out stay good.`}
           value={campaign.stopped}
-          onChange={stop}
+          onChange={(stopped) => change({ stopped })}
         />
       </Section>
       {isEditing && <QuantitySheet campaign={campaign} onClose={() => setEditing(false)} />}

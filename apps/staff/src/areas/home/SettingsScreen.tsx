@@ -87,6 +87,13 @@ const PAGES: Place[] = [
     permission: 'marketing.configure',
     group: COUNTER,
   },
+  {
+    label: msg`Mall and WeChat`,
+    icon: 'shopping-cart',
+    href: '/settings/mall',
+    permission: 'marketing.configure',
+    group: COUNTER,
+  },
   { label: msg`My account`, icon: 'user', href: '/account', group: PERSONAL },
 ];
 

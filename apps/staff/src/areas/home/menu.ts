@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { api, can, sum, type Permission } from '@phone-retail/core';
+import { api, awaitsPickup, can, sum, type Permission } from '@phone-retail/core';
 import { useApi, useCan, useWorkplace } from '@/data';
 import type { IconName } from '@/ui';
 
@@ -112,6 +112,20 @@ const PLACES: Place[] = [
     permission: 'coupons.send',
     group: MARKETING,
   },
+  {
+    label: msg`Messages`,
+    icon: 'message-square',
+    href: '/messages',
+    permission: 'messages.reply',
+    group: MARKETING,
+  },
+  {
+    label: msg`Win customers`,
+    icon: 'qr-code',
+    href: '/posters',
+    permission: 'customers.view',
+    group: MARKETING,
+  },
   { label: msg`Approvals`, icon: 'stamp', href: '/approvals', group: MANAGE },
   {
     label: msg`Flagged sales`,
@@ -148,11 +162,22 @@ export function useMenu() {
     api.listRefunds,
     useCan('sales.view') ? { status: 'owed', limit: 100 } : null,
   ).data;
+  const unread = useApi(
+    api.listThreads,
+    useCan('messages.reply') ? { show: 'unread', limit: 100 } : null,
+  ).data;
+  const { storeId } = useWorkplace();
+  const pickups = useApi(
+    api.listOrders,
+    useCan('sales.sell') ? { storeId, status: 'open' } : null,
+  ).data;
   const waiting: Record<string, number> = {
     '/approvals': approvals?.items.length ?? 0,
     '/flags': flags?.items.length ?? 0,
+    '/messages': unread?.items.length ?? 0,
     '/refunds': owed?.items.length ?? 0,
   };
   waiting['/more'] = sum(Object.values(waiting));
+  waiting['/sell'] = pickups?.items.filter(awaitsPickup).length ?? 0;
   return usePlaces(PLACES).map((place) => ({ ...place, badge: waiting[place.href] }));
 }

@@ -6,6 +6,7 @@ import { adjustmentWording } from './adjustments';
 import { catalogWording } from './catalog';
 import { customerWording } from './customers';
 import { couponWording } from './coupons';
+import { mallWording } from './mall';
 import { importWording } from './imports';
 import { invoiceWording } from './invoices';
 import { purchasingWording } from './purchasing';
@@ -106,6 +107,7 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   ...stocktakeWording,
   ...importWording,
   ...catalogWording,
+  ...mallWording,
   ...couponWording,
   ...customerWording,
 };

@@ -1,4 +1,4 @@
 export { printDirectly } from './direct';
 export { pickPicture } from './pick-picture';
 export { SvgPicture } from './SvgPicture';
-export { printBySystem, shareAsImage } from './system';
+export { printBySystem, printPage, shareAsImage } from './system';

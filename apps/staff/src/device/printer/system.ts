@@ -5,7 +5,9 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-export const printBySystem = (slip: Slip): Promise<void> => printAsync({ html: slipToHtml(slip) });
+export const printPage = (html: string): Promise<void> => printAsync({ html });
+
+export const printBySystem = (slip: Slip) => printPage(slipToHtml(slip));
 
 export async function shareAsImage(
   _slip: Slip,

@@ -2,11 +2,11 @@ import { slipToHtml, slipToSvg, type Slip } from '@phone-retail/core';
 
 let frame: HTMLIFrameElement | undefined;
 
-/** expo-print would print the whole page here, so the slip gets a frame of its own. */
-export function printBySystem(slip: Slip): Promise<void> {
+/** expo-print would print the whole page here, so what is printed gets a frame of its own. */
+export function printPage(html: string): Promise<void> {
   frame?.remove();
   const fresh = (frame = Object.assign(document.createElement('iframe'), {
-    srcdoc: slipToHtml(slip),
+    srcdoc: html,
     hidden: true,
   }));
   return new Promise((resolve) => {
@@ -14,6 +14,8 @@ export function printBySystem(slip: Slip): Promise<void> {
     document.body.append(fresh);
   });
 }
+
+export const printBySystem = (slip: Slip) => printPage(slipToHtml(slip));
 
 /** Downloads it, since desktop browsers have nothing to share with. */
 export async function shareAsImage(slip: Slip, _preview: unknown, name: string): Promise<void> {

@@ -1,26 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
-import { api } from '@phone-retail/core';
-import { useAccount, useApi, useWorkplace } from '@/data';
-import { Banner, KeyValue, QrCode, Screen, Section, Stack, Text } from '@/ui';
+import { useAccount, useWorkplace } from '@/data';
+import { KeyValue, QrCode, Screen, Section, Stack, Text } from '@/ui';
+import { LOOPBACK, LoopbackNotice, useOutsideAddress } from '../OutsideAddress';
 import { signInLink } from '../sign-in/server-address';
-
-const LOOPBACK = /^https?:\/\/(localhost|127\.|\[::1\])/;
 
 export function PhoneLinkScreen() {
   const { t } = useLingui();
   const { company } = useWorkplace();
   const { serverUrl } = useAccount();
-  const publicUrl = useApi(api.getServerInfo, {}).data?.publicUrl;
-  const address = LOOPBACK.test(serverUrl) ? (publicUrl ?? serverUrl) : serverUrl;
+  const outside = useOutsideAddress();
+  const address = LOOPBACK.test(serverUrl) ? outside : serverUrl;
 
   return (
     <Screen title={t`Sign in a staff phone`} width="narrow">
-      {LOOPBACK.test(address) && (
-        <Banner
-          tone="warning"
-          message={t`Only this computer can reach the server. Start it with HOST=0.0.0.0 for phones on the same Wi-Fi.`}
-        />
-      )}
+      <LoopbackNotice address={address} />
       <Section padded>
         <Stack align="center">
           <QrCode value={signInLink(address, company.code)} label={t`Sign-in code`} size={220} />

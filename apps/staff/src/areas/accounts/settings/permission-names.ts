@@ -35,6 +35,7 @@ export const PERMISSION_NAMES: Record<Permission, MessageDescriptor> = {
   'data.import': msg`Import from Excel`,
   'data.export': msg`Export to Excel`,
   'devices.manage': msg`Revoke devices`,
+  'messages.reply': msg`Read and answer customers' messages`,
   'customers.view': msg`Look up, add and tag customers`,
   'customers.manage': msg`Merge and erase customers, and adjust points`,
   'customers.export': msg`Export customers with their phone numbers`,

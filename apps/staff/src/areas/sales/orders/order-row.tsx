@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { pendingPayment, type Order } from '@phone-retail/core';
+import { awaitsPickup, pendingPayment, type Order } from '@phone-retail/core';
 import { useDateTime } from '@/data';
 import { Badge, Money, type ListRowProps } from '@/ui';
 
@@ -16,6 +16,7 @@ export function OrderBadge({ order }: { order: Order }) {
     refunded: { tone: 'neutral', label: t`Refunded` },
     void: { tone: 'neutral', label: t`Voided` },
   } as const;
+  if (awaitsPickup(order)) return <Badge tone="warning" icon="package" label={t`Mall pickup`} />;
   return <Badge {...badges[order.status]} />;
 }
 

@@ -1,8 +1,10 @@
+import { useLingui } from '@lingui/react/macro';
 import {
   api,
   codesOf,
   imeisIn,
   isImei,
+  isPickupCode,
   lacksUnit,
   normalizeCode,
   unitCodeFault,
@@ -12,9 +14,11 @@ import {
 } from '@phone-retail/core';
 import { useState } from 'react';
 import { refuseScan, useCodeLookup } from '@/areas/catalog';
-import { command, describeProblem, useCan, useOnline, useWorkplace } from '@/data';
+import { command, describeProblem, till, useCan, useOnline, useWorkplace } from '@/data';
 import { playFeedback } from '@/device/feedback';
+import { useAction } from '@/ui';
 import { useTicket } from '../ticket';
+import { useCounter } from '../useCounter';
 
 /** What the cart is asking the cashier about the goods. */
 export type GoodsQuestion =
@@ -22,6 +26,9 @@ export type GoodsQuestion =
 
 /** Every way that goods get into the cart. */
 export function useGoodsEntry() {
+  const { t } = useLingui();
+  const counter = useCounter();
+  const { run } = useAction(refuseScan);
   const { read, dispatch } = useTicket();
   const { storeId } = useWorkplace();
   const lookUp = useCodeLookup();
@@ -62,9 +69,17 @@ export function useGoodsEntry() {
     return true;
   }
 
+  async function takeUpPickup(code: string) {
+    const [order] = (await till.account.call(api.listOrders, { q: code, storeId, status: 'open' }))
+      .items;
+    if (order) await counter.resume(order.id);
+    else refuseScan(t`No order with the pickup code ${code} is waiting in this store.`);
+  }
+
   async function scan(text: string) {
     // The 2-D code on a box holds its IMEIs among other things.
     const code = imeisIn(text)[0] ?? normalizeCode(text);
+    if (isPickupCode(code)) return run(() => takeUpPickup(code));
     const match = await lookUp(code, () => offerToReceive(code));
     if (match) add(match.product, match.unit);
   }

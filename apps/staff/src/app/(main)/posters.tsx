@@ -1,0 +1,1 @@
+export { Acquisition as default } from '@/areas/mall';

@@ -1,0 +1,1 @@
+export { MallProducts as default } from '@/areas/mall';

@@ -1,0 +1,1 @@
+export { MallSetUp as default } from '@/areas/mall';
