@@ -148,7 +148,7 @@ describe.each(guardedRoutes)('%s', (name, route) => {
   }
 
   test('sends no restricted field to a role without the right', async () => {
-    await allowAllBut('cost.view', 'wholesale.view');
+    await allowAllBut('cost.view', 'wholesale.view', 'sales.takings');
     const text = JSON.stringify(await attempt(probe, await sampleFor(probe)));
     expect([...RESTRICTED].filter((field) => text.includes(`"${field}":`))).toEqual([]);
     expect(text).not.toMatch(TELLTALES);

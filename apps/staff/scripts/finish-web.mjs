@@ -16,7 +16,7 @@ await generateSW({
   inlineWorkboxRuntime: true,
   sourcemap: false,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/(api|mall)\//],
+  navigateFallbackDenylist: [/^\/(api|mall|invoice)\//],
   clientsClaim: true,
 });
 

@@ -11,7 +11,7 @@ const Pass = z.object({ mallPassOf: Id, phoneVerified: z.boolean(), until: z.num
 /** Whoever holds it is this customer in the mall. It is sealed for the company, so it is kept nowhere. */
 export const passFor = (
   { services, companyId, now }: Work,
-  customerId: string,
+  { id, phoneVerified }: CustomerRow,
   lifeMs: number,
 ): string =>
   services.vault

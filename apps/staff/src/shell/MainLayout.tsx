@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { StorePickerScreen } from '@/areas/accounts';
+import { useInvoicing } from '@/areas/invoices';
 import { useMenu } from '@/areas/home';
 import { SyncBadge } from '@/areas/sync';
 import { till, useAccount, WorkplaceContext } from '@/data';
@@ -37,6 +38,8 @@ export function MainLayout() {
 }
 
 function Frame() {
+  // Asked for early, so that a receipt printed offline has its invoice link.
+  useInvoicing();
   return (
     <NavigationFrame
       entries={useMenu()}
