@@ -77,7 +77,8 @@ export function listStocktakes(
   input: ParsedInputOf<Api['listStocktakes']>,
 ) {
   const storeIds = stores.covering(input.storeId);
-  const query = db.from('stocktakes').selectAll().where('storeId', '=', anyOf(storeIds));
+  let query = db.from('stocktakes').selectAll().where('storeId', '=', anyOf(storeIds));
+  if (input.only) query = query.where('closedAt', 'is', null);
   return readPage(query, newestFirst('createdAt'), input);
 }
 

@@ -50,7 +50,7 @@ export const stocktakeRoutes = {
     summary: 'List stocktakes, newest first',
     access: 'stock.view',
     scope: 'own-stores',
-    input: PageQuery.extend({ storeId: Id.optional() }),
+    input: PageQuery.extend({ storeId: Id.optional(), only: z.enum(['under_way']).optional() }),
     reply: pageOf(Stocktake),
     topics: ['stocktakes'],
   }),

@@ -5,9 +5,6 @@ import { restricted } from '../api/visibility';
 export const StocktakeStatus = z.enum(['open', 'submitted', 'rejected', 'posted', 'cancelled']);
 export type StocktakeStatus = z.output<typeof StocktakeStatus>;
 
-/** A stocktake in one of these states may still be posted, so no other may cover its goods. */
-export const STOCKTAKE_UNDER_WAY: readonly StocktakeStatus[] = ['open', 'submitted', 'rejected'];
-
 export const Stocktake = z.object({
   id: Id,
   number: z.string(),
@@ -23,6 +20,7 @@ export const Stocktake = z.object({
   zeroedAt: Instant.nullable(),
   /** Counts came in after it was submitted. They reopened it or, if it had closed, were set aside. */
   hasLateCounts: z.boolean(),
+  /** When it was posted or cancelled. Until then it is under way, and no other may cover its goods. */
   closedAt: Instant.nullable(),
 });
 export type Stocktake = z.output<typeof Stocktake>;

@@ -1,0 +1,1 @@
+export { StocktakeDetail as default } from '@/areas/stocktakes';

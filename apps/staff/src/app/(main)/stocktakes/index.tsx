@@ -1,0 +1,1 @@
+export { Stocktakes as default } from '@/areas/stocktakes';

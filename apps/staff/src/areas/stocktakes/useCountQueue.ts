@@ -1,0 +1,32 @@
+import { QUEUE_FORMAT, type CountEntry, type Stocktake } from '@phone-retail/core';
+import { useRef } from 'react';
+import { newId, till, useWorkplace } from '@/data';
+
+const BATCH_SIZE = 200;
+
+/**
+ * Puts counts in the device's queue. They join the batch that is still waiting, so that an hour's
+ * offline scanning does not leave thousands of items ahead of the next sale.
+ */
+export function useCountQueue({ id: stocktakeId, number, storeId }: Stocktake) {
+  const { company, userId: authorId } = useWorkplace();
+  const batch = useRef<{ id: string; entries: CountEntry[] } | null>(null);
+
+  return function queue(entries: CountEntry[]): Promise<void> {
+    const last = batch.current;
+    const isWaiting = till.outbox.entries.some(
+      ({ payload, refusal }) =>
+        payload.id === last?.id && payload.authorId === authorId && !refusal,
+    );
+    batch.current =
+      last && isWaiting && last.entries.length < BATCH_SIZE
+        ? { id: last.id, entries: [...last.entries, ...entries] }
+        : { id: newId(), entries };
+
+    const about = { stocktakeId, number, storeId, authorId, deviceTime: till.now() };
+    return till.outbox.queue(company.code, {
+      kind: 'count',
+      payload: { format: QUEUE_FORMAT, ...about, ...batch.current },
+    });
+  };
+}
