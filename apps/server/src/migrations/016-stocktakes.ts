@@ -58,5 +58,6 @@ create table stocktake_lines (
   foreign key (company_id, stocktake_id) references stocktakes
 );
 create index lines_of_stocktake on stocktake_lines (stocktake_id, company_id, last_counted_at, product_id);
+create index lines_naming_units on stocktake_lines (stocktake_id, company_id) where findings <> '[]';
 call protect('stocktake_lines');
 `;

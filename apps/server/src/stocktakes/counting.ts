@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import { believedTime, vetAuthor, type Upload } from '../accounts';
 import { holdProducts } from '../catalog';
 import { found, type Work } from '../platform';
-import { identifyUnits, linesOf, retally } from './lines';
+import { identifyUnits, movedSince, NAMES_UNITS, productsWhere, retally } from './lines';
 import { lockStocktake, takeBackSubmission, updateStocktake } from './stocktakes';
 import type { CountRow } from './tables';
 
@@ -58,18 +58,6 @@ const record = ({ db }: Work, rows: readonly CountRow[]) =>
     .returning('productId')
     .execute();
 
-/** Lines that name units which trade may have explained since. */
-const overtakenLines = (work: Work, stocktake: Stocktake) =>
-  linesOf(work, stocktake)
-    .select('productId')
-    .where(sql<boolean>`findings <> '[]'`)
-    .where(
-      sql<boolean>`(select max(happened_at) from stock_movements
-        where company_id = stocktake_lines.company_id and product_id = stocktake_lines.product_id
-          and store_id = ${stocktake.storeId}) > counted_at`,
-    )
-    .execute();
-
 /** No count is dropped: it reopens a submitted stocktake, and is kept beside a closed one. */
 export async function uploadCount(upload: Upload, count: QueuedCount) {
   const stocktake = await lockStocktake(upload, count.stocktakeId);
@@ -88,8 +76,10 @@ export async function uploadCount(upload: Upload, count: QueuedCount) {
   // A request binds to its quantities.
   if (stocktake.status === 'submitted') await takeBackSubmission(upload, stocktake, 'open');
 
-  const touched = [...recorded, ...(await overtakenLines(upload, stocktake))];
-  const productIds = touched.flatMap(({ productId }) => productId ?? []);
-  await retally(upload, stocktake, [...productIds, ...scanned]);
+  // A phone that was missing a moment ago may have been sold since.
+  const isOvertaken = sql<boolean>`${NAMES_UNITS} and ${movedSince(stocktake, sql.ref('countedAt'))}`;
+  const overtaken = await productsWhere(upload, stocktake, isOvertaken);
+  const named = recorded.flatMap(({ productId }) => productId ?? []);
+  await retally(upload, stocktake, [...named, ...scanned, ...overtaken]);
   return DONE;
 }

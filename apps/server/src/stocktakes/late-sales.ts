@@ -1,9 +1,8 @@
 import { costOfTaking, type Fen } from '@phone-retail/core';
-import { sql } from 'kysely';
 import { holdProducts } from '../catalog';
 import { anyOf, found, statement, type Work } from '../platform';
 import { bringIn, lockShelf, updateUnits, type UnitRow } from '../stock';
-import { saveLines } from './lines';
+import { NAMES_UNITS, saveLines } from './lines';
 import type { LineRow } from './tables';
 
 interface LateSale {
@@ -39,7 +38,7 @@ const linesInQuestion = statement(
       .where('productId', '=', anyOf(values.productIds))
       .where('storeId', '=', values.storeId)
       .where('status', '<>', 'cancelled')
-      .where((eb) => eb('countedAt', '>=', values.happenedAt).or(sql<boolean>`findings <> '[]'`))
+      .where((eb) => eb('countedAt', '>=', values.happenedAt).or(NAMES_UNITS))
       .orderBy('countedAt')
       .forUpdate('stocktakeLines'),
 );

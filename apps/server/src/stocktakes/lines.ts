@@ -7,10 +7,13 @@ import {
   tallyUnits,
   type Stocktake,
 } from '@phone-retail/core';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { anyOf, type Work } from '../platform';
 import { productsInBooks, unitsInBooks, type CountSpan } from './books';
 import type { LineRow } from './tables';
+
+export const NAMES_UNITS = sql<boolean>`findings <> '[]'`;
+export const DIFFERS = sql<boolean>`(counted <> expected or ${NAMES_UNITS})`;
 
 export const countsOf = ({ db }: Work, { id }: Pick<Stocktake, 'id'>) =>
   db.from('stocktakeCounts').where('stocktakeId', '=', id);
@@ -55,7 +58,7 @@ export async function identifyUnits(work: Work, stocktake: Stocktake): Promise<s
 }
 
 /** Holds these products' counts against the books. One that is not counted has no line. */
-export async function tally(
+async function tally(
   work: Work,
   stocktake: Stocktake,
   productIds: readonly string[],
@@ -133,11 +136,21 @@ export async function retally(work: Work, stocktake: Stocktake, productIds: read
   return lines;
 }
 
-export async function retallyAll(work: Work, stocktake: Stocktake, also: readonly string[] = []) {
-  await identifyUnits(work, stocktake);
-  const rows = await countsOf(work, stocktake)
-    .select('productId')
-    .union(linesOf(work, stocktake).select('productId'))
-    .execute();
-  return retally(work, stocktake, [...rows.flatMap(({ productId }) => productId ?? []), ...also]);
+/** Whether a line's product has come or gone since then. Only that can outdate a line. */
+export const movedSince = ({ storeId }: Stocktake, time: string | Expression<string>) =>
+  sql<boolean>`(select max(happened_at) from stock_movements
+    where company_id = stocktake_lines.company_id and product_id = stocktake_lines.product_id
+      and store_id = ${storeId}) >= ${time}`;
+
+export async function productsWhere(work: Work, stocktake: Stocktake, test: Expression<SqlBool>) {
+  const lines = await linesOf(work, stocktake).select('productId').where(test).execute();
+  return lines.map(({ productId }) => productId);
+}
+
+/** Brings every line up to date, without working out again the thousands that nothing has touched. */
+export async function refreshLines(work: Work, stocktake: Stocktake, also: readonly string[] = []) {
+  const identified = await identifyUnits(work, stocktake);
+  const mayBeStale = sql<boolean>`(${NAMES_UNITS} or ${movedSince(stocktake, stocktake.createdAt)})`;
+  const stale = await productsWhere(work, stocktake, mayBeStale);
+  await retally(work, stocktake, [...identified, ...stale, ...also]);
 }

@@ -3,20 +3,23 @@ import { loadStaffMember } from '../accounts';
 import type { ApprovalKind } from '../approvals';
 import { found, type Work } from '../platform';
 import { bringIn, lockShelf, lockUnitsById, updateUnits, type Movement } from '../stock';
-import { retallyAll, saveLines, tally } from './lines';
-import { differs } from './reading';
+import { DIFFERS, linesOf, refreshLines, retally, saveLines } from './lines';
 import { lockStocktake, takeBackSubmission, updateStocktake } from './stocktakes';
 import type { LineRow } from './tables';
 
 /** Only the goods that differ are locked, so the rest of the store sells on during a large posting. */
 async function lockDifferences(work: Work, stocktake: Stocktake): Promise<LineRow[]> {
-  const lines = (await retallyAll(work, stocktake)).filter(differs);
+  await refreshLines(work, stocktake);
+  const lines = await linesOf(work, stocktake)
+    .select(['productId', 'findings'])
+    .where(DIFFERS)
+    .execute();
   await lockUnitsById(
     work,
     lines.flatMap(({ findings }) => findings.map(({ unitId }) => unitId)),
   );
   await lockShelf(work, stocktake.storeId, lines);
-  return tally(
+  return retally(
     work,
     stocktake,
     lines.map(({ productId }) => productId),
@@ -52,7 +55,10 @@ async function post(work: Work, stocktake: Stocktake, { approverId }: Approval):
   const approver = found(await loadStaffMember(work, approverId ?? ''));
   const differences = await lockDifferences(work, stocktake);
   const lines = differences.map((line) => withinReach(line, approver.storeIds));
-  saveLines(work, lines);
+  saveLines(
+    work,
+    lines.filter(({ findings }) => findings.length > 0),
+  );
 
   const movements = lines.flatMap((line) => movementsOf(line, storeId));
   const unitsMoved = (by: number) =>

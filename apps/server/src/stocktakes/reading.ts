@@ -1,6 +1,5 @@
 import {
   STOCK_REQUEST_LINES,
-  sum,
   type Api,
   type ParsedInputOf,
   type Stocktake,
@@ -8,14 +7,11 @@ import {
 } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { anyOf, found, newestFirst, readPage, type Command, type Work } from '../platform';
-import { countsOf, linesOf } from './lines';
-import type { LineRow } from './tables';
+import { countsOf, DIFFERS, linesOf } from './lines';
 
-const DIFFERS = sql<boolean>`(counted <> expected or findings <> '[]')`;
 const IS_UNKNOWN = sql<boolean>`product_id is null and not undone and not late`;
 
-export const differs = ({ counted, expected, findings }: LineRow) =>
-  counted !== expected || findings.length > 0;
+const total = (of: string) => sql<number>`coalesce(sum(${sql.raw(of)}), 0)::bigint`;
 
 /** What the books hold of the stocktake's goods and nobody has counted. */
 export function uncountedLevels(work: Work, stocktake: Stocktake) {
@@ -44,24 +40,30 @@ async function withNames<Row extends { productId: string }>({ db }: Work, rows: 
 /** What the approver is shown: the largest differences first. */
 export async function requestFor(
   work: Work,
-  { number }: Stocktake,
-  lines: readonly LineRow[],
+  stocktake: Stocktake,
   note: string,
 ): Promise<StockRequest> {
-  const largest = lines
-    .filter(differs)
-    .sort((a, b) => Math.abs(b.change) - Math.abs(a.change))
-    .slice(0, STOCK_REQUEST_LINES);
+  const lines = linesOf(work, stocktake);
+  const [largest, { value }] = await Promise.all([
+    lines
+      .select(['productId', 'change', 'findings'])
+      .where(DIFFERS)
+      .orderBy(sql`abs(change)`, 'desc')
+      .orderBy('productId')
+      .limit(STOCK_REQUEST_LINES)
+      .execute(),
+    lines.select(total('value').as('value')).executeTakeFirstOrThrow(),
+  ]);
   return {
     type: 'stocktake',
-    number,
+    number: stocktake.number,
     note,
     lines: (await withNames(work, largest)).map(({ name, change, findings }) => ({
       name,
       qty: change,
       codes: findings.filter(({ posts }) => posts).map(({ code }) => code),
     })),
-    value: sum(lines.map(({ value }) => value)),
+    value,
   };
 }
 
@@ -84,7 +86,6 @@ export function listStocktakes(
 
 export async function getStocktake(command: Command, input: { stocktakeId: string }) {
   const stocktake = await readStocktake(command, input);
-  const total = (of: string) => sql<number>`coalesce(sum(${sql.raw(of)}), 0)::bigint`;
   const count = sql<number>`count(*)`;
   const uncounted = stocktake.closedAt
     ? sql.lit(0)

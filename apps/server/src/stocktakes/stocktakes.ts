@@ -1,7 +1,8 @@
 import { can, Problem, type Api, type ParsedInputOf, type Stocktake } from '@phone-retail/core';
+import { sql } from 'kysely';
 import { requestApproval, withdrawApproval } from '../approvals';
 import { found, newId, type Command, type Work } from '../platform';
-import { retallyAll } from './lines';
+import { linesOf, productsWhere, refreshLines, retally } from './lines';
 import { requestFor, uncountedLevels } from './reading';
 
 type Named = { stocktakeId: string };
@@ -74,18 +75,19 @@ export async function submitStocktake(
   const zeroed = zeroedAt
     ? await uncountedLevels(command, stocktake).select('productId').execute()
     : [];
-  const lines = await retallyAll(
+  await refreshLines(
     command,
     { ...stocktake, zeroedAt },
     zeroed.map(({ productId }) => productId),
   );
-  if (lines.length === 0) throw new Problem('stocktake_empty');
+  const anyLine = await linesOf(command, stocktake).select('productId').limit(1).execute();
+  if (anyLine.length === 0) throw new Problem('stocktake_empty');
 
   const approvalId = requestApproval(command, {
     refId: stocktake.id,
     storeId: stocktake.storeId,
     requesterId: command.actor.userId,
-    detail: await requestFor(command, stocktake, lines, input.note ?? ''),
+    detail: await requestFor(command, stocktake, input.note ?? ''),
   });
   const submitted = { status: 'submitted', approvalId, zeroedAt, hasLateCounts: false } as const;
   updateStocktake(command, stocktake, submitted);
@@ -101,7 +103,9 @@ export async function takeBackSubmission(
   const { approvalId, storeId, zeroedAt } = stocktake;
   if (approvalId) withdrawApproval(work, approvalId, storeId);
   updateStocktake(work, stocktake, { status, zeroedAt: null });
-  if (zeroedAt) await retallyAll(work, stocktake);
+  if (!zeroedAt) return;
+  const zeroed = await productsWhere(work, stocktake, sql`counted_at = ${zeroedAt}`);
+  await retally(work, stocktake, zeroed);
 }
 
 export async function reopenStocktake(command: Command, input: Named) {
