@@ -1,12 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { api } from '@phone-retail/core';
 import { I1, I2, I3, I4, imei } from '@phone-retail/server/testing';
 import { expect, test } from './support/fixtures';
-
-async function passesAxe({ page }) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
 
 const logged = (server) =>
   server.sql(`select qty::int from stock_movements where reason = 'stocktake' order by qty`);
@@ -21,7 +15,7 @@ test('check 9: a count of 4 against 5 is approved, and the −1 is logged @stock
   await till.tap('新建盘点');
   await till.tap('开始盘点');
   await till.sees('未盘 3');
-  await passesAxe(till);
+  await till.passesAxe();
 
   for (let scans = 0; scans < 5; scans++) await till.scan(shop.charger.barcode);
   await till.tap('撤销上一笔');
@@ -57,11 +51,11 @@ test('two devices count during trade, one of them offline and restarted @stock',
   for (const code of [I1, I1, I4, imei(1), film.barcode]) await till.scan(code);
 
   await till.open('/stocktakes');
-  await passesAxe(till);
+  await till.passesAxe();
   await till.tap(/^全店/);
   await till.tap('输入数量');
   await till.fill({ 数量: '8' });
-  await passesAxe(till);
+  await till.passesAxe();
   await till.tap('累加');
   await expect(till.figure('counted-here')).toHaveText('9');
 
@@ -87,6 +81,8 @@ test('two devices count during trade, one of them offline and restarted @stock',
 
   await till.tap('完成盘点');
   await till.tap('提交审批');
+  await expect(manager.button('驳回')).toBeVisible();
+  await manager.passesAxe();
   await manager.fill({ 审批意见: '再找找那台手机' });
   await manager.tap('驳回');
   await till.sees('再找找那台手机');

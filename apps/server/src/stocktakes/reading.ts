@@ -11,6 +11,10 @@ import { countsOf, DIFFERS, linesOf } from './lines';
 
 const IS_UNKNOWN = sql<boolean>`product_id is null and not undone and not late`;
 
+// A stray unit does not make up for a missing one.
+const PIECES_SHORT = `greatest(expected - counted,
+  jsonb_array_length(jsonb_path_query_array(findings, '$[*] ? (@.kind == "missing")')))`;
+
 const total = (of: string) => sql<number>`coalesce(sum(${sql.raw(of)}), 0)::bigint`;
 
 /** What the books hold of the stocktake's goods and nobody has counted. */
@@ -99,8 +103,8 @@ export async function getStocktake(command: Command, input: { stocktakeId: strin
       count.as('counted'),
       sql<number>`${uncounted}`.as('uncounted'),
       sql<number>`count(*) filter (where ${DIFFERS})`.as('differing'),
-      total('greatest(counted - expected, 0)').as('surplus'),
-      total('greatest(expected - counted, 0)').as('shortage'),
+      total(`counted - expected + ${PIECES_SHORT}`).as('surplus'),
+      total(PIECES_SHORT).as('shortage'),
       sql<number>`${unknownCodes}`.as('unknownCodes'),
       total('value').as('value'),
     ])

@@ -118,6 +118,7 @@ test('a unit counts once, and the missing and the stray are named although 3 = 3
       ],
     },
   ]);
+  expect((await read()).totals).toMatchObject({ shortage: 1, surplus: 1 });
   await post({}, shop.owner);
   await expect(sell(shop.phone, { imei: I3 })).rejects.toMatchObject({ status: 409 });
   expect([await shop.qty(shop.phone), await shop.qty(shop.phone, shop.storeB)]).toEqual([3, 0]);

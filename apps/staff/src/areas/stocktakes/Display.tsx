@@ -57,7 +57,8 @@ export function Totals({ totals: { surplus, shortage, value } }: { totals: Stock
 interface LastCountProps {
   stocktake: Stocktake;
   counting: Counting;
-  onOpen: (productId: string) => void;
+  /** Left out where another sheet is open already. */
+  onOpen?: (productId: string) => void;
 }
 
 /** Answers each scan at once, from what the device itself knows. */
@@ -92,7 +93,7 @@ export function LastCount({ stocktake, counting, onOpen }: LastCountProps) {
             >{t`Not on this store's books. It has been noted.`}</Text>
           )}
         </Stack>
-        {product && !product.serialTracked && (
+        {onOpen && product && !product.serialTracked && (
           <IconButton
             icon="keyboard"
             label={t`Type a quantity`}

@@ -90,7 +90,7 @@ function Count({ stocktake, totals }: { stocktake: Stocktake; totals?: Stocktake
               prefer={isImei}
               samples={samples}
               disabled={productId !== null}
-              status={lastCount || undefined}
+              status={<LastCount stocktake={stocktake} counting={counter} />}
             />
           )}
           {!found && (

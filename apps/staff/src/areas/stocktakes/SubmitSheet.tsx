@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, type Stocktake, type StocktakeTotals } from '@phone-retail/core';
+import { api, MINUTE, type Stocktake, type StocktakeTotals } from '@phone-retail/core';
 import { useState } from 'react';
 import { command, till } from '@/data';
 import { Banner, Button, RadioRow, Section, Sheet, Text, TextField, useAction } from '@/ui';
@@ -27,7 +27,12 @@ export function SubmitSheet({ stocktake: { id: stocktakeId }, totals, onClose }:
         kind === 'count' && payload.stocktakeId === stocktakeId && !refusal,
     );
     if (isWaiting) return setRefusal(t`This device's counts have not all been sent. Try again.`);
-    await command(api.submitStocktake, { stocktakeId, uncountedAsZero, note });
+    // Setting a whole store to zero is worked out product by product.
+    await command(
+      api.submitStocktake,
+      { stocktakeId, uncountedAsZero, note },
+      { deadlineMs: MINUTE },
+    );
     onClose();
   }
 

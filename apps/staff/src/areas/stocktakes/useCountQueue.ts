@@ -12,7 +12,7 @@ export function useCountQueue({ id: stocktakeId, number, storeId }: Stocktake) {
   const { company, userId: authorId } = useWorkplace();
   const batch = useRef<{ id: string; entries: CountEntry[] } | null>(null);
 
-  return function queue(entries: CountEntry[]): Promise<void> {
+  return async function queue(entries: CountEntry[]): Promise<void> {
     const last = batch.current;
     const isWaiting = till.outbox.entries.some(
       ({ payload, refusal }) =>
@@ -24,9 +24,13 @@ export function useCountQueue({ id: stocktakeId, number, storeId }: Stocktake) {
         : { id: newId(), entries };
 
     const about = { stocktakeId, number, storeId, authorId, deviceTime: till.now() };
-    return till.outbox.queue(company.code, {
-      kind: 'count',
-      payload: { format: QUEUE_FORMAT, ...about, ...batch.current },
-    });
+    const payload = { format: QUEUE_FORMAT, ...about, ...batch.current } as const;
+    try {
+      await till.outbox.queue(company.code, { kind: 'count', payload });
+    } catch (error) {
+      // The counter will scan these again, so they must not go out with the next ones.
+      batch.current = null;
+      throw error;
+    }
   };
 }

@@ -55,14 +55,19 @@ export function useCounting(stocktake: Stocktake) {
   const scansOf = ({ productId, code }: Counted) =>
     standingOf(productId).filter((entry) => code !== null && entry.code === code);
 
-  function save(changed: CountEntry[]) {
-    queue(changed).catch(() =>
-      refuseScan(t`This device could not store the count. Free some space, or use another.`),
-    );
+  function remember(changed: CountEntry[]) {
     const byId = new Map(changed.map((entry) => [entry.id, { ...entry, stocktakeId }]));
     void update((recent) => {
       const merged = new Map([...recent.map((entry) => [entry.id, entry] as const), ...byId]);
       return [...merged.values()].slice(-RECENT_KEPT);
+    });
+  }
+
+  function save(changed: CountEntry[]) {
+    remember(changed);
+    queue(changed).catch(() => {
+      remember(changed.map((entry) => ({ ...entry, undone: !entry.undone })));
+      refuseScan(t`This device could not store the count. Free some space, or use another.`);
     });
   }
 
