@@ -1,2 +1,4 @@
 export * from './api';
 export * from './problems';
+export * from './shift';
+export * from './summary-slip';

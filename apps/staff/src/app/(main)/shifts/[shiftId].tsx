@@ -1,0 +1,1 @@
+export { ShiftSummary as default } from '@/areas/shifts';

@@ -1,0 +1,1 @@
+export { ShiftClosing as default } from '@/areas/shifts';

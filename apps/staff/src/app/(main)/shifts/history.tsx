@@ -1,0 +1,1 @@
+export { ShiftHistory as default } from '@/areas/shifts';

@@ -1,0 +1,1 @@
+export { RunningShift as default } from '@/areas/shifts';
