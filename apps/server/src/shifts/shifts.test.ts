@@ -101,7 +101,7 @@ test('a shift expects its float, cash sales less refunds, and cash in and out', 
     { method: 'outside', expected: 4900, difference: 0 },
   ]);
   for (const widthMm of [58, 80])
-    for (const row of ['实收合计 ¥147.00', '取出 快递费 -12.00', '短款 -5.00', '上缴现金 332.00'])
+    for (const row of ['实收合计 ￥147.00', '取出 快递费 -12.00', '短款 -5.00', '上缴现金 332.00'])
       expect(printed(shift, widthMm)).toContain(row);
   expect(await running()).toMatchObject({ number: 2, carriedOver: 30_000, takings: [] });
   const atB = await shop.owner.call(api.getOpenShift, { storeId: shop.storeB });
