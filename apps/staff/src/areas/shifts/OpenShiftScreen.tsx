@@ -3,7 +3,7 @@ import { api, drawerOf, expectedOf, type OpenShift } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useApi, useCan, useDateTime, useWorkplace } from '@/data';
-import { Button, Chrome, ListRow, Loaded, Money, Row, Screen, Section, sizes, Text } from '@/ui';
+import { Button, Chrome, ListRow, Loaded, Money, Row, Screen, sizes, Text } from '@/ui';
 import { CashMoveSheet, FloatSheet } from './DrawerSheets';
 import { DrawerSection, TakingsSections } from './ShiftSections';
 
@@ -16,12 +16,20 @@ export function OpenShiftScreen() {
       title={t`Shifts`}
       subtitle={store.name}
       footer={
-        <Button
-          variant="primary"
-          size="large"
-          label={t`Count and close`}
-          onPress={() => router.push('/shifts/close')}
-        />
+        <Row>
+          <Button
+            size="large"
+            label={t`Closed shifts`}
+            onPress={() => router.push('/shifts/history')}
+          />
+          <Button
+            grow
+            variant="primary"
+            size="large"
+            label={t`Count and close`}
+            onPress={() => router.push('/shifts/close')}
+          />
+        </Row>
       }
     >
       <Loaded query={query}>{(shift) => <OpenShiftDetail shift={shift} />}</Loaded>
@@ -52,13 +60,6 @@ function OpenShiftDetail({ shift }: { shift: OpenShift }) {
         )}
       </DrawerSection>
       <TakingsSections shift={shift} />
-      <Section>
-        <ListRow
-          icon="clock"
-          title={t`Closed shifts`}
-          onPress={() => router.push('/shifts/history')}
-        />
-      </Section>
       {sheet === 'float' && <FloatSheet shift={shift} onClose={close} />}
       {sheet && sheet !== 'float' && (
         <CashMoveSheet storeId={shift.storeId} kind={sheet} onClose={close} />
