@@ -16,7 +16,7 @@ import { samplePaymentCode } from '@phone-retail/stand-ins';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { cash, expectRefusal, line, useShop } from '../testing/fixtures';
+import { cash, eventually, expectRefusal, line, useShop } from '../testing/fixtures';
 
 const PRICE = 4900;
 
@@ -221,7 +221,10 @@ test('an honest count of the drawer matches every shift, and the shifts hold the
     async refund() {
       if (drawer < PRICE || refundable.length === 0) return;
       const order = refundable.shift();
-      await refund(order);
+      const { id: refundId } = await refund(order);
+      // A wallet's refund is paid out by a job, which must not land between the readings below.
+      const status = async () => (await shop.manager.call(api.getRefund, { refundId })).status;
+      await eventually(server, status).not.toBe('owed');
       if (order.payments[0].method === 'cash') drawer -= PRICE;
     },
     async cashIn(amount) {
