@@ -1,4 +1,11 @@
-import { codesOf, MAX_FEN, Problem, type Api, type ParsedInputOf } from '@phone-retail/core';
+import {
+  codesOf,
+  isCorrectable,
+  MAX_FEN,
+  Problem,
+  type Api,
+  type ParsedInputOf,
+} from '@phone-retail/core';
 import { holdProducts } from '../catalog';
 import { anyOf, found, type Command, type Work } from '../platform';
 import { correctPieces, correctUnits, strikeOut, type Truth } from './correcting-goods';
@@ -16,15 +23,14 @@ import { reverseReceipt } from './reversing';
 import { readSupplier } from './suppliers';
 import type { LineRow } from './tables';
 
-type LineCorrection = ParsedInputOf<Api['correctReceiptLine']>;
+type LineRequest = ParsedInputOf<Api['correctReceiptLine']>;
 
 async function beginCorrection(command: Command, input: { receiptId: string; reason: string }) {
   const { userId } = command.actor;
   const receipt = await lockReceipt(command, input.receiptId);
   command.stores.require(receipt.storeId);
   if (receipt.reversedAt) throw new Problem('already_reversed');
-  // A return is put right by reversing it.
-  if (receipt.kind === 'return') throw new Problem('invalid_input', { field: 'receiptId' });
+  if (!isCorrectable(receipt)) throw new Problem('invalid_input', { field: 'receiptId' });
   return {
     receipt,
     by: { userId, reason: input.reason },
@@ -40,7 +46,7 @@ const unitsAlike = (work: Work, line: LineRow) =>
     .where('qty', '>', 0)
     .execute();
 
-function checkCorrection(line: LineRow, { codes, qty = line.qty, alike }: LineCorrection): void {
+function checkCorrection(line: LineRow, { codes, qty = line.qty, alike }: LineRequest): void {
   const refuse = (field: string) => new Problem('invalid_input', { field });
   if (codes && (!line.unitId || qty === 0 || codesOf(codes).length === 0)) throw refuse('codes');
   if (alike && (!line.unitId || codes)) throw refuse('alike');
@@ -54,7 +60,7 @@ async function changesOf(
   line: LineRow,
   count: number,
   truth: Truth,
-  { codes }: LineCorrection,
+  { codes }: LineRequest,
 ) {
   const products = await holdProducts(work, [line, truth]);
   const before = found(products.get(line.productId));
@@ -87,7 +93,7 @@ async function changesOf(
     .map((change) => ({ ...change, subject }));
 }
 
-export async function correctLine(command: Command, input: LineCorrection) {
+export async function correctLine(command: Command, input: LineRequest) {
   const { receipt, by, entry } = await beginCorrection(command, input);
   const line = found(
     await linesOf(command, receipt.id)

@@ -1,6 +1,7 @@
 import {
+  isSettlement,
   Problem,
-  SettlementKind,
+  SETTLEMENTS,
   type Api,
   type Fen,
   type ParsedInputOf,
@@ -63,13 +64,6 @@ export async function getStatement(command: Command, input: ParsedInputOf<Api['g
   return readPage(entries, newestFirst('happenedAt'), input);
 }
 
-const SETTLEMENTS = {
-  payment: { sign: -1, movesMoney: true },
-  repayment: { sign: 1, movesMoney: true },
-  opening: { sign: 1, movesMoney: false },
-  rebate: { sign: -1, movesMoney: false },
-};
-
 export async function settleWithSupplier(
   command: Command,
   input: ParsedInputOf<Api['settleWithSupplier']>,
@@ -103,8 +97,7 @@ export async function reverseSettlement(
       .executeTakeFirst(),
   );
   // What a receipt posted is undone on the receipt, together with its goods.
-  if (!SettlementKind.safeParse(entry.kind).success)
-    throw new Problem('invalid_input', { field: 'entryId' });
+  if (!isSettlement(entry)) throw new Problem('invalid_input', { field: 'entryId' });
 
   postBalances(command, [reversalOf(entry, { recordedBy: command.actor.userId, note: reason })]);
   command.changed('suppliers', supplierId);

@@ -75,8 +75,16 @@ async function pickGoods(work: Work, { storeId, lines }: ReturnRequest) {
   return picked;
 }
 
+/** Told apart first, or the goods that it sent back would be reported as missing. */
+async function refuseRepeat({ db }: Work, { id }: ReturnRequest): Promise<void> {
+  const earlier =
+    id && (await db.from('stockReceipts').select('id').where('id', '=', id).executeTakeFirst());
+  if (earlier) throw new Problem('already_exists');
+}
+
 export async function returnToSupplier(command: Command, input: ReturnRequest) {
   const { storeId } = input;
+  await refuseRepeat(command, input);
   const picked = await pickGoods(command, input);
   const units = picked.flatMap(({ unit }) => unit ?? []);
   const deliveries = await latestDeliveries(command, units);

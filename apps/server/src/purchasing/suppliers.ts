@@ -3,6 +3,7 @@ import {
   normalizeCode,
   Problem,
   type Api,
+  type Fen,
   type ParsedInputOf,
   type SupplierFields,
 } from '@phone-retail/core';
@@ -13,15 +14,11 @@ import type { SupplierRow } from './tables';
 
 export type SupplierInput = z.output<typeof SupplierFields>;
 
+const payable = sql<Fen>`coalesce((select -amount from balances
+  where company_id = suppliers.company_id and party_id = suppliers.id), 0)`;
+
 const allSuppliers = ({ db }: Work) =>
-  db
-    .from('suppliers')
-    .selectAll()
-    .select(
-      sql<number>`coalesce((select -amount from balances where party_id = suppliers.id), 0)`.as(
-        'payable',
-      ),
-    );
+  db.from('suppliers').selectAll().select(payable.as('payable'));
 
 export const readSupplier = async (work: Work, id: string) =>
   found(await allSuppliers(work).where('id', '=', id).executeTakeFirst());
@@ -43,11 +40,17 @@ export const newSupplier = (fields: SupplierInput & { id?: string }): SupplierRo
 
 export function listSuppliers(
   command: Command,
-  { q, ...page }: ParsedInputOf<Api['listSuppliers']>,
+  { q, only, ...page }: ParsedInputOf<Api['listSuppliers']>,
 ) {
   requireBuyer(command);
   const matches = sql<boolean>`strpos(name_key || upper(contact) || phone, ${normalizeCode(q ?? '')}) > 0`;
-  return readPage(allSuppliers(command).where(matches), BY_ID, page);
+  let query = allSuppliers(command).where(matches);
+  if (only === 'active') query = query.where('active', '=', true);
+  if (only === 'unsettled') {
+    if (!can(command.actor, 'cost.view')) throw new Problem('forbidden');
+    query = query.where(payable, '<>', 0);
+  }
+  return readPage(query, BY_ID, page);
 }
 
 export function getSupplier(command: Command, { supplierId }: { supplierId: string }) {

@@ -1,16 +1,12 @@
-import { codesOf, normalizeCode, Problem, unitCodeFault, type UnitCodes } from '@phone-retail/core';
+import { codesOf, normalizeCode, Problem, faultIn, type UnitCodes } from '@phone-retail/core';
 import { anyOf, type Work } from '../platform';
-
-const serialFault = (code: string) =>
-  unitCodeFault(code) === 'serial_shape' ? 'serial_shape' : null;
 
 export function checkCodes(units: readonly UnitCodes[]): void {
   const seen = new Set<string>();
   for (const unit of units) {
+    const fault = faultIn(unit);
+    if (fault) throw new Problem(fault.why, { subject: fault.code });
     for (const code of codesOf(unit)) {
-      // A maker's serial number may be any run of digits, so only IMEIs are held to their shape.
-      const fault = code === unit.sn ? serialFault(code) : unitCodeFault(code);
-      if (fault) throw new Problem(fault, { subject: code });
       if (seen.has(code)) throw new Problem('unit_repeated', { subject: code });
       seen.add(code);
     }

@@ -81,7 +81,21 @@ const ArrivingLine = z.object({
     .optional(),
 });
 
-const Reason = requiredText(200);
+/** A return is put right only by reversing it. */
+export const isCorrectable = ({ kind, reversedAt }: Pick<StockReceipt, 'kind' | 'reversedAt'>) =>
+  kind !== 'return' && reversedAt === null;
+
+export const WithReason = z.object({ reason: requiredText(200) });
+
+export const LineCorrection = WithReason.extend({
+  codes: UnitCodes.optional(),
+  productId: Id.optional(),
+  /** Zero strikes the line out. */
+  qty: z.int().min(0).max(LIMITS.qty).optional(),
+  unitCost: restricted('cost.view', Price),
+  /** Does the same to every unit that came as the same product at the same cost. */
+  alike: z.boolean().optional(),
+});
 
 /** How many codes one `findUnitsOnFile` may ask about. */
 export const CODES_PER_CHECK = 100;
@@ -180,16 +194,7 @@ export const receiptRoutes = {
     summary: "Correct a line's codes, product, quantity or cost",
     access: 'purchasing.manage',
     scope: 'own-stores',
-    input: z.object({
-      reason: Reason,
-      codes: UnitCodes.optional(),
-      productId: Id.optional(),
-      /** Zero strikes the line out. */
-      qty: z.int().min(0).max(LIMITS.qty).optional(),
-      unitCost: restricted('cost.view', Price),
-      /** Gives the new product or cost to every unit that came as the same product at the same cost. */
-      alike: z.boolean().optional(),
-    }),
+    input: LineCorrection,
     reply: CorrectedReceipt,
   }),
   correctReceiptSupplier: route({
@@ -198,7 +203,7 @@ export const receiptRoutes = {
     summary: "Correct a receipt's supplier, and move what is owed for it",
     access: 'purchasing.manage',
     scope: 'own-stores',
-    input: z.object({ reason: Reason, supplierId: Id.nullable() }),
+    input: WithReason.extend({ supplierId: Id.nullable() }),
     reply: CorrectedReceipt,
   }),
   reverseStockReceipt: route({
@@ -207,7 +212,7 @@ export const receiptRoutes = {
     summary: 'Undo a receipt or a return whose goods have not moved since',
     access: 'purchasing.manage',
     scope: 'own-stores',
-    input: z.object({ reason: Reason }),
+    input: WithReason,
     reply: CorrectedReceipt,
   }),
 };

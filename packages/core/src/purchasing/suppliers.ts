@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { Amount, Id, Instant, PageQuery, pageOf, requiredText, text } from '../api/fields';
 import { route } from '../api/route';
 import { restricted } from '../api/visibility';
+import { WithReason } from './receipts';
 
 export const SupplierFields = z.object({
   name: requiredText(60),
@@ -24,6 +25,16 @@ export type SupplierPayMethod = z.output<typeof SupplierPayMethod>;
 /** What is entered by hand: money paid, money paid back, a debt from before, and a rebate. */
 export const SettlementKind = z.enum(['payment', 'repayment', 'opening', 'rebate']);
 export type SettlementKind = z.output<typeof SettlementKind>;
+
+/** Whether each adds to the debt or takes from it. */
+export const SETTLEMENTS = {
+  payment: { sign: -1, movesMoney: true },
+  repayment: { sign: 1, movesMoney: true },
+  opening: { sign: 1, movesMoney: false },
+  rebate: { sign: -1, movesMoney: false },
+} satisfies Record<SettlementKind, unknown>;
+
+export const isSettlement = ({ kind }: { kind: string }): boolean => kind in SETTLEMENTS;
 
 export const SettlementFields = z.object({
   kind: SettlementKind.default('payment'),
@@ -54,7 +65,10 @@ export const supplierRoutes = {
     summary: 'List or search suppliers, for those who receive goods or pay for them',
     access: 'signed-in',
     scope: 'company',
-    input: PageQuery.extend({ q: text(60).optional() }),
+    input: PageQuery.extend({
+      q: text(60).optional(),
+      only: z.enum(['active', 'unsettled']).optional(),
+    }),
     reply: pageOf(Supplier),
     topics: ['suppliers'],
   }),
@@ -110,7 +124,7 @@ export const supplierRoutes = {
     summary: 'Undo an entry that was recorded by hand',
     access: 'purchasing.pay',
     scope: 'company',
-    input: z.object({ reason: requiredText(200) }),
+    input: WithReason,
     reply: Supplier,
   }),
 };

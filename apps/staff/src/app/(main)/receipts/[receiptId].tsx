@@ -1,0 +1,1 @@
+export { StockReceiptDetail as default } from '@/areas/purchasing';

@@ -1,0 +1,1 @@
+export { StockReceipts as default } from '@/areas/purchasing';

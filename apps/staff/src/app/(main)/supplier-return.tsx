@@ -1,0 +1,1 @@
+export { SupplierReturn as default } from '@/areas/purchasing';

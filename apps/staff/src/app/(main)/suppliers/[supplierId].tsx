@@ -1,0 +1,1 @@
+export { SupplierAccount as default } from '@/areas/purchasing';
