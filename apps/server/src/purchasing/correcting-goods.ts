@@ -84,19 +84,22 @@ export async function correctUnits(
   );
 }
 
-/** A level's movements after this receipt first reached it, oldest first. */
-function movementsSince({ db }: Work, receipt: ReceiptRow, productId: string) {
+/** What each later document did to a level, with its corrections, oldest first. */
+async function movementsSince({ db }: Work, receipt: ReceiptRow, productId: string) {
   const ofLevel = db
     .from('stockMovements')
     .where('productId', '=', productId)
     .where('storeId', '=', receipt.storeId)
     .where('faulty', '=', false);
   const first = ofLevel.select('id').where('refId', '=', receipt.id).orderBy('id').limit(1);
-  return ofLevel
-    .select(['qty', sql<boolean>`reason = 'receipt_correction'`.as('isCorrection')])
-    .where('id', '>=', first)
-    .orderBy('id')
+  const documents = await ofLevel
+    .select(sql<number>`sum(qty)::bigint`.as('qty'))
+    .where('id', '>', first)
+    .where('refId', '<>', receipt.id)
+    .groupBy('refId')
+    .orderBy(sql`min(id::text)`)
     .execute();
+  return documents.map(({ qty }) => qty);
 }
 
 /** Changes a level's value by the part of the mistake that is still in it. */

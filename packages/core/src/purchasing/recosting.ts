@@ -6,19 +6,18 @@ import type { Fen } from '../money';
  */
 export function shareStillInStock(
   delivered: number,
-  since: readonly { qty: number; isCorrection: boolean }[],
+  since: readonly number[],
   qty: number,
 ): number {
   let share = 1;
   let after = qty;
-  for (const movement of [...since].reverse()) {
-    const before = after - movement.qty;
-    if (movement.qty < 0 && !movement.isCorrection) share *= after > 0 ? after / before : 0;
+  for (const moved of [...since].reverse()) {
+    const before = after - moved;
+    if (moved < 0) share *= after > 0 ? after / before : 0;
     after = before;
   }
   // Pieces that covered a shortage never reached the shelf.
-  const shelved = Math.max(0, delivered + Math.min(0, after));
-  return qty > 0 && delivered > 0 ? share * (shelved / delivered) : 0;
+  return share * Math.min(1, Math.max(0, after) / delivered);
 }
 
 /** What pieces that never came take out of a level: their cost, but no fen too many or left over. */

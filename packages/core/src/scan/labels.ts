@@ -42,11 +42,12 @@ function readGs1(text: string): LabelCode[] | null {
   return [{ kind: 'barcode', code: gtin.replace(/^0/, ''), marked: true }, ...fields];
 }
 
-const IMEI_MARK = String.raw`IMEI ?(?<slot>[12](?=\D|\d{15}(?!\d)))?[\s:=#]*(?<imei>\d+)`;
+const IMEI_MARK = String.raw`IMEI ?(?<slot>[12](?=\D|\d{15}(?!\d)))?[\s:=#]*(?<imei>\d{8,})`;
 const OTHER_MARK = String.raw`(?<mark>S/N|SN|序列号|MEID|EID)(?:\s*[:=#]\s*|\s+)(?<value>[0-9A-Z/-]+?)(?=IMEI|[^0-9A-Z/-]|$)`;
 const BARE = String.raw`(?<bare>\d\.\d+E\+\d\d|[0-9A-Z][0-9A-Z/-]*?(?=IMEI|[^0-9A-Z/-]|$))`;
 const TOKEN = new RegExp([IMEI_MARK, OTHER_MARK, BARE].join('|'), 'g');
 
+const HEADING = /^IMEI\d?$/;
 const EID = /^89\d{30}$/;
 const PART_NUMBER = /^1P\w+\/A$/;
 /** Nearly an IMEI's length, or what a spreadsheet has left of one. */
@@ -56,7 +57,7 @@ const SERIAL_IN_TEXT = /^(?=.*\d)(?=.*[A-Z]).{8,}$/;
 
 function byShape(code: string, isAlone: boolean): LabelCode[] {
   const as = (kind: LabelCode['kind'], value = code) => ({ kind, code: value, marked: false });
-  if (EID.test(code) || PART_NUMBER.test(code)) return [];
+  if ([HEADING, EID, PART_NUMBER].some((shape) => shape.test(code))) return [];
   if (/^\d{12,13}$/.test(code) && hasGtinCheckDigit(code)) return [as('barcode')];
   if (MEANT_AS_IMEI.test(code)) return [as('imei')];
   // A gun runs a carton's lines together, and some lists part their IMEIs with slashes.

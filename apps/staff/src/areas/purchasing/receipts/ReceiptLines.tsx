@@ -30,7 +30,7 @@ export function ReceiptLines({ receipt }: { receipt: StockReceipt }) {
       {unitCost !== undefined && <Money bold fen={unitCost} struck={qty === 0} />}
       {!unitId && qty > 0 && <Text muted>× {qty}</Text>}
       {qty === 0 && <Badge label={t`Struck out`} />}
-      {faulty && <Badge tone="danger" label={t`Faulty`} />}
+      {faulty && <Badge tone="danger" label={t`Faulty stock`} />}
     </>
   );
   const header = (

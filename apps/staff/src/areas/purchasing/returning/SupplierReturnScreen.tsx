@@ -158,7 +158,7 @@ function ReturnLineCard({ line, draft }: { line: ReturnLine; draft: ReturnDraft 
             </Text>
           )}
         </Stack>
-        {imei && line.faulty && <Badge tone="danger" label={t`Faulty`} />}
+        {imei && line.faulty && <Badge tone="danger" label={t`Faulty stock`} />}
         <IconButton icon="trash" label={t`Remove ${name}`} onPress={() => draft.remove(line)} />
       </Row>
       <Row align="flex-end">
