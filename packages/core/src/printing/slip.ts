@@ -14,6 +14,7 @@ export const PAPER = {
 export const SLIP_LIMITS = {
   rows: 5000,
   pictures: 20,
+  barcodes: 100,
   /** Even in Chinese, a code this long fits 58 mm paper at a size that scans. */
   qrLength: 300,
 } as const;
@@ -35,6 +36,7 @@ const SlipRow = z.discriminatedUnion('kind', [
   TextRow,
   z.object({ kind: z.literal('bitmap'), bitmap: Bitmap }),
   z.object({ kind: z.literal('qr'), content: z.string().min(1).max(SLIP_LIMITS.qrLength) }),
+  z.object({ kind: z.literal('barcode'), content: z.string().min(1).max(64) }),
 ]);
 export type SlipRow = z.output<typeof SlipRow>;
 export type PictureRow = Exclude<SlipRow, TextRow>;
@@ -44,8 +46,11 @@ export const columnsOf = (widthMm: PaperWidth, { double }: Pick<TextRow, 'double
 
 function fits(row: SlipRow, widthMm: PaperWidth): boolean {
   if (row.kind === 'text') return printedWidth(row.text) <= columnsOf(widthMm, row);
-  return row.kind === 'qr' || row.bitmap.width <= PAPER[widthMm].dots;
+  return row.kind !== 'bitmap' || row.bitmap.width <= PAPER[widthMm].dots;
 }
+
+const countOf = (rows: readonly SlipRow[], ...kinds: SlipRow['kind'][]) =>
+  rows.filter(({ kind }) => kinds.includes(kind)).length;
 
 /** Anything laid out for a roll of paper. The preview and every kind of print are drawn from it. */
 export const Slip = z
@@ -54,9 +59,13 @@ export const Slip = z
     path: ['rows'],
     error: 'A row is wider than the paper',
   })
-  .refine(({ rows }) => rows.filter((row) => row.kind !== 'text').length <= SLIP_LIMITS.pictures, {
+  .refine(({ rows }) => countOf(rows, 'bitmap', 'qr') <= SLIP_LIMITS.pictures, {
     path: ['rows'],
     error: `A slip holds at most ${SLIP_LIMITS.pictures} pictures`,
+  })
+  .refine(({ rows }) => countOf(rows, 'barcode') <= SLIP_LIMITS.barcodes, {
+    path: ['rows'],
+    error: `A slip holds at most ${SLIP_LIMITS.barcodes} barcodes`,
   });
 export type Slip = z.output<typeof Slip>;
 

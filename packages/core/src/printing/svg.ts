@@ -41,16 +41,32 @@ function drawText(row: TextRow): Drawing {
   };
 }
 
-function drawDots({ width, height, isBlack }: Dots): Drawing {
-  let path = '';
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const start = x;
-      while (x < width && isBlack(x, y)) x++;
-      if (x > start) path += `M${start} ${y}H${x}v1H${start}z`;
-    }
+/** Where each run of black in a row of dots starts and ends. */
+function runsOf({ width, isBlack }: Dots, y: number): [start: number, end: number][] {
+  const runs: [number, number][] = [];
+  for (let x = 0; x < width; x++) {
+    const start = x;
+    while (x < width && isBlack(x, y)) x++;
+    if (x > start) runs.push([start, x]);
   }
-  return { height, markup: path && `<path d="${path}"/>` };
+  return runs;
+}
+
+/** Rows that are alike, as all of a barcode's are, are drawn as one. */
+function drawDots(dots: Dots): Drawing {
+  const bands: { top: number; height: number; runs: [number, number][] }[] = [];
+  for (let y = 0; y < dots.height; y++) {
+    const runs = runsOf(dots, y);
+    const above = bands.at(-1);
+    if (above && String(above.runs) === String(runs)) above.height++;
+    else bands.push({ top: y, height: 1, runs });
+  }
+  const path = bands
+    .flatMap(({ top, height, runs }) =>
+      runs.map(([start, end]) => `M${start} ${top}H${end}v${height}H${start}z`),
+    )
+    .join('');
+  return { height: dots.height, markup: path && `<path d="${path}"/>` };
 }
 
 const drawRow = (row: SlipRow, widthMm: PaperWidth): Drawing =>

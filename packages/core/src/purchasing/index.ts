@@ -1,4 +1,5 @@
 export * from './api';
+export * from './price-labels';
 export * from './problems';
 export * from './receipt-draft';
 export * from './receipts';

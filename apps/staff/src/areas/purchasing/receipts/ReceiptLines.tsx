@@ -9,8 +9,9 @@ import {
 } from '@phone-retail/core';
 import { useDeferredValue, useState } from 'react';
 import { ScanField } from '@/areas/scanning';
-import { useApiPages, useCan } from '@/data';
+import { useApiPages, useCan, useCollection } from '@/data';
 import { Badge, EmptyState, Money, PagedList, Pane, Text } from '@/ui';
+import { PrintLabelsButton } from '../labels/PrintLabelsButton';
 import { LineCorrectionSheet } from './LineCorrectionSheet';
 
 export function ReceiptLines({ receipt }: { receipt: StockReceipt }) {
@@ -43,13 +44,17 @@ export function ReceiptLines({ receipt }: { receipt: StockReceipt }) {
     />
   );
   return (
-    <Pane scroll={false} header={header}>
+    <Pane
+      scroll={false}
+      header={header}
+      footer={isCorrectable(receipt) && <LabelsForLines lines={pages.items} />}
+    >
       <PagedList
         label={t`Goods`}
         pages={pages}
         row={(line) => ({
           title: line.name,
-          subtitle: codesOf(line).join(' · ') || undefined,
+          subtitle: codesOf(line).join(' ') || undefined,
           trailing: figuresOf(line),
         })}
         onPress={
@@ -67,5 +72,12 @@ export function ReceiptLines({ receipt }: { receipt: StockReceipt }) {
         />
       )}
     </Pane>
+  );
+}
+
+function LabelsForLines({ lines }: { lines: readonly StockReceiptLine[] }) {
+  const listed = new Set(lines.filter(({ qty }) => qty > 0).map(({ productId }) => productId));
+  return (
+    <PrintLabelsButton products={useCollection('products').filter(({ id }) => listed.has(id))} />
   );
 }

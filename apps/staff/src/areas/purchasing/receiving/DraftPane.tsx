@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { costOfLine, isProblem, sum } from '@phone-retail/core';
 import { useState } from 'react';
+import { ProductPicker } from '@/areas/catalog';
 import { useCan } from '@/data';
 import {
   Banner,
@@ -12,6 +13,7 @@ import {
   Section,
   TextField,
   useAction,
+  useLayout,
 } from '@/ui';
 import { SupplierChoice } from '../suppliers/SupplierChoice';
 import { DraftLineCard } from './DraftLineCard';
@@ -29,7 +31,8 @@ export function DraftPane({ draft, scans, onBooked }: DraftPaneProps) {
   const { t } = useLingui();
   const seesCost = useCan('cost.view');
   const [refusal, setRefusal] = useState<string | null>(null);
-  const [isPasting, setPasting] = useState(false);
+  const isPhone = useLayout() === 'phone';
+  const [sheet, setSheet] = useState<'paste' | 'product' | null>(null);
   const { busy, run } = useAction(setRefusal);
   const { lines } = draft;
   const [current] = lines;
@@ -91,10 +94,13 @@ export function DraftPane({ draft, scans, onBooked }: DraftPaneProps) {
           isCurrent={line === current}
           onChange={draft.replace}
           onResume={() => draft.makeCurrent(line)}
-          onPaste={() => setPasting(true)}
+          onPaste={() => setSheet('paste')}
           onRemove={() => draft.remove(line.productId)}
         />
       ))}
+      {isPhone && (
+        <Button icon="plus" label={t`Another product`} onPress={() => setSheet('product')} />
+      )}
       {current ? (
         <TextField
           label={t`Note`}
@@ -110,8 +116,19 @@ export function DraftPane({ draft, scans, onBooked }: DraftPaneProps) {
           message={t`For phones, then scan each IMEI.`}
         />
       )}
-      {isPasting && current && (
-        <PasteSheet line={current} onAdd={scans.takeList} onClose={() => setPasting(false)} />
+      {sheet === 'paste' && current && (
+        <PasteSheet line={current} onAdd={scans.takeList} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'product' && (
+        <ProductPicker
+          title={t`Another product`}
+          only={({ service }) => !service}
+          onPick={(product) => {
+            setSheet(null);
+            scans.takeProduct(product);
+          }}
+          onClose={() => setSheet(null)}
+        />
       )}
     </Pane>
   );

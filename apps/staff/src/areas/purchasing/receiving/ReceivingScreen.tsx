@@ -31,6 +31,8 @@ export function ReceivingScreen() {
     <>
       <ScanField
         continuous
+        // A scan before then would take the saved receipt's place.
+        disabled={!draft.isLoaded}
         label={t`Search or scan`}
         placeholder={takesImeis ? t`Scan or paste IMEIs` : t`Name, pinyin or barcode`}
         value={query}

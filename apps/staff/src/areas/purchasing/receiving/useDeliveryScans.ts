@@ -3,6 +3,7 @@ import {
   api,
   CODES_PER_CHECK,
   codesOf,
+  hasLeft,
   mayBePairs,
   readLabel,
   scanOnto,
@@ -113,9 +114,12 @@ export function useDeliveryScans(draft: ReceiptDraft) {
       takeCodes(codes);
       return true;
     });
+    if (!match) return;
+    if (!match.unit) return takeProduct(match.product);
+    if (!hasLeft(match.unit)) return refuse([{ code: text, why: 'unit_already_in_stock' }]);
     // A unit that is coming back brings its product along.
-    if (match?.unit) draft.addProduct(match.product);
-    if (match) match.unit ? takeCodes(codes) : takeProduct(match.product);
+    draft.addProduct(match.product);
+    takeCodes(codes);
   }
 
   function scan(text: string) {

@@ -87,6 +87,7 @@ export function useReceiptDraft() {
 
   return {
     ...(value ?? RECEIPT.initial),
+    isLoaded: value !== null,
     readLines: () => read().lines,
     edit,
     setLines,
