@@ -42,6 +42,10 @@ type Arrival = Pick<LineRow, 'productId' | 'qty' | 'unitCost'> & { unit?: Arrivi
 // Bounds what waits in memory for the database.
 const BATCH = 2000;
 
+function* inBatches<Item>(items: readonly Item[]) {
+  for (let start = 0; start < items.length; start += BATCH) yield items.slice(start, start + BATCH);
+}
+
 function completeLine(line: ArrivingLine, product: ProductRow) {
   const { productId, qty, unitCost = product.cost, units = [] } = line;
   const subject = product.name;
@@ -111,6 +115,24 @@ async function bookLines(
   return lines;
 }
 
+async function shelve(work: Work, { id, storeId }: ReceiptRow, lines: readonly LineRow[]) {
+  const cause = { reason: 'receipt', refId: id, happenedAt: work.now } as const;
+  // In the order in which everyone locks levels.
+  const byProduct = [...lines].sort(
+    (a, b) => Number(a.productId > b.productId) - Number(a.productId < b.productId),
+  );
+  for (const batch of inBatches(byProduct)) {
+    const movements = batch.map(({ productId, unitId, qty, unitCost }) => ({
+      productId,
+      storeId,
+      unitId,
+      qty,
+      value: qty * unitCost,
+    }));
+    await bringIn(work, cause, movements);
+  }
+}
+
 /** Brings goods of any number into a store. It locks their levels last, and no others. */
 export async function bookReceipt(work: Work, asked: ArrivingReceipt) {
   const products = await holdProducts(work, asked.lines);
@@ -120,21 +142,8 @@ export async function bookReceipt(work: Work, asked: ArrivingReceipt) {
   const receipt = await openReceipt(work, asked, totalsOf(arrivals));
 
   const booked: LineRow[] = [];
-  for (let start = 0; start < arrivals.length; start += BATCH) {
-    booked.push(...(await bookLines(work, receipt, arrivals.slice(start, start + BATCH))));
-  }
-  const { storeId } = receipt;
-  await bringIn(
-    work,
-    { reason: 'receipt', refId: receipt.id, happenedAt: work.now },
-    booked.map(({ productId, unitId, qty, unitCost }) => ({
-      productId,
-      storeId,
-      unitId,
-      qty,
-      value: qty * unitCost,
-    })),
-  );
+  for (const batch of inBatches(arrivals)) booked.push(...(await bookLines(work, receipt, batch)));
+  await shelve(work, receipt, booked);
   closeReceipt(work, receipt);
   return { ...receipt, lines };
 }
