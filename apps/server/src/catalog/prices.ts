@@ -50,6 +50,6 @@ export function listPriceChanges(command: Command, input: ParsedInputOf<Api['lis
     .from('priceChanges')
     .selectAll()
     .where('productId', '=', input.productId)
-    .where(({ or }) => or(differences));
+    .where((eb) => eb.or(differences));
   return readPage(changes, newestFirst('at'), input);
 }

@@ -41,9 +41,12 @@ create table unit_codes (
   company_id uuid,
   code text,
   unit_id uuid not null,
+  -- To find a unit by its last digits. Row-level security would bar an index on the expression.
+  backwards text collate "C" generated always as (reverse(code)) stored,
   constraint unit_code primary key (company_id, code),
   foreign key (company_id, unit_id) references units
 );
+create index codes_by_ending on unit_codes (backwards, company_id);
 call protect('unit_codes');
 
 create table stock_movements (

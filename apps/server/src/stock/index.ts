@@ -1,7 +1,15 @@
 import { api } from '@phone-retail/core';
 import { handle, type Area } from '../platform';
 import { stockChecks } from './checks';
-import { listStock, listUnits, lookUpCode, stockCollection, unitCollection } from './lookups';
+import { getUnitLife, listMovements } from './history';
+import {
+  findUnits,
+  listStock,
+  listUnits,
+  lookUpCode,
+  stockCollection,
+  unitCollection,
+} from './lookups';
 
 export {
   handOver,
@@ -21,6 +29,9 @@ export const stockArea: Area = {
   handlers: [
     handle(api.listStock, listStock),
     handle(api.listUnits, listUnits),
+    handle(api.findUnits, findUnits),
+    handle(api.getUnitLife, getUnitLife),
+    handle(api.listMovements, listMovements),
     handle(api.lookUpCode, lookUpCode),
   ],
   collections: [unitCollection, stockCollection],

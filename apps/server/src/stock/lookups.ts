@@ -1,5 +1,6 @@
 import {
   costOfTaking,
+  MAX_UNIT_MATCHES,
   type Api,
   type ParsedInputOf,
   type ProductStock,
@@ -52,6 +53,26 @@ export function listUnits(work: Work, input: ParsedInputOf<Api['listUnits']>) {
   let query = unitsInStock(work).where('productId', '=', input.productId);
   if (input.storeId) query = query.where('storeId', '=', input.storeId);
   return readPage(query, BY_ID, input);
+}
+
+const LAST_CHARACTER = '\u{10ffff}';
+
+/** Those that the company still holds come first. */
+export async function findUnits({ db }: Work, { ending }: ParsedInputOf<Api['findUnits']>) {
+  const start = sql`reverse(${ending})`;
+  const ids = db
+    .from('unitCodes')
+    .select('unitId')
+    .where(sql<boolean>`backwards between ${start} and ${start} || ${LAST_CHARACTER}`);
+  const units = await db
+    .from('units')
+    .selectAll()
+    .where('id', '=', sql<string>`any(array(${ids}))`)
+    .orderBy(sql`status in ('sold', 'gone')`)
+    .orderBy('id', 'desc')
+    .limit(MAX_UNIT_MATCHES + 1)
+    .execute();
+  return { items: units.slice(0, MAX_UNIT_MATCHES), more: units.length > MAX_UNIT_MATCHES };
 }
 
 export async function lookUpCode(work: Work, { code }: { code: string }) {

@@ -1,22 +1,24 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, ProductFields, type Product } from '@phone-retail/core';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import * as z from 'zod';
 import { ScanField } from '@/areas/scanning';
 import { besideFields, command, useApi, useCan, useRecord } from '@/data';
 import {
   goBack,
+  ListRow,
   Loaded,
   Screen,
   Section,
-  Segmented,
   toast,
   useAppForm,
   useBinding,
   useFormLeaveGuard,
 } from '@/ui';
-import { flagsOf, kindOf, PRODUCT_KINDS, useKindNames, type ProductKind } from './product-kinds';
+import { KindChoice } from './KindChoice';
+import { PhotoEditor } from './photos/PhotoEditor';
+import { flagsOf, kindOf, PRODUCT_KINDS } from './product-kinds';
 
 const Fields = ProductFields.omit({ serialTracked: true, service: true }).extend({
   kind: z.enum(PRODUCT_KINDS),
@@ -28,13 +30,22 @@ const BLANK = {
   barcode: null,
   brand: '',
   model: '',
+  storage: '',
+  color: '',
   category: '',
+  lowStock: null,
   giftable: false,
   active: true,
   retailPrice: null,
   memberPrice: null,
   floorPrice: null,
 };
+
+/** Only what was edited is sent, so that a price changed elsewhere meanwhile is not put back. */
+const editsTo = (product: Product, fields: ProductFields): Partial<ProductFields> =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== product[name as keyof Product]),
+  );
 
 export function ProductEditorScreen() {
   const { t } = useLingui();
@@ -74,7 +85,7 @@ function ProductForm({ product: live }: { product: Product | undefined }) {
         wholesalePrice: seesWholesale ? typed.wholesalePrice : undefined,
       };
       const saving = product
-        ? command(api.updateProduct, { ...fields, productId: product.id })
+        ? command(api.updateProduct, { ...editsTo(product, fields), productId: product.id })
         : command(api.createProduct, fields);
       await saving.catch(besideFields({ sku_taken: 'sku', barcode_taken: 'barcode' }));
       toast.success(t`Saved`);
@@ -126,8 +137,25 @@ function ProductForm({ product: live }: { product: Product | undefined }) {
       <Section padded title={t`Details`}>
         <form.AppField name="brand">{(field) => <field.Text label={t`Brand`} />}</form.AppField>
         <form.AppField name="model">{(field) => <field.Text label={t`Model`} />}</form.AppField>
+        <form.AppField name="storage">{(field) => <field.Text label={t`Storage`} />}</form.AppField>
+        <form.AppField name="color">
+          {(field) => (
+            <field.Text
+              label={t`Colour`}
+              hint={t`Storage and colour are added to the name, if it lacks them.`}
+            />
+          )}
+        </form.AppField>
         <form.AppField name="category">
           {(field) => <field.Text label={t`Category`} />}
+        </form.AppField>
+        <form.AppField name="lowStock">
+          {(field) => (
+            <field.Number
+              label={t`Low-stock level`}
+              hint={t`A store with this many or fewer is running low.`}
+            />
+          )}
         </form.AppField>
         <form.AppField name="giftable">
           {(field) => <field.Switch label={t`May be given as a gift`} />}
@@ -138,21 +166,24 @@ function ProductForm({ product: live }: { product: Product | undefined }) {
           </form.AppField>
         )}
       </Section>
+      {live && <PhotoEditor product={live} />}
+      {live && (
+        <Section>
+          <ListRow
+            icon="clock"
+            title={t`Price history`}
+            onPress={() => router.push(`/price-history/${live.id}`)}
+          />
+          {!live.service && (
+            <ListRow
+              icon="layout-grid"
+              title={t`Add colours or storage sizes`}
+              onPress={() => router.push(`/products/variants?like=${live.id}`)}
+            />
+          )}
+        </Section>
+      )}
     </Screen>
-  );
-}
-
-function KindChoice() {
-  const { t } = useLingui();
-  const names = useKindNames();
-  const { value, onChange } = useBinding<ProductKind>();
-  return (
-    <Segmented
-      label={t`Type`}
-      options={PRODUCT_KINDS.map((kind) => ({ value: kind, label: names[kind] }))}
-      value={value}
-      onChange={onChange}
-    />
   );
 }
 

@@ -1,52 +1,90 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Product } from '@phone-retail/core';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScanField, useGoodsSamples } from '@/areas/scanning';
 import { CacheAgeNotice } from '@/areas/sync';
 import { useProductSearch, useRecord, type Match } from '@/data';
 import { playFeedback } from '@/device/feedback';
-import { DataList, EmptyState, Pane, Screen, SplitView, useLayout } from '@/ui';
+import { DataList, EmptyState, Pane, Screen, SplitView, useLayout, type ListRowProps } from '@/ui';
 import { NoProducts } from './NoProducts';
 import { useCodeLookup } from './useCodeLookup';
 
+/** Something other than a product that fits what was typed. */
+export type OtherMatch = ListRowProps & { id: string };
+
 interface ProductLookupProps {
   title: string;
+  placeholder?: string;
+  query: string;
+  onQuery: (query: string) => void;
+  /** Listed above the products. */
+  others?: readonly OtherMatch[];
+  /** More of `others` may be on their way, so an empty list is no answer yet. */
+  searching?: boolean;
+  /** Narrows the list: its control, its test, and what to say if nothing passes. */
+  filter?: { control: ReactNode; passes?: (product: Product) => boolean; empty: ReactNode };
+  actions?: ReactNode;
   /** The figure at the end of a product's row. */
   figure: (product: Product) => ReactNode;
-  detail: (match: Match) => ReactNode;
+  detail: (match: Match, choose: (product: Product) => void) => ReactNode;
 }
 
+const NONE: readonly OtherMatch[] = [];
+
 /** Search or scan on one side, and the answer on the other: the frame of Stock and Prices. */
-export function ProductLookup({ title, figure, detail }: ProductLookupProps) {
+export function ProductLookup({
+  title,
+  placeholder,
+  query,
+  onQuery,
+  others = NONE,
+  searching = false,
+  filter,
+  actions,
+  figure,
+  detail,
+}: ProductLookupProps) {
   const { t } = useLingui();
   const isPhone = useLayout() === 'phone';
   const lookUp = useCodeLookup();
-  const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<Match | null>(null);
-  const products = useProductSearch(query);
+  const matching = useProductSearch(query);
+  const passes = filter?.passes;
+  const items = useMemo(
+    () => [...others, ...(passes ? matching.filter(passes) : matching)],
+    [others, matching, passes],
+  );
   const product = useRecord('products', chosen?.product.id) ?? chosen?.product;
 
-  async function scan(code: string) {
-    const match = await lookUp(code);
+  async function scan(code: string, onUnknown?: () => boolean) {
+    const match = await lookUp(code, onUnknown);
     if (!match) return;
     playFeedback('accepted');
-    setQuery('');
+    onQuery('');
     setChosen(match);
+  }
+
+  const choose = (each: Product) => setChosen({ product: each, unit: null });
+
+  function submit(text: string) {
+    const [first] = items;
+    if (!first) void scan(text, () => searching);
+    else if ('sku' in first) choose(first);
+    else if (items.length === 1) first.onPress?.();
   }
 
   const search = (
     <>
       <ScanField
         label={t`Search or scan`}
-        placeholder={t`Name, pinyin, barcode or IMEI`}
+        placeholder={placeholder ?? t`Name, pinyin, barcode or IMEI`}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={onQuery}
         onScan={(code) => void scan(code)}
-        onSubmit={(text) =>
-          products[0] ? setChosen({ product: products[0], unit: null }) : void scan(text)
-        }
+        onSubmit={submit}
         samples={useGoodsSamples()}
       />
+      {filter?.control}
       <CacheAgeNotice />
     </>
   );
@@ -54,6 +92,7 @@ export function ProductLookup({ title, figure, detail }: ProductLookupProps) {
     <Screen
       title={title}
       scroll={false}
+      actions={actions}
       back={isPhone && chosen ? () => setChosen(null) : undefined}
     >
       <SplitView
@@ -61,21 +100,30 @@ export function ProductLookup({ title, figure, detail }: ProductLookupProps) {
           <Pane scroll={false} header={search}>
             <DataList
               label={title}
-              items={products}
+              items={items}
+              loading={searching && items.length === 0}
               keyOf={({ id }) => id}
-              row={(each) => ({ title: each.name, subtitle: each.sku, trailing: figure(each) })}
+              row={(each) =>
+                'sku' in each
+                  ? {
+                      title: each.name,
+                      subtitle: each.sku,
+                      trailing: figure(each),
+                      onPress: () => choose(each),
+                    }
+                  : each
+              }
               selectedKey={product?.id}
-              onPress={(each) => setChosen({ product: each, unit: null })}
-              empty={<NoProducts />}
+              empty={matching.length > 0 ? filter?.empty : <NoProducts />}
             />
           </Pane>
         }
         detail={
           chosen &&
           product && (
-            <Pane>
+            <Pane key={product.id}>
               {isPhone && <CacheAgeNotice />}
-              {detail({ ...chosen, product })}
+              {detail({ ...chosen, product }, choose)}
             </Pane>
           )
         }

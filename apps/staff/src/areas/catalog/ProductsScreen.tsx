@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScanField } from '@/areas/scanning';
 import { useCan, useProductSearch } from '@/data';
-import { Badge, Button, DataList, Money, Screen, type Column } from '@/ui';
+import { Badge, Button, DataList, Money, Row, Screen, type Column } from '@/ui';
 import { NoProducts } from './NoProducts';
 import { useKindNames, kindOf } from './product-kinds';
 
@@ -45,12 +45,19 @@ export function ProductsScreen() {
       title={t`Products`}
       scroll={false}
       header={
-        <ScanField
-          label={t`Search products`}
-          value={query}
-          onChangeText={setQuery}
-          onScan={setQuery}
-        />
+        <>
+          <ScanField
+            label={t`Search products`}
+            value={query}
+            onChangeText={setQuery}
+            onScan={setQuery}
+          />
+          <Row wrap>
+            <Button label={t`Add variants`} onPress={() => router.push('/products/variants')} />
+            <Button label={t`Change prices`} onPress={() => router.push('/products/repricing')} />
+            <Button label={t`Unused products`} onPress={() => router.push('/products/unused')} />
+          </Row>
+        </>
       }
       footer={
         <Button

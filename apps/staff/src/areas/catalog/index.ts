@@ -1,13 +1,21 @@
 import { guarded } from '@/areas/accounts';
 import { ProductEditorScreen } from './ProductEditorScreen';
 import { ProductsScreen } from './ProductsScreen';
+import { RepricingScreen } from './repricing/RepricingScreen';
+import { UnusedProductsScreen } from './UnusedProductsScreen';
+import { VariantsScreen } from './VariantsScreen';
 
 export { NoProducts } from './NoProducts';
+export { OtherVariants } from './OtherVariants';
+export { PriceHistoryScreen } from './PriceHistoryScreen';
 export { PriceScreen } from './PriceScreen';
 export { ProductHeading } from './ProductHeading';
-export { ProductLookup } from './ProductLookup';
+export { ProductLookup, type OtherMatch } from './ProductLookup';
 export { ProductPicker } from './ProductPicker';
 export { refuseScan, useCodeLookup } from './useCodeLookup';
 
 export const ProductEditor = guarded('products.edit', ProductEditorScreen);
 export const Products = guarded('products.edit', ProductsScreen);
+export const Repricing = guarded('products.edit', RepricingScreen);
+export const UnusedProducts = guarded('products.edit', UnusedProductsScreen);
+export const Variants = guarded('products.edit', VariantsScreen);

@@ -1,0 +1,1 @@
+export { Movements as default } from '@/areas/stock';

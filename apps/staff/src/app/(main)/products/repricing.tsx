@@ -1,0 +1,1 @@
+export { Repricing as default } from '@/areas/catalog';

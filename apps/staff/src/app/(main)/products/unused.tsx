@@ -1,0 +1,1 @@
+export { UnusedProducts as default } from '@/areas/catalog';

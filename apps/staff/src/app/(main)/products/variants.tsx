@@ -1,0 +1,1 @@
+export { Variants as default } from '@/areas/catalog';

@@ -1,0 +1,1 @@
+export { UnitHistory as default } from '@/areas/stock';
