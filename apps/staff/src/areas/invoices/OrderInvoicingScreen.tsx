@@ -51,9 +51,11 @@ export function OrderInvoicingScreen() {
                 onPress={() => router.navigate(`/orders/${orderId}`)}
               />
             </Section>
-            {invoices.map((invoice) => (
-              <InvoiceCard key={invoice.id} invoice={invoice} />
-            ))}
+            {current && <InvoiceCard invoice={current} />}
+            {invoices.map(
+              (invoice) =>
+                invoice !== current && <InvoiceCard key={invoice.id} invoice={invoice} />,
+            )}
             {current?.status === 'failed' && mayReverse && (
               <Button label={t`Give up invoicing`} onPress={() => setCancellingId(current.id)} />
             )}
