@@ -6,8 +6,6 @@ import { SupplierReturnScreen } from './returning/SupplierReturnScreen';
 import { SupplierScreen } from './suppliers/SupplierScreen';
 import { SuppliersScreen } from './suppliers/SuppliersScreen';
 
-export { PrintLabelsButton } from './labels/PrintLabelsButton';
-
 export const Receiving = guarded('stock.receive', ReceivingScreen);
 export const StockReceiptDetail = guarded('stock.receive', ReceiptScreen);
 export const StockReceipts = guarded('stock.receive', ReceiptsScreen);

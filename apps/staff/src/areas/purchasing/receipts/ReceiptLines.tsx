@@ -8,10 +8,10 @@ import {
   type StockReceiptLine,
 } from '@phone-retail/core';
 import { useDeferredValue, useState } from 'react';
+import { PrintLabelsButton } from '@/areas/labels';
 import { ScanField } from '@/areas/scanning';
 import { useApiPages, useCan, useCollection } from '@/data';
 import { Badge, EmptyState, Money, PagedList, Pane, Text } from '@/ui';
-import { PrintLabelsButton } from '../labels/PrintLabelsButton';
 import { LineCorrectionSheet } from './LineCorrectionSheet';
 
 export function ReceiptLines({ receipt }: { receipt: StockReceipt }) {
