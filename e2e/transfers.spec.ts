@@ -55,7 +55,7 @@ test('@stock a short transfer is received in part, its rest is written off, and 
   await receiver.tap('在途报损');
   await receiver.fill({ 报损原因: '箱内少一台' });
   await receiver.tap('申请报损 1 件');
-  await sender.sees('箱内少一台');
+  await sender.sees(/箱内少一台$/);
   await sender.tap('同意');
   await receiver.sees('已完成');
 

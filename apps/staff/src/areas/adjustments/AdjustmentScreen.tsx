@@ -28,7 +28,7 @@ export function AdjustmentScreen() {
           <>
             <RequestNotice
               request={approval}
-              waiting={t`Stock changes once this is approved. Keep the goods aside until then.`}
+              waiting={t`Stock changes once this is approved.`}
               rejected={t`The adjustment was rejected`}
             />
             <PickedList title={t(ADJUSTMENT_NAMES[adjustment.kind])} items={adjustment.lines} />

@@ -48,6 +48,7 @@ export function PickingScreen({
   const { t } = useLingui();
   const isPhone = useLayout() === 'phone';
   const [query, setQuery] = useState('');
+  const [wantsMore, setWantsMore] = useState(false);
   const [choosing, setChoosing] = useState<Product | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
   const { busy, run } = useAction(setRefusal);
@@ -56,14 +57,18 @@ export function PickingScreen({
     ({ id, service }) => !service && available(id) > 0,
   );
   const count = piecesIn(goods.items);
-  const isBrowsing = count === 0 || query !== '';
+  const isBrowsing = count === 0 || query !== '' || wantsMore;
 
-  function scan(code: string) {
+  function showDraft() {
     setQuery('');
+    setWantsMore(false);
+  }
+  function scan(code: string) {
+    showDraft();
     void goods.scan(code);
   }
   function choose(product: Product) {
-    setQuery('');
+    showDraft();
     if (!product.serialTracked || phones === 'count') goods.pick(product);
     else if (phones === 'choose') setChoosing(product);
     else refuseScan(t`Scan or type the phone's IMEI.`);
@@ -118,6 +123,9 @@ export function PickingScreen({
       ) : (
         <>
           <DraftList goods={goods} />
+          {isPhone && (
+            <Button icon="plus" label={t`Choose more goods`} onPress={() => setWantsMore(true)} />
+          )}
           <TextField label={t`Note`} maxLength={200} value={goods.note} onChange={goods.setNote} />
         </>
       )}
@@ -147,7 +155,20 @@ export function PickingScreen({
         </>
       }
     >
-      <SplitView list={catalogue} detail={!(isPhone && isBrowsing) && draft} />
+      <SplitView
+        list={
+          <Pane
+            scroll={false}
+            footer={
+              isPhone &&
+              count > 0 && <Button label={t`Back to the ${count} chosen`} onPress={showDraft} />
+            }
+          >
+            {catalogue}
+          </Pane>
+        }
+        detail={!(isPhone && isBrowsing) && draft}
+      />
       {choosing && <UnitSheet product={choosing} goods={goods} onClose={() => setChoosing(null)} />}
     </Screen>
   );

@@ -36,15 +36,16 @@ export function TransferScreen() {
   );
 }
 
-function Notices({ transfer: { status, approval, fromStoreId, steps } }: { transfer: Transfer }) {
+function Notices({ transfer }: { transfer: Transfer }) {
   const { t } = useLingui();
+  const { status, approval, fromStoreId, steps, lossReason } = transfer;
   const sender = useNames('stores')(fromStoreId);
   const count = piecesIn(stillInTransit(steps));
   if (status === 'completed') return null;
   const words =
     approval?.type === 'transfer_loss'
       ? {
-          waiting: t`The write-off is waiting for approval at ${sender}.`,
+          waiting: t`A write-off is waiting for approval at ${sender}: ${lossReason}`,
           rejected: t`The write-off was rejected`,
         }
       : { waiting: t`Waiting for approval at ${sender}.`, rejected: t`The transfer was rejected` };
@@ -76,9 +77,9 @@ function Particulars({ transfer }: { transfer: Transfer }) {
   const nameOf = useNames('colleagues');
   const dateTime = useDateTime();
   const seesCost = useCan('cost.view');
-  const { lines, steps, approval, note, lossReason } = transfer;
+  const { lines, steps, note, lossReason } = transfer;
   const sent = steps[0]?.items;
-  const isLoss = steps.at(-1)?.kind === 'write_off' || approval?.status === 'pending';
+  const isLoss = steps.at(-1)?.kind === 'write_off';
   return (
     <Section>
       <KeyValue label={t`Status`} value={<TransferBadge status={transfer.status} />} />
@@ -96,7 +97,7 @@ function Particulars({ transfer }: { transfer: Transfer }) {
         />
       )}
       {!!note && <KeyValue label={t`Note`} value={note} />}
-      {isLoss && !!lossReason && <KeyValue label={t`Why it is written off`} value={lossReason} />}
+      {isLoss && <KeyValue label={t`Why it is written off`} value={lossReason} />}
     </Section>
   );
 }

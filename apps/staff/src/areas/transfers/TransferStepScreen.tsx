@@ -99,6 +99,12 @@ function Scanning({ title, transfer, step, expected }: ScanningProps) {
   const wasScannedBefore =
     isDispatch && expected.every((item) => item.unitId ?? !item.serialTracked);
 
+  const submitLabels = {
+    dispatch: t`Dispatch ${count} of ${total}`,
+    receive: t`Take in ${count} of ${total}`,
+    recall: t`Take back ${count} of ${total}`,
+  };
+
   function confirmShort() {
     const missing = total - count;
     return confirm({
@@ -149,7 +155,7 @@ function Scanning({ title, transfer, step, expected }: ScanningProps) {
           <Button
             variant="primary"
             size="large"
-            label={isDispatch ? t`Dispatch ${count} of ${total}` : t`Take in ${count} of ${total}`}
+            label={submitLabels[step]}
             dimmed={count === 0}
             loading={busy}
             onPress={() => run(submit)}
