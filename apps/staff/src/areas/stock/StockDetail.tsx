@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { codesOf, formatMoney, type Product } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { OtherVariants, ProductHeading } from '@/areas/catalog';
+import { PrintLabelsButton } from '@/areas/purchasing';
 import { useCollection, useStock, useWorkplace, type Match } from '@/data';
 import { ListRow, Row, Section, space, Text } from '@/ui';
 import { Quantity } from './Quantity';
@@ -41,6 +42,7 @@ export function StockDetail({
         figure={(each) => <Quantity product={each} qty={stock.qtyHere(each.id)} />}
         onPick={onPick}
       />
+      <PrintLabelsButton products={[product]} />
       {product.serialTracked && <UnitList productId={product.id} scannedId={scanned?.id} />}
     </>
   );
