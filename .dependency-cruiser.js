@@ -1,6 +1,6 @@
 /** The server's areas, top first. An area imports only from the rows below its own. */
 const SERVER_LAYERS = [
-  ['mall', 'reports', 'commission', 'deals', 'imports'],
+  ['mall', 'reports', 'commission', 'deals', 'imports', 'audit'],
   ['returns', 'invoices', 'shifts', 'reconciliation', 'printing', 'messages'],
   ['sales'],
   ['coupons', 'purchasing', 'transfers', 'adjustments', 'stocktakes', 'payments'],

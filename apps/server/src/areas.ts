@@ -16,8 +16,12 @@ import {
   orderBelongings,
   orderPayments,
   salesArea,
-  takingsEffect,
+  figuresEffect,
 } from './sales';
+import { auditArea } from './audit';
+import { commissionArea } from './commission';
+import { reportsArea } from './reports';
+import { tasksArea } from './tasks';
 import { stockArea } from './stock';
 import { purchasingArea } from './purchasing';
 import { transfersArea, transferApproval, transferLossApproval } from './transfers';
@@ -28,8 +32,8 @@ import { invoiceEffect, invoicesArea } from './invoices';
 import { shiftsArea } from './shifts';
 import { reconciliationArea } from './reconciliation';
 
-/** What follows from a sale and is undone by its refunds. The totals are locked last. */
-const effects = [benefitsEffect, invoiceEffect, takingsEffect];
+/** What follows from a sale and is undone by its refunds. */
+const effects = [benefitsEffect, invoiceEffect, figuresEffect];
 const attempts = new Attempts(orderPayments(effects));
 const payouts = new Payouts(refundPayouts(effects));
 /** What is kept under a customer's id, and so follows when they are merged or erased. */
@@ -64,6 +68,10 @@ const businessAreas: Area[] = [
   reconciliationArea,
   messagesArea,
   mallArea,
+  tasksArea,
+  reportsArea,
+  commissionArea,
+  auditArea,
   importsArea,
 ];
 

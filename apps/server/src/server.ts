@@ -23,6 +23,7 @@ import {
 import {
   ALIPAY_GATEWAY_URL,
   NUONUO_ENDPOINT,
+  ROBOT_URLS,
   TERMINAL_URL,
   WECHAT_OPEN_URL,
   WECHAT_URL,
@@ -43,6 +44,7 @@ export interface ServiceOptions {
   terminalUrl?: string | undefined;
   nuonuo?: NuonuoEndpoint | undefined;
   wechatOpenUrl?: string | undefined;
+  robotUrls?: typeof ROBOT_URLS | undefined;
   clock?: Clock | undefined;
   demo?: DemoGuide | undefined;
 }
@@ -80,6 +82,7 @@ export async function openServices(options: ServiceOptions): Promise<Services> {
       terminalUrl: options.terminalUrl ?? TERMINAL_URL,
       nuonuo: options.nuonuo ?? NUONUO_ENDPOINT,
       wechatOpenUrl: options.wechatOpenUrl ?? WECHAT_OPEN_URL,
+      robotUrls: options.robotUrls ?? ROBOT_URLS,
       demo: options.demo ?? null,
     },
   };

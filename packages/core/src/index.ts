@@ -25,3 +25,7 @@ export * from './mall';
 export * from './messages';
 export * from './xml';
 export * from './qr';
+export * from './reports';
+export * from './commission';
+export * from './tasks';
+export * from './audit';

@@ -41,3 +41,20 @@ export const dayOf = (instant: Instant, timeZone: string): string =>
 
 export const addDays = (day: string, days: number): string =>
   new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
+
+export const daysFromTo = (from: string, to: string): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY + 1;
+
+/** "2027-01". */
+export const monthOf = (day: string): string => day.slice(0, 7);
+
+export function addMonths(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return monthOf(first.toISOString());
+}
+
+export const daysOfMonth = (month: string) => ({
+  from: `${month}-01`,
+  to: addDays(`${addMonths(month, 1)}-01`, -1),
+});

@@ -4,3 +4,4 @@ export * from './wechat';
 export * from './terminal';
 export * from './nuonuo';
 export * from './wechat-open';
+export * from './robots';

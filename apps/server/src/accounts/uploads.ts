@@ -16,7 +16,7 @@ const NO_RIGHTS: Rights = { permissions: [], maxDiscountPct: 0 };
 export async function vetAuthor(
   upload: Upload,
   { authorId, storeId }: { authorId: string; storeId: string },
-  permission: Permission,
+  permission?: Permission,
 ) {
   const [author, signedIn] = await Promise.all([
     loadStaffMember(upload, authorId),
@@ -28,7 +28,7 @@ export async function vetAuthor(
   return {
     userId: author?.id ?? upload.actor.registeredBy,
     rights: author ?? NO_RIGHTS,
-    allowed: atStore && author.active && can(author, permission),
+    allowed: atStore && author.active && (!permission || can(author, permission)),
   };
 }
 

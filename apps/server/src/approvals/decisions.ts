@@ -9,6 +9,7 @@ import {
 import { found, type Command } from '../platform';
 import type { ApprovalKind, ApprovalKinds } from './kinds';
 import { findApproval } from './requests';
+import { announceJob } from './robots';
 
 interface Decider extends Rights {
   id: string;
@@ -52,6 +53,7 @@ export async function decide(
   if (!approval) throw new Problem('approval_closed');
 
   command.changed('approvals', approvalId, approval.storeId);
+  command.enqueue(announceJob, approvalId);
   await kind.decided(command, approval);
   return approval;
 }

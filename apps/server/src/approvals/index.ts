@@ -4,6 +4,7 @@ import { found, handle, handlePrepared, type Area } from '../platform';
 import { decide, readApproval } from './decisions';
 import { listApprovals } from './inbox';
 import type { ApprovalKinds } from './kinds';
+import { addRobot, announceJob, listRobots, removeRobot, testRobot } from './robots';
 
 export type { ApprovalKind } from './kinds';
 export { findApproval, requestApproval, withdrawApproval } from './requests';
@@ -21,5 +22,10 @@ export const approvalsArea = (kinds: ApprovalKinds): Area => ({
       async (command, input) =>
         decide(command, kinds, found(await loadStaffMember(command, input.approver.userId)), input),
     ),
+    handle(api.listRobots, listRobots),
+    handle(api.addRobot, addRobot),
+    handle(api.testRobot, testRobot),
+    handle(api.removeRobot, removeRobot),
   ],
+  jobs: [announceJob],
 });

@@ -1,5 +1,6 @@
 import type { Approval } from '@phone-retail/core';
 import { newId, type Work } from '../platform';
+import { announceJob } from './robots';
 
 type Request = Pick<Approval, 'refId' | 'storeId' | 'requesterId' | 'detail'>;
 
@@ -22,6 +23,7 @@ export function requestApproval(work: Work, request: Request): string {
     },
   ]);
   work.changed('approvals', id, request.storeId);
+  work.enqueue(announceJob, id);
   return id;
 }
 

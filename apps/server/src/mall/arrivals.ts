@@ -1,5 +1,4 @@
 import {
-  addDays,
   isProblem,
   type Api,
   type CustomerFields,
@@ -10,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import { issueCoupon } from '../coupons';
 import { addCustomers, type CustomerRow } from '../customers';
-import { anyOf, found, newId, type Command, type Work } from '../platform';
+import { anyOf, found, newId, onDays, type Command, type Work } from '../platform';
 import { getMallSettings } from './settings';
 import type { ArrivalRow } from './tables';
 
@@ -69,9 +68,8 @@ export async function welcome(
 
 export async function listGrowth(
   { db, stores, actor }: Command,
-  { from, to }: ParsedInputOf<Api['listGrowth']>,
+  days: ParsedInputOf<Api['listGrowth']>,
 ) {
-  const midnightOf = (day: string) => sql<string>`${day}::timestamp at time zone ${actor.timeZone}`;
   const count = <Kind extends ArrivalRow['kind']>(kind: Kind) =>
     sql<number>`count(*) filter (where kind = ${sql.lit(kind)})`.as(kind);
   const items = await db
@@ -85,8 +83,7 @@ export async function listGrowth(
       count('unfollowed'),
     ])
     .where('storeId', '=', anyOf(stores.covering()))
-    .where('at', '>=', midnightOf(from))
-    .where('at', '<', midnightOf(addDays(to, 1)))
+    .where(onDays('at', days, actor.timeZone))
     .groupBy(['source', 'storeId', 'userId'])
     .orderBy('joined', 'desc')
     .execute();

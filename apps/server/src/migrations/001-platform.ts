@@ -63,6 +63,8 @@ create table audit_log (
   at timestamptz not null,
   primary key (company_id, id)
 );
+-- The log is written in order of time, so a few pages of ranges find any day.
+create index audit_by_time on audit_log using brin (at);
 call protect_ledger('audit_log');
 
 create table feeds (

@@ -20,4 +20,14 @@ create table approvals (
 create index approvals_by_time on approvals (company_id, at, id);
 create index approvals_pending on approvals (company_id, at, id) where status = 'pending';
 call protect('approvals');
+
+create table robots (
+  company_id uuid references companies,
+  id uuid,
+  kind text not null,
+  store_id uuid,
+  keys bytea not null,
+  primary key (company_id, id)
+);
+call protect('robots');
 `;

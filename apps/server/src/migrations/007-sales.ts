@@ -38,6 +38,7 @@ create index orders_unpaid on orders (company_id, store_id, created_at, id) wher
 create index orders_by_number on orders (number, company_id);
 create index orders_of_customer on orders (customer_id, company_id, created_at, id)
   where customer_id is not null;
+create index orders_by_payment on orders (company_id, paid_at) where paid_at is not null;
 call protect('orders');
 
 create table order_lines (
@@ -67,17 +68,27 @@ create table order_lines (
 create index order_lines_by_imei on order_lines (imei, company_id) where imei is not null;
 call protect('order_lines');
 
-create table daily_totals (
-  company_id uuid,
-  store_id uuid,
-  day date,
-  salesperson_id uuid,
+-- What each sale and refund adds to the reports, until the night's fold moves it into figures.
+create table figure_entries (
+  company_id uuid not null,
+  kind text not null,
+  store_id uuid not null,
+  day date not null,
+  salesperson_id uuid not null,
+  item text not null,
+  category text not null,
   orders bigint not null,
-  total bigint not null,
+  units bigint not null,
+  phones bigint not null,
+  accessories bigint not null,
+  gross bigint not null,
+  discount bigint not null,
   refunded bigint not null,
-  primary key (company_id, store_id, day, salesperson_id)
-) with (fillfactor = 80);
-call protect('daily_totals');
+  units_back bigint not null,
+  cost bigint not null
+);
+create index figure_entries_of_store on figure_entries (company_id, store_id, day);
+call protect('figure_entries', 'select, insert, delete');
 
 create table flags (
   company_id uuid,

@@ -20,6 +20,9 @@ import customers from './018-customers';
 import coupons from './019-coupons';
 import messages from './020-messages';
 import mall from './021-mall';
+import reports from './022-reports';
+import commission from './023-commission';
+import tasks from './024-tasks';
 
 export const migrations: Migration[] = [
   { name: '001-platform', sql: platform },
@@ -43,4 +46,7 @@ export const migrations: Migration[] = [
   { name: '019-coupons', sql: coupons },
   { name: '020-messages', sql: messages },
   { name: '021-mall', sql: mall },
+  { name: '022-reports', sql: reports },
+  { name: '023-commission', sql: commission },
+  { name: '024-tasks', sql: tasks },
 ];

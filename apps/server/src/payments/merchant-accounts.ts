@@ -1,6 +1,5 @@
 import {
   accountFor,
-  can,
   DONE,
   Problem,
   type Api,
@@ -14,6 +13,7 @@ import {
   FollowUp,
   found,
   newId,
+  requireStoreOrAll,
   randomCode,
   type Command,
   type Settings,
@@ -42,15 +42,9 @@ export async function listAccounts(work: Work) {
   return { items: await accountsInUse(work).orderBy('id').execute(), nextCursor: null };
 }
 
-/** The company's own account takes every store's money, so it is for someone who has every store. */
-function assertMayConfigure({ actor, stores }: Command, storeId: string | null): void {
-  stores.covering(storeId ?? undefined);
-  if (!storeId && !can(actor, 'stores.all')) throw new Problem('forbidden');
-}
-
 async function loadOwnAccount(command: Command, id: string) {
   const account = found(await accountsInUse(command).where('id', '=', id).executeTakeFirst());
-  assertMayConfigure(command, account.storeId);
+  requireStoreOrAll(command, account.storeId);
   return account;
 }
 
@@ -60,7 +54,7 @@ function saveAccount(
   keys: object,
 ): PaymentAccount {
   const { db, services, companyId, now } = command;
-  assertMayConfigure(command, fields.storeId);
+  requireStoreOrAll(command, fields.storeId);
   const account = { ...fields, id: newId(), updatedAt: now };
   db.send(
     db

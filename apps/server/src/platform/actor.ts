@@ -1,4 +1,4 @@
-import { Problem, type Rights } from '@phone-retail/core';
+import { can, Problem, type Rights } from '@phone-retail/core';
 import type { Work } from './work';
 
 /** The caller as the database has them now, not as their token remembers them. */
@@ -63,4 +63,10 @@ export class StoreScope {
 export interface Command<Caller = Actor> extends Work {
   actor: Caller;
   stores: StoreScope;
+}
+
+/** A setting of one store needs that store. One of the whole company (null) needs every store. */
+export function requireStoreOrAll({ actor, stores }: Command, storeId: string | null): void {
+  stores.covering(storeId ?? undefined);
+  if (!storeId && !can(actor, 'stores.all')) throw new Problem('forbidden');
 }

@@ -3,6 +3,7 @@ export type * from './area';
 export * from './book-check';
 export * from './clock';
 export { Database, NO_COMPANY } from './database/database';
+export * from './database/days';
 export { anyOf, type Db } from './database/db';
 export { migrate, type Migration } from './database/migrate';
 export * from './database/paging';

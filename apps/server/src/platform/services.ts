@@ -1,4 +1,4 @@
-import type { DemoGuide, Topic } from '@phone-retail/core';
+import type { DemoGuide, RobotKind, Topic } from '@phone-retail/core';
 import type { EventEmitter } from 'node:events';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
@@ -23,6 +23,7 @@ export interface Settings {
   alipayGateway: string;
   wechat: { url: string; ca?: string | undefined };
   terminalUrl: string;
+  robotUrls: Record<RobotKind, string>;
   wechatOpenUrl: string;
   nuonuo: { tokenUrl: string; servicesUrl: string };
   demo: DemoGuide | null;

@@ -21,6 +21,10 @@ interface JobTiming {
   key?: string;
 }
 
+/** In place of an id: too many records changed to name them, so devices load theirs afresh. */
+export const ALL_RECORDS = '*';
+const MAX_NAMED_CHANGES = 5000;
+
 export async function runWork<Result>(
   services: Services,
   companyId: string,
@@ -35,8 +39,10 @@ export async function runWork<Result>(
       companyId,
       services,
       now: services.clock.now().toISOString(),
-      changed: (topic, id, storeId) =>
-        changes.set(`${topic}${id}${storeId}`, { topic, id, storeId }),
+      changed(topic, recordId, storeId) {
+        const id = changes.size < MAX_NAMED_CHANGES ? recordId : ALL_RECORDS;
+        changes.set(`${topic}${id}${storeId}`, { topic, id, storeId });
+      },
       enqueue(job, payload, { delayMs = 0, key } = {}) {
         const call = sql`enqueue_job(${job.name}, ${JSON.stringify(payload)}, ${delayMs}, ${key})`;
         db.send(db.selectNoFrom(call.as('queued')));

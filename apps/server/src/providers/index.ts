@@ -12,3 +12,4 @@ export { createTerminalGateway, TERMINAL_URL } from './terminal/gateway';
 export * from './nuonuo';
 export { WECHAT_OPEN_URL, WechatOpenClient, type WechatKeys } from './wechat-open/client';
 export { isFromWechat, readPush, type Push, type PushKeys } from './wechat-open/pushes';
+export { ROBOT_URLS, tellRobot, type RobotKeys } from './robots';

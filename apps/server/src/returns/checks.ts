@@ -31,19 +31,4 @@ export const returnChecks = [
         and id in (select subject_id from payments where status = 'paid')
         and id not in (select order_id from refunds where order_id is not null)`,
   ),
-  noRows(
-    "A day's refunds differ from its total",
-    sql`
-      select store_id, day, sum(refunded) as refunded_over
-      from (
-        select store_id, day, refunded from daily_totals
-        union all
-        select store_id, (granted_at at time zone time_zone)::date, -amount
-        from refunds join companies using (company_id)
-        where granted_at is not null
-          and (order_id is null or order_id in (select id from orders where paid_at is not null))
-      ) entries
-      group by store_id, day
-      having sum(refunded) <> 0`,
-  ),
 ];

@@ -1,8 +1,15 @@
-import { isImei, Problem, unitCodeFault, type Api, type ParsedInputOf } from '@phone-retail/core';
+import {
+  dayOf,
+  isImei,
+  Problem,
+  unitCodeFault,
+  type Api,
+  type ParsedInputOf,
+} from '@phone-retail/core';
 import { holdProducts, type ProductRow } from '../catalog';
 import { recordInHand } from '../payments';
 import { found, newId, type Command } from '../platform';
-import { deductFromTakings } from '../sales';
+import { entriesFor } from '../sales';
 import { lockUnits, takeBack } from '../stock';
 import { findRefund, insertRefund, payoutContextOf } from './refunds';
 
@@ -53,8 +60,8 @@ export async function refundEarlierSale(command: Command, input: Request) {
 
   const product = found((await holdProducts(command, [input])).get(productId));
   const unitId = product.serialTracked ? await unitFor(command, product, input) : null;
+  const cost = product.service ? 0 : qty * (input.unitCost ?? product.cost);
   if (!product.service) {
-    const cost = qty * (input.unitCost ?? product.cost);
     const cause = { reason: 'return', refId: id, happenedAt: now } as const;
     await takeBack(command, cause, [{ productId, storeId, unitId, qty, cost, faulty }]);
   }
@@ -80,6 +87,11 @@ export async function refundEarlierSale(command: Command, input: Request) {
   );
   const money = { method: input.method, amount, reference: input.reference };
   refund.payouts.push(recordInHand(command, payoutContextOf(refund, now), money, 'out'));
-  await deductFromTakings(command, { id, storeId, salespersonId: actor.userId }, amount);
+  const place = { storeId, day: dayOf(now, actor.timeZone), salespersonId: actor.userId };
+  const goods = [
+    { productId, category: product.category, unitsBack: qty, refunded: amount, cost: -cost },
+  ];
+  command.db.insert('figureEntries', entriesFor(place, { goods, money: [money], isRefund: true }));
+  command.changed('orders', id, storeId);
   return refund;
 }

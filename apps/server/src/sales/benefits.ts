@@ -132,7 +132,7 @@ export const benefitsEffect: SaleEffect = {
     if (couponId && !(await returnedOf(work, id)).some(({ exchanged }) => exchanged))
       markRedeemed(work, couponId, null);
   },
-  async reassign(work, order, former) {
+  async restate(work, order, former) {
     if (order.customerId !== former.customerId) await bringPointsUpToDate(work, order);
   },
 };

@@ -66,17 +66,4 @@ export const salesChecks = [
       left join coupons on coupons.id = coupon_id
       where redeemed_order_id is distinct from orders.id`,
   ),
-  noRows(
-    "A day's total differs from its orders",
-    sql`
-      select store_id, day, salesperson_id, sum(orders) as orders_over, sum(total) as total_over
-      from (
-        select store_id, day, salesperson_id, orders, total from daily_totals
-        union all
-        select store_id, (paid_at at time zone time_zone)::date, salesperson_id, -1, -total
-        from orders join companies using (company_id) where paid_at is not null
-      ) entries
-      group by store_id, day, salesperson_id
-      having sum(orders) <> 0 or sum(total) <> 0`,
-  ),
 ];

@@ -10,7 +10,7 @@ import { getPointsRule, lockListedCustomer } from '../customers';
 import { restateInHand } from '../payments';
 import { found, newId, type Command } from '../platform';
 import { worksAt } from './editing';
-import type { Checkout } from './effects';
+import { restating, type Checkout } from './effects';
 import { closeFlagsOf } from './flags';
 import { getOrder } from './lookups';
 import { lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
@@ -18,20 +18,8 @@ import { rebind } from './rebinding';
 
 type Change<Kind> = OrderChange & { kind: Kind };
 
-async function reassign(
-  command: Command,
-  { effects }: Checkout,
-  order: OpenedOrder,
-  changes: Partial<OpenedOrder>,
-) {
-  const former = { ...order };
-  storeOrder(command, Object.assign(order, changes));
-  for (const effect of effects) await effect.reassign?.(command, order, former);
-}
-
 async function changeSalesperson(
   command: Command,
-  checkout: Checkout,
   order: OpenedOrder,
   { salespersonId }: Change<'salesperson'>,
 ) {
@@ -46,22 +34,17 @@ async function changeSalesperson(
         .executeTakeFirstOrThrow()
     ).name;
   const before = await nameOf(order.salespersonId);
-  await reassign(command, checkout, order, { salespersonId });
+  storeOrder(command, Object.assign(order, { salespersonId }));
   return { before, after: await nameOf(salespersonId) };
 }
 
-async function changeCustomer(
-  command: Command,
-  checkout: Checkout,
-  order: OpenedOrder,
-  asked: Change<'customer'>,
-) {
+async function changeCustomer(command: Command, order: OpenedOrder, asked: Change<'customer'>) {
   // They were that customer's to spend.
   if (order.couponId ?? order.pointsSpent > 0) throw new Problem('not_correctable');
   const customerId = asked.customerId && (await lockListedCustomer(command, asked.customerId)).id;
   const pointsEarned = customerId ? pointsEarnedOn(order.total, await getPointsRule(command)) : 0;
   const before = order.customerId ?? '';
-  await reassign(command, checkout, order, { customerId, pointsEarned });
+  storeOrder(command, Object.assign(order, { customerId, pointsEarned }));
   return { before, after: customerId ?? '' };
 }
 
@@ -103,17 +86,12 @@ async function changePayment(
   return { before, after: payment.reference ?? '' };
 }
 
-function applyChange(
-  command: Command,
-  checkout: Checkout,
-  order: OpenedOrder,
-  change: OrderChange,
-) {
+function applyChange(command: Command, order: OpenedOrder, change: OrderChange) {
   switch (change.kind) {
     case 'salesperson':
-      return changeSalesperson(command, checkout, order, change);
+      return changeSalesperson(command, order, change);
     case 'customer':
-      return changeCustomer(command, checkout, order, change);
+      return changeCustomer(command, order, change);
     case 'unit':
       return changeUnit(command, order, change);
     case 'payment':
@@ -123,12 +101,14 @@ function applyChange(
 
 export async function correctOrder(
   command: Command,
-  checkout: Checkout,
+  { effects }: Checkout,
   { orderId, change, reason }: ParsedInputOf<Api['correctOrder']>,
 ) {
   const order = await lockOwnOrder(command, orderId);
   if (!order.paidAt) throw new Problem('not_correctable');
-  const outcome = await applyChange(command, checkout, order, change);
+  const outcome = await restating(command, effects, order, () =>
+    applyChange(command, order, change),
+  );
   command.db.insert('corrections', [
     {
       ...outcome,

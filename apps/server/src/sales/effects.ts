@@ -17,8 +17,8 @@ export interface SaleEffect {
   reverse(work: Work, order: OpenedOrder, reversal: Reversal): void | Promise<void>;
   /** When the last of its money is back. */
   repaid?(work: Work, order: OpenedOrder): Promise<void>;
-  /** When a correction has named another salesperson or customer. */
-  reassign?(work: Work, order: OpenedOrder, former: OpenedOrder): Promise<void>;
+  /** When a paid order has been corrected. */
+  restate?(work: Work, order: OpenedOrder, former: OpenedOrder): Promise<void>;
 }
 
 /** What selling is handed at start-up. */
@@ -26,4 +26,17 @@ export interface Checkout {
   attempts: Attempts;
   payouts: Payouts;
   effects: readonly SaleEffect[];
+}
+
+/** Makes a change to a paid order, and lets its effects follow. */
+export async function restating<Result>(
+  work: Work,
+  effects: readonly SaleEffect[],
+  order: OpenedOrder,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  const former = structuredClone(order);
+  const result = await change();
+  for (const effect of effects) await effect.restate?.(work, order, former);
+  return result;
 }

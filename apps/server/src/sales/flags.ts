@@ -8,7 +8,7 @@ import {
   type ParsedInputOf,
 } from '@phone-retail/core';
 import type { Selectable } from 'kysely';
-import { paymentsFor, type Payouts } from '../payments';
+import { paymentsFor } from '../payments';
 import {
   anyOf,
   found,
@@ -19,6 +19,7 @@ import {
   type Tables,
   type Work,
 } from '../platform';
+import { restating, type Checkout } from './effects';
 import { lockOwnOrder, withContents, type OpenedOrder } from './orders';
 import { rebind } from './rebinding';
 
@@ -94,7 +95,7 @@ export async function listFlags(command: Command, input: ParsedInputOf<Api['list
 
 export async function settleFlag(
   command: Command,
-  payouts: Payouts,
+  { payouts, effects }: Checkout,
   input: ParsedInputOf<Api['settleFlag']>,
 ) {
   const { db } = command;
@@ -113,13 +114,10 @@ export async function settleFlag(
   if (input.action !== actionFor(flag.kind)) throw new Problem('flag_needs_other_action');
 
   if (input.action === 'rebind') {
-    if (!input.imei) throw new Problem('unit_required');
-    await rebind(
-      command,
-      order,
-      found(order.lines.find(({ id }) => id === flag.lineId)),
-      input.imei,
-    );
+    const { imei } = input;
+    if (!imei) throw new Problem('unit_required');
+    const line = found(order.lines.find(({ id }) => id === flag.lineId));
+    await restating(command, effects, order, () => rebind(command, order, line, imei));
   } else if (input.action === 'give_back') {
     const context = {
       subjectType: 'flag',

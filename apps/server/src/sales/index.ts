@@ -9,7 +9,6 @@ import { releaseIdleOrder } from './holds';
 import { getOrder, listOrders } from './lookups';
 import { createOrder, payOrder } from './paying';
 import { uploadPayment } from './queued-payments';
-import { getTakings } from './takings';
 import { uploadDraft, uploadSale } from './uploads';
 
 export { settleOrHold } from './complete';
@@ -31,7 +30,8 @@ export {
 export { orderPayments, paymentContextOf } from './paying';
 export { companyTimeZone } from '../accounts';
 export { benefitsEffect, orderBelongings } from './benefits';
-export { deductFromTakings, takingsEffect } from './takings';
+export { entriesFor, figuresEffect } from './figures';
+export type { FigureEntry } from './tables';
 
 export const salesArea = (checkout: Checkout): Area => ({
   handlers: [
@@ -44,9 +44,8 @@ export const salesArea = (checkout: Checkout): Area => ({
     handle(api.listOrders, listOrders),
     handle(api.correctOrder, (command, input) => correctOrder(command, checkout, input)),
     handle(api.listCorrections, listCorrections),
-    handle(api.getTakings, getTakings),
     handle(api.listFlags, listFlags),
-    handle(api.settleFlag, (command, input) => settleFlag(command, checkout.payouts, input)),
+    handle(api.settleFlag, (command, input) => settleFlag(command, checkout, input)),
     handleDevice(api.uploadSale, (upload, sale) => uploadSale(upload, checkout, sale)),
     handleDevice(api.uploadPayment, (upload, part) => uploadPayment(upload, checkout, part)),
     handleDevice(api.uploadDraft, uploadDraft),

@@ -50,7 +50,6 @@ export default {
       .catch(() => open(world, { draft: true }));
     return { orderId: draft.id };
   },
-  getTakings: ({ storeA }) => ({ storeId: storeA }),
   uploadSale: queued,
   uploadDraft: queued,
   uploadPayment: async (world) => ({

@@ -1,4 +1,4 @@
-import type { Correction, Fen, Flag, Order, OrderLine } from '@phone-retail/core';
+import type { Correction, Fen, Flag, Measures, Order, OrderLine } from '@phone-retail/core';
 import type { Generated } from 'kysely';
 import type { CompanyRow } from '../platform';
 
@@ -15,18 +15,21 @@ export interface LineRow extends OrderLine {
   movesStock: boolean;
 }
 
+export interface FigureEntry extends Measures {
+  kind: 'total' | 'product' | 'method';
+  storeId: string;
+  day: string;
+  salespersonId: string;
+  /** The product's id or the method. */
+  item: string;
+  category: string;
+}
+
 declare module '../platform/database/tables' {
   interface Tables {
     orders: CompanyRow & OrderRow;
     orderLines: CompanyRow & LineRow & { orderId: string; position: number };
-    dailyTotals: CompanyRow & {
-      storeId: string;
-      day: string;
-      salespersonId: string;
-      orders: number;
-      total: Fen;
-      refunded: Fen;
-    };
+    figureEntries: CompanyRow & FigureEntry;
     corrections: CompanyRow & Correction & { orderId: string };
     flags: CompanyRow &
       Pick<

@@ -50,7 +50,8 @@ const unitsInStock = ({ db }: Work) =>
   db.from('units').selectAll().where('status', '=', sql.lit('in_stock'));
 
 export function listUnits(work: Work, input: ParsedInputOf<Api['listUnits']>) {
-  let query = unitsInStock(work).where('productId', '=', input.productId);
+  let query = unitsInStock(work);
+  if (input.productId) query = query.where('productId', '=', input.productId);
   if (input.storeId) query = query.where('storeId', '=', input.storeId);
   return readPage(query, BY_ID, input);
 }

@@ -46,6 +46,12 @@ export const OPEN_MALL = {
   welcomeCampaignId: null,
 } as const;
 
+export async function photo(): Promise<string> {
+  const { default: sharp } = await import('sharp');
+  const picture = sharp({ create: { width: 40, height: 30, channels: 3, background: 'orange' } });
+  return (await picture.png().toBuffer()).toString('base64');
+}
+
 export const expectRefusal = (call: Promise<unknown>, code: string) =>
   expect(call).rejects.toMatchObject({ code });
 

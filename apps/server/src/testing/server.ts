@@ -1,6 +1,7 @@
 import {
   startAlipayStandIn,
   startNuonuoStandIn,
+  startRobotStandIn,
   startTerminalStandIn,
   startWechatOpenStandIn,
   startWechatStandIn,
@@ -30,12 +31,13 @@ export async function createScratchDatabase(): Promise<string> {
 /** The real server on a database of its own, with open sign-up, a movable clock and stand-ins. */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
   const clock = new MovableClock();
-  const [alipay, wechat, terminal, nuonuo, wechatOpen] = await Promise.all([
+  const [alipay, wechat, terminal, nuonuo, wechatOpen, robots] = await Promise.all([
     startAlipayStandIn({ now: () => clock.now() }),
     startWechatStandIn({ now: () => clock.now() }),
     startTerminalStandIn(),
     startNuonuoStandIn(),
     startWechatOpenStandIn(),
+    startRobotStandIn(),
   ]);
   const options: ServerOptions = {
     databaseUrl: overrides.databaseUrl ?? (await createScratchDatabase()),
@@ -47,6 +49,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     alipayGateway: alipay.gatewayUrl,
     wechat: wechat.endpoint,
     wechatOpenUrl: wechatOpen.url,
+    robotUrls: robots.urls,
     terminalUrl: terminal.url,
     nuonuo: nuonuo.endpoint,
     clock,
@@ -61,6 +64,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     alipay,
     wechat,
     terminal,
+    robots,
     wechatOpen,
     nuonuo,
     options,
@@ -91,6 +95,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
         alipay.stop(),
         wechat.stop(),
         terminal.stop(),
+        robots.stop(),
         wechatOpen.stop(),
         nuonuo.stop(),
       ]);

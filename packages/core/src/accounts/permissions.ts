@@ -43,6 +43,9 @@ export const PERMISSIONS = [
   'coupons.create',
   'marketing.configure',
   'messages.reply',
+  'tasks.assign',
+  'commission.manage',
+  'audit.view',
 ] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];
@@ -85,6 +88,7 @@ const MANAGER: Permission[] = [
   'data.export',
   'customers.manage',
   'coupons.create',
+  'tasks.assign',
 ];
 
 /** A new company's roles. The owner's is fixed; the other two can be edited. */
@@ -118,6 +122,8 @@ const NEEDS: Partial<Record<Permission, Permission[]>> = {
   'coupons.create': ['coupons.send', 'customers.view'],
   'messages.reply': ['customers.view'],
   'marketing.configure': ['customers.view', 'coupons.send', 'messages.reply'],
+  'commission.manage': ['sales.takings', 'sales.view', 'cost.view', 'stores.all'],
+  'audit.view': ['stores.all'],
   'staff.manage': ['staff.passwords'],
 };
 

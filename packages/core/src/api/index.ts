@@ -7,6 +7,11 @@ import { customerRoutes } from '../customers/api';
 import { couponRoutes } from '../coupons/api';
 import { mallRoutes } from '../mall/api';
 import { messageRoutes } from '../messages/api';
+import { reportRoutes } from '../reports/api';
+import { commissionRoutes } from '../commission/api';
+import { taskRoutes } from '../tasks/api';
+import { auditRoutes } from '../audit/api';
+import { robotRoutes } from '../approvals/robots';
 import { paymentRoutes } from '../payments/api';
 import { printingRoutes } from '../printing/api';
 import { returnRoutes } from '../returns/api';
@@ -46,6 +51,11 @@ export const api = {
   ...couponRoutes,
   ...messageRoutes,
   ...mallRoutes,
+  ...reportRoutes,
+  ...commissionRoutes,
+  ...taskRoutes,
+  ...auditRoutes,
+  ...robotRoutes,
   ...syncRoutes,
 };
 

@@ -11,6 +11,7 @@ import { CATALOG_PROBLEMS } from '../catalog/problems';
 import { CUSTOMER_PROBLEMS } from '../customers/problems';
 import { COUPON_PROBLEMS } from '../coupons/problems';
 import { MALL_PROBLEMS } from '../mall/problems';
+import { COMMISSION_PROBLEMS } from '../commission/problems';
 import { Violation } from '../sales/violations';
 
 /** Every reason for which the server refuses a request, with its HTTP status. The app words them. */
@@ -112,6 +113,7 @@ export const PROBLEM_STATUS = {
   ...CUSTOMER_PROBLEMS,
   ...COUPON_PROBLEMS,
   ...MALL_PROBLEMS,
+  ...COMMISSION_PROBLEMS,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

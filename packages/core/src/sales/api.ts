@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Code, Day, Done, Id, PageQuery, pageOf, requiredText, text } from '../api/fields';
+import { Code, Done, Id, PageQuery, pageOf, requiredText, text } from '../api/fields';
 import { route } from '../api/route';
 import { NewPayment } from '../payments/api';
 import { Correction, OrderChange } from './corrections';
@@ -16,8 +16,6 @@ export const OrderSubmission = OrderRequest.extend({
   acceptShortStock: z.boolean().optional(),
 });
 export type OrderSubmission = z.output<typeof OrderSubmission>;
-
-const Takings = z.object({ orders: z.int(), total: z.int(), refunded: z.int() });
 
 export const salesRoutes = {
   createOrder: route({
@@ -112,16 +110,6 @@ export const salesRoutes = {
     access: 'sales.view',
     scope: 'own-stores',
     reply: pageOf(Correction),
-    topics: ['orders'],
-  }),
-  getTakings: route({
-    method: 'GET',
-    path: '/api/takings',
-    summary: "A store's sales on one day, today by default; without the right, the caller's own",
-    access: 'sales.view',
-    scope: 'named-store',
-    input: z.object({ storeId: Id, day: Day.optional() }),
-    reply: Takings.extend({ day: Day, wholeStore: z.boolean(), dayBefore: Takings }),
     topics: ['orders'],
   }),
   uploadSale: route({

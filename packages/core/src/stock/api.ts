@@ -96,10 +96,10 @@ export const stockRoutes = {
   listUnits: route({
     method: 'GET',
     path: '/api/units',
-    summary: "A product's units in stock, in every store or in one",
+    summary: 'The units in stock, of one product or all, in one store or all',
     access: 'stock.view',
     scope: 'company',
-    input: PageQuery.extend({ productId: Id, storeId: Id.optional() }),
+    input: PageQuery.extend({ productId: Id.optional(), storeId: Id.optional() }),
     reply: pageOf(Unit),
     topics: ['stock'],
   }),

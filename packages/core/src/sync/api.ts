@@ -6,6 +6,7 @@ import { Product } from '../catalog/api';
 import { CustomerCard } from '../customers/customer';
 import { Printer, PrintTemplate } from '../printing/api';
 import { ProductStock, Unit } from '../stock/api';
+import { Task } from '../tasks/api';
 import { COLLECTION_NAMES, Topic, type CollectionName } from './topics';
 
 const recordLists = {
@@ -17,6 +18,8 @@ const recordLists = {
   stock: z.array(ProductStock),
   printTemplates: z.array(PrintTemplate),
   printers: z.array(Printer),
+  /** That store's, until a month after they were due and done. */
+  tasks: z.array(Task),
   /** Only those who were added or have bought in the store that the device works in. */
   customers: z.array(CustomerCard),
 } satisfies Record<CollectionName, z.ZodType>;

@@ -9,6 +9,7 @@ export const COLLECTION_NAMES = [
   'stock',
   'printTemplates',
   'printers',
+  'tasks',
   'customers',
 ] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
@@ -41,5 +42,9 @@ export const Topic = z.enum([
   'messages',
   'quickReplies',
   'mall',
+  'taskComments',
+  'targets',
+  'commission',
+  'robots',
 ]);
 export type Topic = z.output<typeof Topic>;

@@ -65,3 +65,16 @@ export function readSelection<From extends keyof Tables, Row>(
       : query.where(id, '>', selection.after).orderBy(id).limit(selection.limit);
   return selected.execute();
 }
+
+/** For lists that are worked out whole anyway, and so have no key to page by. */
+export async function pageByOffset<Row>(
+  { limit, cursor = '0' }: { limit: number; cursor?: string | undefined },
+  read: (offset: number, limit: number) => Row[] | Promise<Row[]>,
+): Promise<Page<Row>> {
+  if (!/^\d{1,9}$/.test(cursor)) throw new Problem('invalid_input', { field: 'cursor' });
+  const rows = await read(Number(cursor), limit + 1);
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: rows.length > limit ? String(Number(cursor) + limit) : null,
+  };
+}

@@ -15,7 +15,7 @@ import type { Area, Collection } from '../area';
 import { handle } from '../http/handlers';
 import type { Chore } from '../jobs';
 import type { Change } from '../services';
-import { runWork, type Work } from '../work';
+import { ALL_RECORDS, runWork, type Work } from '../work';
 import { parseChanges } from './numbering';
 
 const RECORDS_PER_PAGE = 2000;
@@ -33,6 +33,7 @@ function viewOf({ actor }: Command, storeId: string): string {
 const opens = ({ actor }: Command, { permission }: Collection) =>
   !permission || can(actor, permission);
 
+/** Null if a command has changed more records than it names. */
 async function changesAfter({ db }: Work, seq: number) {
   // Unnumbered changes come too, without moving the cursor, so a device always sees its own write.
   const rows = await db
@@ -47,7 +48,13 @@ async function changesAfter({ db }: Work, seq: number) {
   let reached = seq;
   for (const row of rows) {
     if (changes.length >= RECORDS_PER_PAGE) return { changes, reached, more: true };
-    changes = changes.concat(parseChanges(row));
+    const named = parseChanges(row);
+    if (named.some(({ id }) => id === ALL_RECORDS)) {
+      // Not before it has its number, which lets the new cursor pass it.
+      if (row.seq === null) continue;
+      return null;
+    }
+    changes = changes.concat(named);
     reached = row.seq ?? reached;
   }
   return { changes, reached, more: rows.length === COMMANDS_PER_PAGE };
@@ -89,7 +96,8 @@ async function pullChanges(
 
   const holds =
     Number.isInteger(seq) && seq <= feed.seq && seq >= Math.max(feed.prunedSeq, feed.seq - MAX_LAG);
-  if (!holds) {
+  const news = holds ? await changesAfter(command, seq) : null;
+  if (!news) {
     return {
       ...reply,
       cursor: `${prefix}${feed.seq}`,
@@ -101,7 +109,7 @@ async function pullChanges(
     };
   }
 
-  const { changes, reached, more } = await changesAfter(command, seq);
+  const { changes, reached, more } = news;
   const heard = changes.filter((change) => !change.storeId || command.stores.has(change.storeId));
   return {
     ...reply,

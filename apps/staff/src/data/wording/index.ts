@@ -5,6 +5,7 @@ import { StorageFailure, Unreachable } from '../failures';
 import { adjustmentWording } from './adjustments';
 import { catalogWording } from './catalog';
 import { customerWording } from './customers';
+import { commissionWording } from './commission';
 import { couponWording } from './coupons';
 import { mallWording } from './mall';
 import { importWording } from './imports';
@@ -107,6 +108,7 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   ...stocktakeWording,
   ...importWording,
   ...catalogWording,
+  ...commissionWording,
   ...mallWording,
   ...couponWording,
   ...customerWording,

@@ -1,0 +1,85 @@
+import {
+  can,
+  dayOf,
+  DONE,
+  monthOf,
+  Problem,
+  type Api,
+  type Earner,
+  type ParsedInputOf,
+} from '@phone-retail/core';
+import { anyOf, pageByOffset, type Command } from '../platform';
+import { earningsIn, firstOpenMonth } from './earnings';
+import { lockCommission } from './rules';
+
+async function visibleEarnings(command: Command, month: string) {
+  const { actor } = command;
+  const { closed, rows } = await earningsIn(command, month, command.stores.covering());
+  return {
+    closed,
+    rows: can(actor, 'sales.takings') ? rows : rows.filter(({ userId }) => userId === actor.userId),
+  };
+}
+
+export async function listEarners(command: Command, { month }: { month: string }) {
+  const { closed, rows } = await visibleEarnings(command, month);
+  // Watching a running sum rise with one sale would tell that sale's profit.
+  const showsProfit = closed || can(command.actor, 'cost.view');
+  const sums = new Map<string, { plain: number; fromProfit: number | undefined }>();
+  for (const { userId, fromProfit, amount } of rows) {
+    const sum = sums.get(userId) ?? { plain: 0, fromProfit: undefined };
+    if (fromProfit) sum.fromProfit = (sum.fromProfit ?? 0) + amount;
+    else sum.plain += amount;
+    sums.set(userId, sum);
+  }
+
+  const people = await command.db
+    .from('users')
+    .select(['id', 'name'])
+    .where('id', '=', anyOf([...sums.keys()]))
+    .execute();
+  const items = people.map(({ id, name }): Earner => {
+    const { plain = 0, fromProfit } = sums.get(id) ?? {};
+    if (fromProfit !== undefined && !showsProfit)
+      return { id, name, amount: plain, fromProfit: null };
+    return { id, name, amount: plain + (fromProfit ?? 0), fromProfit: fromProfit ?? 0 };
+  });
+  return { closed, items: items.sort((a, b) => b.amount - a.amount), nextCursor: null };
+}
+
+export async function listCommissionLines(
+  command: Command,
+  input: ParsedInputOf<Api['listCommissionLines']>,
+) {
+  const { rows } = await visibleEarnings(command, input.month);
+  const seesCost = can(command.actor, 'cost.view');
+  const shown = rows.filter(
+    ({ userId, fromProfit }) => userId === input.userId && (seesCost || !fromProfit),
+  );
+  return pageByOffset(input, (offset, limit) =>
+    shown.slice(offset, offset + limit).map((row) => ({ ...row, id: row.lineId })),
+  );
+}
+
+export async function closeCommissionMonth(command: Command, { month }: { month: string }) {
+  const { db, actor, now } = command;
+  if (!can(actor, 'stores.all')) throw new Problem('forbidden');
+  lockCommission(command);
+  const { month: due, closed } = await firstOpenMonth(command);
+  if (closed && month <= closed.month) return DONE;
+  if (month !== due || month >= monthOf(dayOf(now, actor.timeZone)))
+    throw new Problem('month_not_due', { subject: due });
+
+  const stores = await db.from('stores').select('id').execute();
+  const { rows } = await earningsIn(
+    command,
+    month,
+    stores.map(({ id }) => id),
+  );
+  db.insert(
+    'commissionLines',
+    rows.map((row) => ({ ...row, month })),
+  );
+  db.insert('commissionMonths', [{ month, closedAt: now }]);
+  return DONE;
+}

@@ -1,0 +1,101 @@
+import {
+  addDays,
+  dayOf,
+  daysFromTo,
+  toFigures,
+  type Api,
+  type Grouping,
+  type Measures,
+  type ParsedInputOf,
+  type ReportScope,
+} from '@phone-retail/core';
+import { sql, type RawBuilder } from 'kysely';
+import { pageByOffset, type Command } from '../platform';
+import type { FigureEntry } from '../sales';
+import { figuresFor, SUMS, totalsOf } from './figures';
+import { scopeOf } from './scope';
+
+const nameIn = (table: string) =>
+  sql`(select name from ${sql.table(table)} named where company_id = current_company() and named.id = sums.id::uuid)`;
+
+/** Which entries each grouping adds up, under what, and how a row is named. */
+const GROUPINGS: Record<
+  Grouping,
+  { kind: FigureEntry['kind']; key: string; name?: RawBuilder<unknown> }
+> = {
+  day: { kind: 'total', key: 'day' },
+  store: { kind: 'total', key: 'store_id', name: nameIn('stores') },
+  staff: { kind: 'total', key: 'salesperson_id', name: nameIn('users') },
+  category: { kind: 'product', key: 'category' },
+  brand: { kind: 'product', key: 'item' },
+  product: { kind: 'product', key: 'item', name: nameIn('products') },
+  method: { kind: 'method', key: 'item' },
+};
+
+/** A brand is the product's as it is now, so products are added up first and named after. */
+const byBrand = (products: RawBuilder<unknown>) => sql`
+  select brand as id, ${SUMS} from (${products}) sold,
+    lateral (select brand from products where company_id = current_company() and products.id = sold.id::uuid) named
+  group by brand`;
+
+export async function listSales(command: Command, input: ParsedInputOf<Api['listSales']>) {
+  const { by } = input;
+  const { kind, key, name = sql`id` } = GROUPINGS[by];
+  const figures = figuresFor(command, {
+    ...scopeOf(command, input),
+    kind,
+    coarse: kind !== 'total',
+  });
+  const grouped = sql`select ${sql.ref(key)}::text as id, ${SUMS} from ${figures} group by ${sql.ref(key)}`;
+  const order = by === 'day' ? sql`id desc` : sql`gross - discount - refunded desc, id`;
+
+  const page = await pageByOffset(input, async (offset, limit) => {
+    // A corrected sale leaves a row of zeros under whoever had it before.
+    const { rows } = await sql<Measures & { id: string; name: string }>`
+      select *, ${name} as name from (
+        select * from (${by === 'brand' ? byBrand(grouped) : grouped}) all_sums
+        where (orders, units, gross, refunded, units_back) <> (0, 0, 0, 0, 0)
+        order by ${order} offset ${offset} limit ${limit}
+      ) sums order by ${order}`.execute(command.db);
+    return rows;
+  });
+  const items = page.items.map((row) => ({
+    id: row.id,
+    name: row.name,
+    ...toFigures(row),
+    ...(by === 'method' && { profit: undefined }),
+  }));
+  return { ...page, items };
+}
+
+export async function getSalesSummary(command: Command, input: ReportScope) {
+  const scope = scopeOf(command, input);
+  const earlier = {
+    from: addDays(scope.from, -daysFromTo(scope.from, scope.to)),
+    to: addDays(scope.from, -1),
+  };
+  const [totals, before] = await Promise.all([
+    totalsOf(command, scope),
+    totalsOf(command, { ...scope, ...earlier }),
+  ]);
+  return { totals: toFigures(totals), before: toFigures(before) };
+}
+
+export async function getTakings(
+  command: Command,
+  { storeId, day = dayOf(command.now, command.actor.timeZone) }: ParsedInputOf<Api['getTakings']>,
+) {
+  const oneDay = { storeId, from: day, to: day };
+  const { totals, before } = await getSalesSummary(command, oneDay);
+  const takings = ({ orders, gross, discount, refunded }: typeof totals) => ({
+    orders,
+    total: gross - discount,
+    refunded,
+  });
+  return {
+    day,
+    wholeStore: !scopeOf(command, oneDay).salespersonId,
+    ...takings(totals),
+    dayBefore: takings(before),
+  };
+}
