@@ -13,7 +13,7 @@ import { countCustomers, customerCollection, getCustomer, listCustomers } from '
 import { adjustPoints, getPointsRule, listPoints, savePointsRule } from './points';
 import { assignTag, createTag, deleteTag, listTags, updateTag } from './tags';
 
-export { opened } from './details';
+export { hashPhone, opened } from './details';
 export { mergeInto, type CustomerBelongings } from './editing';
 export { listedCustomers, matching } from './lookups';
 export { getPointsRule, postPoints, settlePoints } from './points';

@@ -27,6 +27,8 @@ export interface Call {
   ip: string;
   /** It came straight from this machine, not through a proxy and not from another site's page. */
   local: boolean;
+  /** Calls a GET route as the same caller. A list then gives pages of `limit` items. */
+  read: (route: Route, input: Record<string, unknown>, limit: number) => Promise<unknown>;
 }
 
 /** Who a command runs for. */

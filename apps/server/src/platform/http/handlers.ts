@@ -9,7 +9,7 @@ import {
 import type { Actor, Command, DeviceActor, Pass } from '../actor';
 import type { Services } from '../services';
 import { runWork, type Work } from '../work';
-import { authorize, runCommand, type Admitted, type Call, type FollowUp } from './command';
+import { authorize, FollowUp, runCommand, type Admitted, type Call } from './command';
 
 export interface Handler {
   route: Route;
@@ -71,6 +71,28 @@ export function handlePrepared<R extends UserRoute, Prepared>(
       );
       const prepared = await prepare({ services, companyId, actor, ip }, inputOf(route, call));
       return handle(route, (command, input) => run(command, input, prepared)).serve(call);
+    },
+  };
+}
+
+/** An authorized caller who may ask other routes, each in a transaction of its own. */
+export interface Reader extends Omit<Preparation, 'ip'>, Pick<Call, 'read'> {}
+
+/** Audits the request, and builds its reply from what other routes answer the same caller. */
+export function handleReading<R extends UserRoute>(
+  route: R,
+  run: (reader: Reader, input: ParsedInputOf<R>) => Promise<ReplyOf<R>>,
+): Handler {
+  return {
+    route,
+    serve(call) {
+      const start = ({ services, companyId, actor }: Command) =>
+        new FollowUp<unknown>(null, () =>
+          run({ services, companyId, actor, read: call.read }, inputOf(route, call)),
+        );
+      // Reading twice does no harm, and the reply is too large to remember.
+      const unkeyed = { ...call, idempotencyKey: undefined };
+      return runCommand(unkeyed, passOf(call).companyId, asUser(call), start);
     },
   };
 }

@@ -12,6 +12,8 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
 import type { Gatekeeper, Pass } from '../actor';
 import type { Services } from '../services';
+import { found } from '../work';
+import type { Call } from './command';
 import type { Handler } from './handlers';
 
 declare module 'fastify' {
@@ -70,6 +72,14 @@ function isLocal({ socket, headers, hostname }: FastifyRequest): boolean {
   return LOOPBACK.test(socket.remoteAddress ?? '') && LOOPBACK.test(hostname) && !proxied;
 }
 
+/** Validates the input of a route that is called from within the server. */
+function parseInput(route: Route, input: Record<string, unknown>) {
+  const pathIds = Object.fromEntries(pathIdsOf(route).map((id) => [id, Id]));
+  const { data, error } = (route.input ?? z.object({})).extend(pathIds).safeParse(input);
+  if (error) throw new Problem('invalid_input', { field: error.issues[0]?.path.join('.') });
+  return data;
+}
+
 /** Mounts every route of the route table, each on its one handler. */
 export function mountRoutes(
   app: FastifyInstance,
@@ -77,11 +87,18 @@ export function mountRoutes(
   handlers: readonly Handler[],
 ): void {
   app.decorateRequest('pass');
+  const readable = new Map<Route, { name: string; handler: Handler }>();
+
+  function read(call: Call, route: Route, input: Record<string, unknown>, limit: number) {
+    const { name, handler } = found(readable.get(route));
+    return handler.serve({ ...call, name, route, input: { ...parseInput(route, input), limit } });
+  }
 
   for (const [name, route] of Object.entries<Route>(api)) {
     assertDeclared(name, route);
     const [handler, ...others] = handlers.filter((candidate) => candidate.route === route);
     if (!handler || others.length > 0) throw new Error(`${name} needs exactly one handler`);
+    if (route.method === 'GET') readable.set(route, { name, handler });
 
     app.route({
       method: route.method,
@@ -95,7 +112,7 @@ export function mountRoutes(
       handler(request, reply) {
         const fields = route.input && (hasBody(route) ? request.body : request.query);
         void reply.header('cache-control', 'no-store');
-        return handler.serve({
+        const call: Call = {
           services,
           gatekeeper,
           name,
@@ -105,7 +122,9 @@ export function mountRoutes(
           idempotencyKey: idempotencyKeyOf(request),
           ip: request.ip,
           local: isLocal(request),
-        });
+          read: (...asked) => read(call, ...asked),
+        };
+        return handler.serve(call);
       },
     });
   }

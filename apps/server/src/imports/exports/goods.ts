@@ -1,0 +1,176 @@
+import {
+  money,
+  number,
+  person,
+  product,
+  sheet,
+  store,
+  text,
+  time,
+  WIDE,
+  yesOrNo,
+  type ListSheets,
+} from './columns';
+
+const PRICE_SOURCES = { edit: '编辑商品', bulk: '批量调价', import: '导入' };
+const MOVEMENTS = {
+  receipt: '入库',
+  receipt_correction: '入库更正',
+  supplier_return: '退供应商',
+  sale: '销售',
+  sale_correction: '销售更正',
+  return: '退货',
+  transfer_out: '调出',
+  transfer_in: '调入',
+  transit_recall: '调拨撤回',
+  transit_loss: '在途报损',
+  stocktake: '盘点',
+  adjustment: '库存调整',
+  revaluation: '成本调整',
+};
+const RECEIPT_KINDS = { purchase: '采购入库', opening: '期初库存', return: '退供应商' };
+const ENTRY_KINDS = {
+  payment: '付款',
+  repayment: '供应商退款',
+  opening: '期初欠款',
+  rebate: '返利',
+  purchase: '采购入库',
+  return: '退供应商',
+  correction: '更正',
+  reversal: '冲销',
+};
+const PAY_METHODS = { transfer: '银行转账', wechat: '微信', alipay: '支付宝', cash: '现金' };
+
+export const goodsSheets = {
+  listProducts: [
+    sheet('商品', [
+      text('商品名称', (item) => item.name, WIDE),
+      text('商品编码', (item) => item.sku),
+      text('条码', (item) => item.barcode),
+      text('分类', (item) => item.category, 12),
+      text('品牌', (item) => item.brand, 12),
+      text('型号', (item) => item.model),
+      text('内存', (item) => item.storage, 12),
+      text('颜色', (item) => item.color, 12),
+      yesOrNo('串码管理', (item) => item.serialTracked),
+      money('零售价', (item) => item.retailPrice),
+      money('会员价', (item) => item.memberPrice),
+      money('最低售价', (item) => item.floorPrice),
+      money('批发价', (item) => item.wholesalePrice),
+      money('成本价', (item) => item.cost),
+      number('库存下限', (item) => item.lowStock),
+      yesOrNo('服务项目', (item) => item.service),
+      yesOrNo('可作赠品', (item) => item.giftable),
+      yesOrNo('在售', (item) => item.active),
+    ]),
+  ],
+  listUnusedProducts: [
+    sheet('闲置商品', [
+      text('商品名称', (item) => item.name, WIDE),
+      text('商品编码', (item) => item.sku),
+      time('最后变动', (item) => item.lastMovedAt),
+    ]),
+  ],
+  listPriceChanges: [
+    sheet('调价记录', [
+      time('时间', (change) => change.at),
+      person('操作人', (change) => change.changedBy),
+      text('方式', (change) => PRICE_SOURCES[change.source], 12),
+      money('原零售价', ({ before }) => before.retailPrice),
+      money('新零售价', ({ after }) => after.retailPrice),
+      money('原会员价', ({ before }) => before.memberPrice),
+      money('新会员价', ({ after }) => after.memberPrice),
+      money('原最低售价', ({ before }) => before.floorPrice),
+      money('新最低售价', ({ after }) => after.floorPrice),
+      money('原批发价', ({ before }) => before.wholesalePrice),
+      money('新批发价', ({ after }) => after.wholesalePrice),
+      money('原成本价', ({ before }) => before.cost),
+      money('新成本价', ({ after }) => after.cost),
+    ]),
+  ],
+  listStock: [
+    sheet('库存', [
+      store('门店', (level) => level.storeId),
+      ...product(),
+      number('数量', (level) => level.qty),
+      number('已占用', (level) => level.reserved),
+      number('在途', (level) => level.incoming),
+      number('故障品', (level) => level.faulty),
+      money('成本价', (level) => level.cost),
+    ]),
+  ],
+  listUnits: [
+    sheet('在库串码', [
+      store('门店', (unit) => unit.storeId),
+      ...product(),
+      text('串码', (unit) => unit.imei),
+      text('串码2', (unit) => unit.imei2),
+      text('序列号', (unit) => unit.sn),
+      money('成本价', (unit) => unit.cost),
+      time('入库日期', (unit) => unit.receivedAt),
+    ]),
+  ],
+  listMovements: [
+    sheet('库存流水', [
+      time('时间', (movement) => movement.happenedAt),
+      store('门店', (movement) => movement.storeId),
+      text('类型', (movement) => MOVEMENTS[movement.reason], 12),
+      text('单号', (movement) => movement.document?.number ?? null),
+      text('串码', (movement) => movement.imei),
+      number('变动', (movement) => movement.qty),
+      number('结存', (movement) => movement.balance),
+      yesOrNo('故障品', (movement) => movement.faulty),
+      money('成本', (movement) => movement.cost),
+      text('供应商', (movement) => movement.supplierName),
+      store('对方门店', (movement) => movement.otherStoreId),
+      person('操作人', (movement) => movement.document?.userId ?? null),
+    ]),
+  ],
+  listStockReceipts: [
+    sheet('入库单', [
+      text('单号', (receipt) => receipt.number),
+      text('类型', (receipt) => RECEIPT_KINDS[receipt.kind], 12),
+      store('门店', (receipt) => receipt.storeId),
+      text('供应商', (receipt) => receipt.supplierName, WIDE),
+      number('数量', (receipt) => receipt.qty),
+      money('金额', (receipt) => receipt.totalCost),
+      person('经手人', (receipt) => receipt.receivedBy),
+      time('时间', (receipt) => receipt.createdAt),
+      time('冲销时间', (receipt) => receipt.reversedAt),
+      text('备注', (receipt) => receipt.note, WIDE),
+    ]),
+  ],
+  listStockReceiptLines: [
+    sheet('入库明细', [
+      ...product(),
+      text('串码', (line) => line.imei),
+      text('串码2', (line) => line.imei2),
+      text('序列号', (line) => line.sn),
+      number('数量', (line) => line.qty),
+      money('成本价', (line) => line.unitCost),
+    ]),
+  ],
+  listSuppliers: [
+    sheet('供应商', [
+      text('供应商名称', (supplier) => supplier.name, WIDE),
+      text('联系人', (supplier) => supplier.contact, 12),
+      text('联系电话', (supplier) => supplier.phone),
+      // No name of an opening balance, so that importing this file does not count the debt twice.
+      money('当前应付', (supplier) => supplier.payable),
+      yesOrNo('启用', (supplier) => supplier.active),
+      text('备注', (supplier) => supplier.note, WIDE),
+    ]),
+  ],
+  getStatement: [
+    sheet('供应商往来', [
+      time('时间', (entry) => entry.happenedAt),
+      text('类型', (entry) => ENTRY_KINDS[entry.kind], 12),
+      text('单号', (entry) => entry.receiptNumber),
+      money('应付增减', (entry) => entry.amount),
+      text('付款方式', ({ method }) => method && PAY_METHODS[method], 12),
+      yesOrNo('已冲销', (entry) => entry.reversed),
+      person('经手人', (entry) => entry.recordedBy),
+      text('备注', (entry) => entry.note, WIDE),
+    ]),
+  ],
+} satisfies Partial<ListSheets>;

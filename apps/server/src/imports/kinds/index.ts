@@ -1,0 +1,8 @@
+import type { ImportKind } from '@phone-retail/core';
+import type { Kind } from '../kind';
+import { customers } from './customers';
+import { products } from './products';
+import { stock } from './stock';
+import { suppliers } from './suppliers';
+
+export const KINDS: Record<ImportKind, Kind> = { products, stock, suppliers, customers };
