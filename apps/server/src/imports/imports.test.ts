@@ -307,6 +307,8 @@ describe('export', () => {
     listPaymentAccounts: 'a setting that names merchant accounts',
     listPrintTemplates: 'a setting',
     listPrinters: 'a setting',
+    listWechatApps: 'a setting',
+    listMessages: 'one conversation, which is read in its thread',
     listTags: 'a setting',
     listCorrections: 'a few notes on one order',
     loadCollection: 'the feed, whose records all have lists of their own',

@@ -29,6 +29,8 @@ export const ExportedList = z.enum([
   'listPoints',
   'listCampaigns',
   'listCoupons',
+  'listThreads',
+  'listGrowth',
   'listApprovals',
   'listUsers',
   'listStores',

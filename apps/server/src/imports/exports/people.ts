@@ -100,6 +100,25 @@ export const peopleSheets = {
       time('发放时间', (coupon) => coupon.createdAt),
     ]),
   ],
+  listThreads: [
+    sheet('客户会话', [
+      text('客户', (thread) => thread.customerName),
+      store('门店', (thread) => thread.storeId),
+      time('最后消息时间', (thread) => thread.lastAt),
+      text('最后消息', (thread) => thread.lastText, WIDE),
+      number('未读', (thread) => thread.unread),
+    ]),
+  ],
+  listGrowth: [
+    sheet('客户增长', [
+      text('来源', (growth) => SOURCES[growth.source], 10),
+      store('门店', (growth) => growth.storeId),
+      person('员工', (growth) => growth.userId),
+      number('新客户', (growth) => growth.joined),
+      number('关注', (growth) => growth.followed),
+      number('取消关注', (growth) => growth.unfollowed),
+    ]),
+  ],
   listApprovals: [
     sheet('审批', [
       time('申请时间', (approval) => approval.at),

@@ -51,6 +51,10 @@ const FLAG_KINDS = {
   price_differs: '价格不符',
   over_limit: '优惠超出权限',
   below_floor: '低于最低售价',
+  customer_unknown: '客户不存在',
+  device_time: '设备时间异常',
+  order_settled: '订单已在别处结清',
+  surplus_payment: '多收款',
   seller_not_allowed: '开单人无权限',
 };
 const INVOICE_STATUSES = {

@@ -1,0 +1,4 @@
+export { ExportButton } from './ExportButton';
+export { ExportsScreen } from './ExportsScreen';
+export { ImportScreen } from './ImportScreen';
+export { ImportsScreen } from './ImportsScreen';

@@ -1,0 +1,45 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { ImportKind, Permission } from '@phone-retail/core';
+import type { IconName } from '@/ui';
+
+interface KindLook {
+  label: MessageDescriptor;
+  hint: MessageDescriptor;
+  /** What reversing such an import does. */
+  reversal: MessageDescriptor;
+  icon: IconName;
+  permission: Permission;
+}
+
+/** In the order in which a shop moves in. */
+export const KINDS: Record<ImportKind, KindLook> = {
+  products: {
+    label: msg`Products`,
+    hint: msg`Names, codes and prices. Accessories may bring their quantity.`,
+    reversal: msg`New products are archived, changed ones get their old values back, and the stock that came with them is taken out.`,
+    icon: 'tags',
+    permission: 'products.edit',
+  },
+  suppliers: {
+    label: msg`Suppliers`,
+    hint: msg`Contacts, and what you owe each of them today.`,
+    reversal: msg`The opening debts are taken back. The suppliers stay.`,
+    icon: 'truck',
+    permission: 'purchasing.manage',
+  },
+  stock: {
+    label: msg`Opening stock`,
+    hint: msg`Phones by IMEI and accessories by quantity. Import the products first.`,
+    reversal: msg`The goods are taken out of stock. That works only while none of them has been sold or moved.`,
+    icon: 'package',
+    permission: 'stock.receive',
+  },
+  customers: {
+    label: msg`Customers`,
+    hint: msg`Names, phone numbers and the points that they have.`,
+    reversal: msg`The opening points are taken back. The customers stay.`,
+    icon: 'users',
+    permission: 'customers.manage',
+  },
+};
