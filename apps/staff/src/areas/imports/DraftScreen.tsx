@@ -1,8 +1,25 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, Problem, type Import, type ImportLayout, type ImportPreview, type ProblemCode } from '@phone-retail/core';
+import {
+  api,
+  Problem,
+  type Import,
+  type ImportLayout,
+  type ImportPreview,
+  type ProblemCode,
+} from '@phone-retail/core';
 import { router } from 'expo-router';
 import { command, describeError, useDateTime, useNames } from '@/data';
-import { Banner, Button, goBack, IconButton, KeyValue, Screen, Section, toast, useAction } from '@/ui';
+import {
+  Banner,
+  Button,
+  goBack,
+  IconButton,
+  KeyValue,
+  Screen,
+  Section,
+  toast,
+  useAction,
+} from '@/ui';
 import { ColumnMatching } from './ColumnMatching';
 import { Counts } from './Counts';
 import { PATIENTLY, uploadChosenFile } from './files';
@@ -13,7 +30,11 @@ interface DraftProps {
   preview: ImportPreview;
 }
 
-export function DraftScreen({ draft, preview, refresh }: DraftProps & { refresh: () => Promise<unknown> }) {
+export function DraftScreen({
+  draft,
+  preview,
+  refresh,
+}: DraftProps & { refresh: () => Promise<unknown> }) {
   const { t } = useLingui();
   const { busy, run } = useAction();
   const storeName = useNames('stores')(draft.storeId);
@@ -33,9 +54,14 @@ export function DraftScreen({ draft, preview, refresh }: DraftProps & { refresh:
 
   function mainAction() {
     if (preview.lacking.length > 0) {
-      return { label: t`Start the import`, dimmed: true, onPress: () => toast.error(t`Match the columns first.`) };
+      return {
+        label: t`Start the import`,
+        dimmed: true,
+        onPress: () => toast.error(t`Match the columns first.`),
+      };
     }
-    if (counts.refused > 0 || rows === 0) return { label: t`Choose the file again`, onPress: () => run(replaceFile) };
+    if (counts.refused > 0 || rows === 0)
+      return { label: t`Choose the file again`, onPress: () => run(replaceFile) };
     return { label: t`Import ${rows} rows`, onPress: () => run(start) };
   }
 
@@ -45,7 +71,9 @@ export function DraftScreen({ draft, preview, refresh }: DraftProps & { refresh:
     <Screen
       title={t`Preview of the import`}
       subtitle={`${draft.fileName} · ${storeName}`}
-      actions={<IconButton icon="trash" label={t`Discard this file`} onPress={() => run(discard)} />}
+      actions={
+        <IconButton icon="trash" label={t`Discard this file`} onPress={() => run(discard)} />
+      }
       footer={<Button variant="primary" size="large" loading={busy} {...mainAction()} />}
     >
       <Verdict draft={draft} preview={preview} />
@@ -74,15 +102,34 @@ function Verdict({ draft: { counts, failure }, preview }: DraftProps) {
     return <Banner tone="warning" message={t`Say below which column holds: ${names}`} />;
   }
   if (counts.refused > 0) {
-    return <Banner tone="danger" message={t`Nothing is imported while a row is wrong. Correct the file, and choose it again.`} />;
+    return (
+      <Banner
+        tone="danger"
+        message={t`Nothing is imported while a row is wrong. Correct the file, and choose it again.`}
+      />
+    );
   }
   if (failure) {
-    return <Banner tone="danger" title={t`Nothing was imported`} message={describeError(new Problem(failure as ProblemCode))} />;
+    return (
+      <Banner
+        tone="danger"
+        title={t`Nothing was imported`}
+        message={describeError(new Problem(failure as ProblemCode))}
+      />
+    );
   }
   if (preview.importedAt) {
     const time = dateTime(preview.importedAt);
-    return <Banner message={t`These rows were imported at ${time}. A second time changes nothing.`} />;
+    return (
+      <Banner message={t`These rows were imported at ${time}. A second time changes nothing.`} />
+    );
   }
-  if (counts.created + counts.updated === 0) return <Banner message={t`There is nothing new in this file.`} />;
-  return <Banner tone="success" message={t`Every row can be imported. Check the columns below, then start.`} />;
+  if (counts.created + counts.updated === 0)
+    return <Banner message={t`There is nothing new in this file.`} />;
+  return (
+    <Banner
+      tone="success"
+      message={t`Every row can be imported. Check the columns below, then start.`}
+    />
+  );
 }

@@ -17,5 +17,12 @@ export function ExportButton<List extends ExportedList>({ list, input }: ExportB
   if (!useCan('data.export')) return null;
 
   const exportList = () => saveList(list, input as object).then(() => toast.success(t`Exported`));
-  return <IconButton icon="download" label={t`Export to Excel`} disabled={busy} onPress={() => run(exportList)} />;
+  return (
+    <IconButton
+      icon="download"
+      label={t`Export to Excel`}
+      disabled={busy}
+      onPress={() => run(exportList)}
+    />
+  );
 }

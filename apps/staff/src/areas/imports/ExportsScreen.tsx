@@ -99,15 +99,24 @@ export function ExportsScreen() {
   );
 }
 
-function OfferRow({ offer: { list, label }, isEveryStore }: { offer: Offer; isEveryStore: boolean }) {
+function OfferRow({
+  offer: { list, label },
+  isEveryStore,
+}: {
+  offer: Offer;
+  isEveryStore: boolean;
+}) {
   const { t } = useLingui();
   const { store } = useWorkplace();
   const { busy, run } = useAction();
   const route = api[list];
-  const isOfOneStore = route.scope === 'named-store' || (!isEveryStore && 'storeId' in route.input.shape);
+  const isOfOneStore =
+    route.scope === 'named-store' || (!isEveryStore && 'storeId' in route.input.shape);
 
   const exportList = () =>
-    saveList(list, isOfOneStore ? { storeId: store.id } : {}).then(() => toast.success(t`Exported`));
+    saveList(list, isOfOneStore ? { storeId: store.id } : {}).then(() =>
+      toast.success(t`Exported`),
+    );
   return (
     <ListRow
       title={t(label)}

@@ -4,7 +4,19 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { command, useApi, useDateTime, useNames } from '@/data';
-import { Banner, Button, FormSheet, KeyValue, Loaded, makeStyles, Screen, Section, sizes, Text, useAppForm } from '@/ui';
+import {
+  Banner,
+  Button,
+  FormSheet,
+  KeyValue,
+  Loaded,
+  makeStyles,
+  Screen,
+  Section,
+  sizes,
+  Text,
+  useAppForm,
+} from '@/ui';
 import { Counts } from './Counts';
 import { DraftScreen } from './DraftScreen';
 import { PATIENTLY } from './files';
@@ -18,18 +30,27 @@ export function ImportScreen() {
   const query = useApi(api.getImport, { importId });
   const [isReversing, setIsReversing] = useState(false);
   const record = query.data;
-  if (record?.preview) return <DraftScreen draft={record} preview={record.preview} refresh={query.refetch} />;
+  if (record?.preview)
+    return <DraftScreen draft={record} preview={record.preview} refresh={query.refetch} />;
 
   return (
     <Screen
       title={t`Import from Excel`}
       subtitle={record?.fileName}
       footer={
-        record?.status === 'done' && <Button icon="undo-2" label={t`Reverse this import`} onPress={() => setIsReversing(true)} />
+        record?.status === 'done' && (
+          <Button
+            icon="undo-2"
+            label={t`Reverse this import`}
+            onPress={() => setIsReversing(true)}
+          />
+        )
       }
     >
       <Loaded query={query}>{(loaded) => <Outcome record={loaded} />}</Loaded>
-      {record && isReversing && <ReversalSheet record={record} onClose={() => setIsReversing(false)} />}
+      {record && isReversing && (
+        <ReversalSheet record={record} onClose={() => setIsReversing(false)} />
+      )}
     </Screen>
   );
 }
@@ -41,7 +62,9 @@ function Outcome({ record }: { record: PreviewedImport }) {
   return (
     <>
       {record.status === 'running' && <Progress percent={record.percent} />}
-      {record.status === 'done' && <Banner tone="success" message={t`The whole file has been imported.`} />}
+      {record.status === 'done' && (
+        <Banner tone="success" message={t`The whole file has been imported.`} />
+      )}
       <Counts counts={record.counts} />
       <Section>
         <KeyValue label={t`Status`} value={<ImportBadge status={record.status} />} />
@@ -57,9 +80,17 @@ function Progress({ percent }: { percent: number }) {
   const { t } = useLingui();
   const styles = useStyles();
   return (
-    <Section padded hint={t`You may leave this screen, and selling goes on. Either every row goes in, or none.`}>
+    <Section
+      padded
+      hint={t`You may leave this screen, and selling goes on. Either every row goes in, or none.`}
+    >
       <Text variant="figure">{`${percent}%`}</Text>
-      <View role="progressbar" aria-label={t`Importing`} aria-valuenow={percent} style={styles.track}>
+      <View
+        role="progressbar"
+        aria-label={t`Importing`}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
         <View style={[styles.filled, { width: `${percent}%` }]} />
       </View>
     </Section>
@@ -77,7 +108,12 @@ function ReversalSheet({ record, onClose }: { record: Import; onClose: () => voi
     },
   });
   return (
-    <FormSheet form={form} title={t`Reverse this import`} submitLabel={t`Reverse it now`} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t`Reverse this import`}
+      submitLabel={t`Reverse it now`}
+      onClose={onClose}
+    >
       <Text>{t(KINDS[record.kind].reversal)}</Text>
       <form.AppField name="reason">{(field) => <field.Text label={t`Reason`} />}</form.AppField>
     </FormSheet>
@@ -85,6 +121,11 @@ function ReversalSheet({ record, onClose }: { record: Import; onClose: () => voi
 }
 
 const useStyles = makeStyles((colors) => ({
-  track: { height: 12, borderRadius: sizes.radius, overflow: 'hidden', backgroundColor: colors.sunken },
+  track: {
+    height: 12,
+    borderRadius: sizes.radius,
+    overflow: 'hidden',
+    backgroundColor: colors.sunken,
+  },
   filled: { height: '100%', backgroundColor: colors.accent },
 }));

@@ -22,11 +22,16 @@ export function Remarks({ title, remarks, rows }: RemarksProps) {
 
   const listed = remarks.length;
   return (
-    <Section title={title} hint={rows > listed ? t`Only the first ${listed} of ${rows} are listed.` : undefined}>
+    <Section
+      title={title}
+      hint={rows > listed ? t`Only the first ${listed} of ${rows} are listed.` : undefined}
+    >
       {(isOpen ? remarks : remarks.slice(0, AT_FIRST)).map((remark, index) => (
         <RemarkRow key={index} remark={remark} />
       ))}
-      {!isOpen && listed > AT_FIRST && <ListRow title={t`Show all ${listed} of them`} onPress={() => setIsOpen(true)} />}
+      {!isOpen && listed > AT_FIRST && (
+        <ListRow title={t`Show all ${listed} of them`} onPress={() => setIsOpen(true)} />
+      )}
     </Section>
   );
 }

@@ -15,9 +15,11 @@ import { pickFile, saveFile } from '@/device/files';
 /** For the calls that read or write a whole file. */
 export const PATIENTLY = { deadlineMs: 3 * MINUTE };
 
-const save = ({ fileName, base64 }: Download) => saveFile({ name: fileName, bytes: toByteArray(base64) });
+const save = ({ fileName, base64 }: Download) =>
+  saveFile({ name: fileName, bytes: toByteArray(base64) });
 
-export const saveTemplate = (kind: ImportKind) => till.account.call(api.getImportTemplate, { kind }).then(save);
+export const saveTemplate = (kind: ImportKind) =>
+  till.account.call(api.getImportTemplate, { kind }).then(save);
 
 /** `input` is what the list's own route takes. */
 export function saveList(list: ExportedList, input: object = {}): Promise<void> {
