@@ -53,7 +53,7 @@ const FLAG_KINDS = {
   below_floor: '低于最低售价',
   customer_unknown: '客户不存在',
   device_time: '设备时间异常',
-  order_settled: '订单已在别处结清',
+  order_conflict: '订单已在别处结清',
   surplus_payment: '多收款',
   seller_not_allowed: '开单人无权限',
 };
