@@ -29,9 +29,12 @@ export interface CellType<Value> {
 /** What people write in a cell that does not apply. */
 const NOTHING = /^(-+|—+|\/|无|n\/a|null)$/i;
 const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?|#+)$/;
+/** Most cells are a bare code or number, with nothing to clean. */
+const PLAIN = /^[\w.-]{1,64}$/;
 const MAX_CELL_LENGTH = 200_000;
 
 export function readCell<Value>(type: CellType<Value>, cell: string): Value | Fault | undefined {
+  if (PLAIN.test(cell)) return type.read(cell);
   // Programs write ="00123" to keep Excel from changing a code. Chat and the web add unseen marks.
   const text = cell
     .replace(/^="(.*)"$/s, '$1')
@@ -48,7 +51,7 @@ export function readCell<Value>(type: CellType<Value>, cell: string): Value | Fa
 const typed = <Value>(type: CellType<Value>): CellType<Value> => ({
   ...type,
   read(text) {
-    const plain = text.normalize('NFKC');
+    const plain = PLAIN.test(text) ? text : text.normalize('NFKC');
     return NOTHING.test(plain) ? undefined : type.read(plain);
   },
 });
@@ -104,13 +107,15 @@ export const phone = typed<string>({
     unlessFault(restored(text), (whole) => Phone.safeParse(whole).data ?? new Fault('not_phone')),
 });
 
-const readImei = (text: string) =>
-  unlessFault(scannable(text), (whole) => {
+function readImei(text: string): string | Fault {
+  if (isImei(text) && !ROUNDED.test(text)) return text;
+  return unlessFault(scannable(text), (whole) => {
     const fault = unitCodeFault(whole);
     if (!fault) return whole;
     const lostZero = fault === 'imei_length' && isImei(whole.padStart(15, '0'));
     return new Fault(lostZero ? 'zero_lost' : fault);
   });
+}
 
 export const imei = typed<string>({ format: 'text', read: readImei });
 

@@ -22,7 +22,7 @@ async function fingerprintOf(work: Work, run: Run, kind: Kind, entries: Entry<Fi
   const hash = createHash('sha256').update(kind.title);
   if (entries.some((entry) => kind.dependsOnStore?.(entry))) hash.update(run.storeId);
   for await (const slice of inSlices(entries)) {
-    hash.update(JSON.stringify(slice.map((entry) => ({ ...entry, row: 0 }))));
+    hash.update(JSON.stringify(slice).replace(/\{"row":\d+/g, '{'));
   }
   return work.services.vault.hash('imports', work.companyId + hash.digest('hex'));
 }

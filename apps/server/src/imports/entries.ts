@@ -11,22 +11,38 @@ const SAMPLES = 5;
 const NOT_DATA =
   /^(?:[合总小共]\s*计|total)\s*(?:$|[:：\d])|^(?:制表人?|(?:制表|打印|导出)(?:时间|日期))\s*[:：]/i;
 
-type MatchedField = Field & { field: string; column: number };
+type MatchedField = Field & { field: string; column: number; read: (cell: string) => unknown };
+
+const REMEMBERED_CELLS = 20_000;
+
+/** Names, prices and days come again and again down a column, and are read once. */
+function columnReader({ type }: Field) {
+  const known = new Map<string, unknown>();
+  return (cell: string) => {
+    let value = known.get(cell);
+    if (value !== undefined) return value;
+    value = readCell(type, cell);
+    if (known.size < REMEMBERED_CELLS) known.set(cell, value);
+    return value;
+  };
+}
 
 const matchedFields = (fields: Fields, { columns }: Layout): MatchedField[] =>
   columns.flatMap(({ field, column }) => {
     const declared = fields[field];
-    return declared && column !== null ? { ...declared, field, column } : [];
+    return declared && column !== null
+      ? { ...declared, field, column, read: columnReader(declared) }
+      : [];
   });
 
 function readRow(matched: MatchedField[], row: SheetRow, findings: Findings) {
   const { number, cells, merged } = row;
   const entry: Record<string, unknown> = { row: number };
   let [isEmpty, isSound] = [true, true];
-  for (const { field, column, type, isTotal } of matched) {
+  for (const { field, column, read, isTotal } of matched) {
     if (isTotal && merged?.includes(column)) continue;
     const cell = cells[column] ?? '';
-    const value = readCell(type, cell);
+    const value = read(cell);
     if (value === undefined) continue;
     isEmpty = false;
     entry[field] = value;

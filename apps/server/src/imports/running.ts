@@ -34,23 +34,22 @@ function progressReporter({ services, companyId }: Work, record: ImportRow) {
   };
 }
 
+async function checkAgain(work: Work, run: Run, record: ImportRow) {
+  const { sheets, ...layout } = previewOf(work, record);
+  const sheet = await loadSheet(work, record.id, sheets, layout.sheet);
+  const checked = await check(work, run, record.kind, sheet, layout);
+  return { ...checked, preview: { ...checked.preview, sheets } };
+}
+
 async function importAll(work: Work, run: Run): Promise<void> {
   waitForTurn(work);
   const record = await importById(work, run.importId).executeTakeFirst();
   if (record?.status !== 'running') return;
 
-  const { sheets, ...layout } = previewOf(work, record);
-  const sheet = await loadSheet(work, record.id, sheets, layout.sheet);
-  const { preview, counts, fingerprint, apply } = await check(
-    work,
-    run,
-    record.kind,
-    sheet,
-    layout,
-  );
+  const { preview, counts, fingerprint, apply } = await checkAgain(work, run, record);
   // The books may have changed since the preview.
   if (counts.refused > 0 || preview.lacking.length > 0) {
-    const again = { counts, preview: seal(work, { ...preview, sheets }) };
+    const again = { counts, preview: seal(work, preview) };
     updateImport(work, record, { ...again, status: 'draft', failure: 'import_has_errors' });
     return;
   }

@@ -2,11 +2,16 @@ import { setImmediate } from 'node:timers/promises';
 
 const ROWS_PER_SLICE = 2000;
 
+export const slicesOf = <Item>(items: readonly Item[], size: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
+    items.slice(at * size, (at + 1) * size),
+  );
+
 /** Hands out a long list bit by bit, and lets waiting requests run in between. */
 export async function* inSlices<Item>(items: readonly Item[], size = ROWS_PER_SLICE) {
-  for (let start = 0; start < items.length; start += size) {
-    if (start > 0) await setImmediate();
-    yield items.slice(start, start + size);
+  for (const slice of slicesOf(items, size)) {
+    yield slice;
+    await setImmediate();
   }
 }
 

@@ -27,6 +27,6 @@ export function numberText(stored: string, look: NumberLook | undefined, from190
   // Excel has dropped this number's last digits, and this spelling says so.
   if (Math.abs(value) >= 10 ** EXCEL_DIGITS) return value.toExponential(5).toUpperCase();
 
-  const text = String(Number(value.toPrecision(EXCEL_DIGITS)));
+  const text = String(Number.isInteger(value) ? value : Number(value.toPrecision(EXCEL_DIGITS)));
   return typeof look === 'object' && /^\d+$/.test(text) ? text.padStart(look.digits, '0') : text;
 }

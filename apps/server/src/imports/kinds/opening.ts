@@ -2,7 +2,7 @@ import { Problem, type Fen, type UnitCodes } from '@phone-retail/core';
 import { anyOf, type Work } from '../../platform';
 import { bookReceipt, reverseReceipt } from '../../purchasing';
 import type { Run } from '../kind';
-import { forEachPolitely, inSlices } from '../slices';
+import { forEachPolitely, slicesOf } from '../slices';
 
 /** A quantity of a product, or one unit of it. */
 export interface OpeningLine {
@@ -11,11 +11,13 @@ export interface OpeningLine {
   productId: string;
   qty: number;
   unitCost: Fen;
-  units?: [UnitCodes & { receivedAt?: string | undefined }];
+  units?: [UnitCodes & { receivedAt?: string | undefined }] | undefined;
 }
 
 /** Booking one receipt holds up other requests for as long as it takes to write it out. */
 const LINES_PER_RECEIPT = 2000;
+/** They share the transaction and no goods. One is prepared while the database writes another. */
+const RECEIPTS_AT_ONCE = 2;
 
 type Place = Pick<OpeningLine, 'storeId' | 'productId'>;
 
@@ -83,16 +85,20 @@ export async function bookOpening(
     receivedBy: run.userId,
     note: run.fileName.slice(0, 200),
   } as const;
+  const waiting = (await batchesOf(work, all)).flatMap((batch) =>
+    slicesOf(batch, LINES_PER_RECEIPT),
+  );
   const receiptIds: string[] = [];
   let booked = 0;
-  for (const batch of await batchesOf(work, all)) {
-    for await (const lines of inSlices(batch, LINES_PER_RECEIPT)) {
+  async function bookWaiting() {
+    for (let lines = waiting.shift(); lines; lines = waiting.shift()) {
       const { storeId, supplierId } = lines[0] as OpeningLine;
       receiptIds.push((await bookReceipt(work, { ...heading, storeId, supplierId, lines })).id);
       booked += lines.length;
       await progress(booked / all.length);
     }
   }
+  await Promise.all(Array.from({ length: RECEIPTS_AT_ONCE }, bookWaiting));
   return receiptIds;
 }
 

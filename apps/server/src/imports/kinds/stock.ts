@@ -1,4 +1,11 @@
-import { codesOf, dayOf, normalizeCode, SupplierFields, type RowFault } from '@phone-retail/core';
+import {
+  codesOf,
+  dayOf,
+  normalizeCode,
+  SupplierFields,
+  type RowFault,
+  type UnitCodes,
+} from '@phone-retail/core';
 import { anyOf, type Work } from '../../platform';
 import { day, imei, imeis, serialNumber, words } from '../cells';
 import type { Findings } from '../findings';
@@ -79,7 +86,7 @@ async function idsByName(named: Promise<{ id: string; name: string }[]>) {
 }
 
 /** The units of a row. Several IMEIs in a cell need their count beside them, or may be one dual-SIM phone. */
-function unitsOf({ imei = [], imei2, sn, qty }: StockEntry) {
+function unitsOf({ imei = [], imei2, sn, qty }: StockEntry): UnitCodes[] | undefined {
   if (imei.length <= 1) {
     // Makers' lists often repeat the IMEI as the serial number.
     const [first] = imei;
@@ -103,15 +110,15 @@ function goodsOf(entry: StockEntry, product: KnownProduct, receivedAt: string | 
   if (product.service) return new Refusal(namingField(entry), 'not_stocked', product.name);
   if (!product.serialTracked) {
     if (units.length > 0) return new Refusal('imei', 'not_serial_tracked', product.name);
-    return qty === undefined ? new Refusal('qty', 'missing') : [{ qty }];
+    return qty === undefined ? new Refusal('qty', 'missing') : [{ qty, units: undefined }];
   }
   if (units.length === 0) return new Refusal('imei', 'unit_required', product.name);
   if (qty !== undefined && qty !== units.length) {
     return new Refusal('qty', 'unit_count_mismatch');
   }
-  return units.map((unit): Pick<OpeningLine, 'qty' | 'units'> => ({
+  return units.map(({ imei, imei2, sn }): Pick<OpeningLine, 'qty' | 'units'> => ({
     qty: 1,
-    units: [{ ...unit, receivedAt }],
+    units: [{ imei, imei2, sn, receivedAt }],
   }));
 }
 
@@ -147,7 +154,16 @@ async function lineReader(work: Work, run: Run) {
     if (goods instanceof Refusal) return goods;
     const { id: productId, name, cost } = product;
     const unitCost = entry.cost ?? cost;
-    return goods.map((each) => ({ row, name, storeId, supplierId, productId, unitCost, ...each }));
+    return goods.map(({ qty, units }) => ({
+      row,
+      name,
+      storeId,
+      supplierId,
+      productId,
+      unitCost,
+      qty,
+      units,
+    }));
   };
 }
 
@@ -181,6 +197,37 @@ function isNewUnit(
   return known.length === 0;
 }
 
+async function arrivingLines(work: Work, run: Run, entries: StockEntry[], findings: Findings) {
+  const linesOf = await lineReader(work, run);
+  const asked: Asked[] = [];
+  await forEachPolitely(entries, (entry) => {
+    const lines = linesOf(entry);
+    findings.expect(entry.row, 'unchanged');
+    if (lines instanceof Refusal)
+      findings.refuse(entry.row, lines.field, lines.code, lines.subject);
+    else asked.push(...lines);
+  });
+
+  const isStocked = await stockedTest(work, run.storeIds);
+  function isNewQuantity(line: Asked) {
+    if (findings.isRepeat(line.row, 'qty', line.storeId + line.productId)) return false;
+    if (isStocked(line)) findings.note(line.row, 'qty', 'already_stocked', line.name);
+    return !isStocked(line);
+  }
+
+  const arriving: Asked[] = [];
+  for await (const slice of inSlices(asked)) {
+    const onFile = await unitsOnFile(work, slice);
+    for (const line of slice) {
+      if (!(line.units ? isNewUnit(line, onFile, findings) : isNewQuantity(line))) continue;
+      findings.expect(line.row, 'created');
+      findings.expectStock(line.qty, line.unitCost);
+      arriving.push(line);
+    }
+  }
+  return arriving;
+}
+
 export const stock = kind({
   title: '期初库存',
   fields,
@@ -191,33 +238,7 @@ export const stock = kind({
   dependsOnStore: ({ store }) => store === undefined,
 
   async plan(work, run, entries, findings) {
-    const linesOf = await lineReader(work, run);
-    const asked: Asked[] = [];
-    await forEachPolitely(entries, (entry) => {
-      const lines = linesOf(entry);
-      findings.expect(entry.row, 'unchanged');
-      if (lines instanceof Refusal)
-        findings.refuse(entry.row, lines.field, lines.code, lines.subject);
-      else asked.push(...lines);
-    });
-
-    const isStocked = await stockedTest(work, run.storeIds);
-    function isNewQuantity(line: Asked) {
-      if (findings.isRepeat(line.row, 'qty', line.storeId + line.productId)) return false;
-      if (isStocked(line)) findings.note(line.row, 'qty', 'already_stocked', line.name);
-      return !isStocked(line);
-    }
-
-    const arriving: Asked[] = [];
-    for await (const slice of inSlices(asked)) {
-      const onFile = await unitsOnFile(work, slice);
-      for (const line of slice) {
-        if (!(line.units ? isNewUnit(line, onFile, findings) : isNewQuantity(line))) continue;
-        findings.expect(line.row, 'created');
-        findings.expectStock(line.qty, line.unitCost);
-        arriving.push(line);
-      }
-    }
+    const arriving = await arrivingLines(work, run, entries, findings);
     return (progress) => bookOpening(work, run, arriving, progress);
   },
 
