@@ -1,11 +1,12 @@
 /** The server's areas, top first. An area imports only from the rows below its own. */
 const SERVER_LAYERS = [
-  ['mall', 'reports', 'commission', 'deals', 'imports', 'audit'],
+  ['mall', 'reports', 'commission', 'imports', 'audit', 'backups'],
+  ['subsidies', 'deposits', 'trade-ins', 'wholesale', 'carriers', 'price-protection'],
   ['returns', 'invoices', 'shifts', 'reconciliation', 'printing', 'messages'],
   ['sales'],
   ['coupons', 'purchasing', 'transfers', 'adjustments', 'stocktakes', 'payments'],
   ['stock', 'customers', 'balances'],
-  ['catalog', 'approvals', 'tasks'],
+  ['catalog', 'approvals', 'tasks', 'deals'],
   ['accounts', 'migrations'],
   ['platform', 'providers', 'postgres'],
   ['host'],

@@ -31,6 +31,13 @@ import { importsArea } from './imports';
 import { invoiceEffect, invoicesArea } from './invoices';
 import { shiftsArea } from './shifts';
 import { reconciliationArea } from './reconciliation';
+import { subsidiesArea } from './subsidies';
+import { depositsArea } from './deposits';
+import { tradeInsArea } from './trade-ins';
+import { wholesaleArea } from './wholesale';
+import { carriersArea } from './carriers';
+import { priceProtectionArea } from './price-protection';
+import { backupsArea } from './backups';
 
 /** What follows from a sale and is undone by its refunds. */
 const effects = [benefitsEffect, invoiceEffect, figuresEffect];
@@ -72,6 +79,13 @@ const businessAreas: Area[] = [
   reportsArea,
   commissionArea,
   auditArea,
+  subsidiesArea,
+  depositsArea,
+  tradeInsArea,
+  wholesaleArea,
+  carriersArea,
+  priceProtectionArea,
+  backupsArea,
   importsArea,
 ];
 

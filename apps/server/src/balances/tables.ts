@@ -2,7 +2,7 @@ import type { Fen } from '@phone-retail/core';
 import type { CompanyRow } from '../platform';
 
 export interface Party {
-  partyKind: 'supplier' | 'customer' | 'subsidy_office' | 'carrier';
+  partyKind: 'supplier' | 'customer' | 'subsidy_office' | 'carrier' | 'deposit' | 'trade_in';
   partyId: string;
 }
 

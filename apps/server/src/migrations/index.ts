@@ -23,6 +23,14 @@ import mall from './021-mall';
 import reports from './022-reports';
 import commission from './023-commission';
 import tasks from './024-tasks';
+import deals from './025-deals';
+import subsidies from './026-subsidies';
+import deposits from './027-deposits';
+import tradeIns from './028-trade-ins';
+import wholesale from './029-wholesale';
+import carriers from './030-carriers';
+import priceProtection from './031-price-protection';
+import backups from './032-backups';
 
 export const migrations: Migration[] = [
   { name: '001-platform', sql: platform },
@@ -49,4 +57,12 @@ export const migrations: Migration[] = [
   { name: '022-reports', sql: reports },
   { name: '023-commission', sql: commission },
   { name: '024-tasks', sql: tasks },
+  { name: '025-deals', sql: deals },
+  { name: '026-subsidies', sql: subsidies },
+  { name: '027-deposits', sql: deposits },
+  { name: '028-trade-ins', sql: tradeIns },
+  { name: '029-wholesale', sql: wholesale },
+  { name: '030-carriers', sql: carriers },
+  { name: '031-price-protection', sql: priceProtection },
+  { name: '032-backups', sql: backups },
 ];

@@ -46,6 +46,15 @@ export const PERMISSIONS = [
   'tasks.assign',
   'commission.manage',
   'audit.view',
+  /** Switching deals on, and setting their terms: schemes, limits, carriers. */
+  'deals.configure',
+  'subsidies.claim',
+  'tradeIns.approve',
+  'wholesale.sell',
+  'credit.approve',
+  /** Seeing who owes what, and recording what they pay. */
+  'balances.manage',
+  'backups.manage',
 ] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];
@@ -89,6 +98,9 @@ const MANAGER: Permission[] = [
   'customers.manage',
   'coupons.create',
   'tasks.assign',
+  'subsidies.claim',
+  'tradeIns.approve',
+  'wholesale.sell',
 ];
 
 /** A new company's roles. The owner's is fixed; the other two can be edited. */
@@ -124,6 +136,11 @@ const NEEDS: Partial<Record<Permission, Permission[]>> = {
   'marketing.configure': ['customers.view', 'coupons.send', 'messages.reply'],
   'commission.manage': ['sales.takings', 'sales.view', 'cost.view', 'stores.all'],
   'audit.view': ['stores.all'],
+  'subsidies.claim': ['sales.view'],
+  'wholesale.sell': ['sales.sell', 'sales.view', 'stock.view', 'wholesale.view', 'customers.view'],
+  'credit.approve': ['wholesale.view'],
+  'balances.manage': ['stores.all', 'cost.view', 'wholesale.view', 'customers.view'],
+  'backups.manage': ['stores.all'],
   'staff.manage': ['staff.passwords'],
 };
 

@@ -26,6 +26,13 @@ import { transferRoutes } from '../transfers/api';
 import { adjustmentRoutes } from '../adjustments/api';
 import { stocktakeRoutes } from '../stocktakes/api';
 import { importRoutes } from '../imports/api';
+import { subsidyRoutes } from '../subsidies/api';
+import { depositRoutes } from '../deposits/api';
+import { tradeInRoutes } from '../trade-ins/api';
+import { wholesaleRoutes } from '../wholesale/api';
+import { carrierRoutes } from '../carriers/api';
+import { priceProtectionRoutes } from '../price-protection/api';
+import { backupRoutes } from '../backups/api';
 
 /** The route table. The server, its OpenAPI document and every client are built from it. */
 export const api = {
@@ -56,6 +63,13 @@ export const api = {
   ...taskRoutes,
   ...auditRoutes,
   ...robotRoutes,
+  ...subsidyRoutes,
+  ...depositRoutes,
+  ...tradeInRoutes,
+  ...wholesaleRoutes,
+  ...carrierRoutes,
+  ...priceProtectionRoutes,
+  ...backupRoutes,
   ...syncRoutes,
 };
 

@@ -12,6 +12,13 @@ import { CUSTOMER_PROBLEMS } from '../customers/problems';
 import { COUPON_PROBLEMS } from '../coupons/problems';
 import { MALL_PROBLEMS } from '../mall/problems';
 import { COMMISSION_PROBLEMS } from '../commission/problems';
+import { SUBSIDY_PROBLEMS } from '../subsidies/problems';
+import { DEPOSIT_PROBLEMS } from '../deposits/problems';
+import { TRADE_IN_PROBLEMS } from '../trade-ins/problems';
+import { WHOLESALE_PROBLEMS } from '../wholesale/problems';
+import { CARRIER_PROBLEMS } from '../carriers/problems';
+import { PRICE_PROTECTION_PROBLEMS } from '../price-protection/problems';
+import { BACKUP_PROBLEMS } from '../backups/problems';
 import { Violation } from '../sales/violations';
 
 /** Every reason for which the server refuses a request, with its HTTP status. The app words them. */
@@ -114,6 +121,13 @@ export const PROBLEM_STATUS = {
   ...COUPON_PROBLEMS,
   ...MALL_PROBLEMS,
   ...COMMISSION_PROBLEMS,
+  ...BACKUP_PROBLEMS,
+  ...PRICE_PROTECTION_PROBLEMS,
+  ...CARRIER_PROBLEMS,
+  ...WHOLESALE_PROBLEMS,
+  ...TRADE_IN_PROBLEMS,
+  ...DEPOSIT_PROBLEMS,
+  ...SUBSIDY_PROBLEMS,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

@@ -46,5 +46,14 @@ export const Topic = z.enum([
   'targets',
   'commission',
   'robots',
+  'deals',
+  'balances',
+  'subsidies',
+  'deposits',
+  'tradeIns',
+  'tradeCustomers',
+  'carriers',
+  'priceProtection',
+  'backups',
 ]);
 export type Topic = z.output<typeof Topic>;

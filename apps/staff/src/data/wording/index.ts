@@ -15,6 +15,13 @@ import { reconciliationWording } from './reconciliation';
 import { shiftWording } from './shifts';
 import { stocktakeWording } from './stocktakes';
 import { transferWording } from './transfers';
+import { subsidyWording } from './subsidies';
+import { depositWording } from './deposits';
+import { tradeInWording } from './trade-ins';
+import { wholesaleWording } from './wholesale';
+import { carrierWording } from './carriers';
+import { priceProtectionWording } from './price-protection';
+import { backupWording } from './backups';
 
 const SIGN_IN_AGAIN = msg`You have been signed out. Sign in again.`;
 const UNEXPECTED = msg`Something went wrong. Try again.`;
@@ -112,6 +119,13 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   ...mallWording,
   ...couponWording,
   ...customerWording,
+  ...backupWording,
+  ...priceProtectionWording,
+  ...carrierWording,
+  ...wholesaleWording,
+  ...tradeInWording,
+  ...depositWording,
+  ...subsidyWording,
 };
 
 export function describeProblem(code: ProblemCode, subject?: string): string {

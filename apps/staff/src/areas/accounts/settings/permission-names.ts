@@ -45,4 +45,11 @@ export const PERMISSION_NAMES: Record<Permission, MessageDescriptor> = {
   'coupons.send': msg`Send coupons`,
   'coupons.create': msg`Create coupon campaigns`,
   'marketing.configure': msg`Set up points, the mall and WeChat`,
+  'deals.configure': msg`Switch on deals and set their terms`,
+  'subsidies.claim': msg`File subsidy claims`,
+  'tradeIns.approve': msg`Approve trade-ins above the limit`,
+  'wholesale.sell': msg`Sell wholesale`,
+  'credit.approve': msg`Approve sales over a credit limit`,
+  'balances.manage': msg`See and settle what is owed`,
+  'backups.manage': msg`Manage backups`,
 };

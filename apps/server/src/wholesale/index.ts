@@ -1,0 +1,3 @@
+import type { Area } from '../platform';
+
+export const wholesaleArea: Area = { handlers: [] };

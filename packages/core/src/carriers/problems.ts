@@ -1,0 +1,1 @@
+export const CARRIER_PROBLEMS = {} as const;

@@ -1,0 +1,1 @@
+export const PRICE_PROTECTION_PROBLEMS = {} as const;

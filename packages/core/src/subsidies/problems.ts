@@ -1,0 +1,1 @@
+export const SUBSIDY_PROBLEMS = {} as const;

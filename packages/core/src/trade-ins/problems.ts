@@ -1,0 +1,1 @@
+export const TRADE_IN_PROBLEMS = {} as const;
