@@ -1,6 +1,6 @@
 import { configDefaults, defineConfig } from 'vitest/config';
 
-const SLOW_TESTS = '**/*.slow.test.ts';
+const SLOW_TESTS = '**/*.{slow,drill}.test.ts';
 
 const withDatabase = {
   globalSetup: ['apps/server/src/testing/cluster.ts'],

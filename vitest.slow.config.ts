@@ -1,21 +1,23 @@
 import { defineConfig } from 'vitest/config';
 
-const patience = { testTimeout: 900_000, hookTimeout: 900_000 };
+const SOURCES = '{apps/*/src,packages/*/src,scripts}';
+
+const withDatabase = { globalSetup: ['apps/server/src/testing/cluster.ts'] };
+
+function project(name: string, include: string, options = {}) {
+  const patience = { testTimeout: 900_000, hookTimeout: 900_000 };
+  return { test: { name, include: [include], ...patience, ...options } };
+}
 
 export default defineConfig({
   test: {
     // Each of these tests keeps every core busy.
     fileParallelism: false,
     projects: [
-      {
-        test: {
-          name: 'faults',
-          include: ['{apps/*/src,packages/*/src,scripts}/**/*.slow.test.ts'],
-          globalSetup: ['apps/server/src/testing/cluster.ts'],
-          ...patience,
-        },
-      },
-      { test: { name: 'native', include: ['apps/staff/checks/**/*.slow.test.ts'], ...patience } },
+      project('faults', `${SOURCES}/**/*.slow.test.ts`, withDatabase),
+      // Short here. `npm run drill` sets DRILL=full, which each drill reads.
+      project('drills', `${SOURCES}/**/*.drill.test.ts`, withDatabase),
+      project('native', 'apps/staff/checks/**/*.slow.test.ts'),
     ],
   },
 });
