@@ -6,6 +6,10 @@ const PUBLISHED_AS_ES_MODULES = [
   'uqr',
   'uuid',
   '@exodus/bytes',
+  'victory-native',
+  '@shopify/react-native-skia',
+  'd3-',
+  'internmap',
 ];
 
 function project(platform) {

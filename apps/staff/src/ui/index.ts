@@ -38,7 +38,7 @@ export { useIsScreenFocused } from './layout/useIsScreenFocused';
 export { DataList } from './lists/DataList';
 export { KeyValue } from './lists/KeyValue';
 export { ListRow, type ListRowProps } from './lists/ListRow';
-export type { Column } from './lists/Table';
+export { TableHead, TableRow, type Column } from './lists/Table';
 export { confirm, ConfirmHost } from './overlays/confirm';
 export { Sheet } from './overlays/Sheet';
 export { toast } from './overlays/toast';

@@ -7,17 +7,18 @@ import { till } from '../instance';
 const keyOf = (route: Route, input: unknown) => [route.path, input];
 
 /** A route's reply, kept fresh by the feed. With null for input it asks nothing. With `fresh` it asks
- * again when the screen opens, even if the feed has not yet outdated an earlier reply. */
+ * again when the screen opens, even if the feed has not yet outdated an earlier reply. While `paused`
+ * it keeps its reply, and catches up afterwards. */
 export function useApi<R extends Route>(
   route: R,
   input: InputOf<R> | null,
-  { fresh = false } = {},
+  { fresh = false, paused = false } = {},
 ) {
   return useQuery<ReplyOf<R>>(
     {
       queryKey: keyOf(route, input),
       queryFn: () => till.account.call(route, input as InputOf<R>),
-      enabled: input !== null,
+      enabled: input !== null && !paused,
       ...(fresh && { staleTime: 0 }),
       meta: { route },
     },
