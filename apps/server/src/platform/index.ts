@@ -2,7 +2,7 @@ export * from './actor';
 export type * from './area';
 export * from './book-check';
 export * from './clock';
-export { Database, NO_COMPANY } from './database/database';
+export { APP_ROLE, Database, NO_COMPANY } from './database/database';
 export * from './database/days';
 export { anyOf, type Db } from './database/db';
 export { migrate, type Migration } from './database/migrate';

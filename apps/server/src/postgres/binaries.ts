@@ -42,7 +42,7 @@ function majorIn(dir: string, account: Account): number {
 }
 
 /** Most packages keep the server's programs off PATH, in one folder for each version. */
-function candidateDirs(): string[] {
+export function candidateDirs(): string[] {
   const versionsIn = (parent: string, prefix = '') =>
     (existsSync(parent) ? readdirSync(parent) : [])
       .filter((name) => name.startsWith(prefix))
