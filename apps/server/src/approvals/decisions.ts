@@ -53,7 +53,7 @@ export async function decide(
   if (!approval) throw new Problem('approval_closed');
 
   command.changed('approvals', approvalId, approval.storeId);
-  command.enqueue(announceJob, approvalId);
+  command.enqueue(announceJob, { id: approvalId, status });
   await kind.decided(command, approval);
   return approval;
 }

@@ -23,7 +23,7 @@ export function requestApproval(work: Work, request: Request): string {
     },
   ]);
   work.changed('approvals', id, request.storeId);
-  work.enqueue(announceJob, id);
+  work.enqueue(announceJob, { id, status: 'pending' });
   return id;
 }
 

@@ -22,7 +22,7 @@ import { tellRobot, type RobotKeys } from '../providers';
 const STATUS_NAMES = {
   pending: '待审批',
   approved: '已同意',
-  rejected: '已拒绝',
+  rejected: '已驳回',
   withdrawn: '已撤回',
 };
 const STOCK_NAMES = {
@@ -59,17 +59,19 @@ const robotsOf = ({ db }: Work, storeIds: readonly string[]) =>
 const keysOf = ({ services, companyId }: Work, { keys }: { keys: Buffer }) =>
   services.vault.open(companyId, keys) as RobotKeys;
 
-/** Best effort. A notice that came minutes late would only mislead, and the inbox has the request anyway. */
-export const announceJob: Job<string> = {
+/** Best effort, and never tried again: the inbox has the request anyway. */
+export const announceJob: Job<Pick<Approval, 'id' | 'status'>> = {
   name: 'announce_approval',
-  async run(services, companyId, approvalId) {
+  async run(services, companyId, { id, status }) {
     const { robots, notice } = await runWork(services, companyId, async (work) => {
       const approval = await work.db
         .from('approvals')
         .selectAll()
-        .where('id', '=', approvalId)
+        .where('id', '=', id)
         .executeTakeFirstOrThrow();
-      const rows = await robotsOf(work, [approval.storeId]).execute();
+      // A request that was decided or withdrawn before its turn came calls nobody to the inbox.
+      const isNews = approval.status === status;
+      const rows = isNews ? await robotsOf(work, [approval.storeId]).execute() : [];
       return {
         robots: rows.map((row) => keysOf(work, row)),
         notice: rows.length > 0 ? await noticeOf(work, approval) : '',

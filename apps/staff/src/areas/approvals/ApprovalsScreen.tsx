@@ -1,50 +1,35 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, formatMoney, type Approval } from '@phone-retail/core';
+import { api } from '@phone-retail/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useApiPages, useDateTime, useNames } from '@/data';
+import { ExportButton } from '@/areas/imports';
+import { useApiPages, useDateTime } from '@/data';
 import { EmptyState, PagedList, Pane, Screen, Segmented, SplitView, useLayout } from '@/ui';
 import { ApprovalBadge } from './ApprovalBadge';
 import { ApprovalDetail } from './ApprovalDetail';
+import { useRequestTitle } from './useRequestTitle';
 
 export function ApprovalsScreen() {
   const { t } = useLingui();
   const isPhone = useLayout() === 'phone';
-  const nameOf = useNames('colleagues');
+  const titleOf = useRequestTitle();
   const dateTime = useDateTime();
   const [status, setStatus] = useState<'pending' | undefined>('pending');
-  const [chosenId, setChosenId] = useState<string | null>(null);
+  const { approvalId: chosenId } = useLocalSearchParams<{ approvalId?: string }>();
   const pages = useApiPages(api.listApprovals, { status });
-  const close = () => setChosenId(null);
+  const close = () => router.setParams({ approvalId: undefined });
 
-  function titleOf({ requesterId, detail }: Approval) {
-    const name = nameOf(requesterId);
-    switch (detail.type) {
-      case 'discount': {
-        const amount = formatMoney(detail.discount);
-        return t`${name} asks for ${amount} off`;
-      }
-      case 'refund': {
-        const amount = formatMoney(detail.amount);
-        return detail.replacement
-          ? t`${name} asks for an exchange`
-          : t`${name} asks to refund ${amount}`;
-      }
-      case 'transfer':
-        return t`${name} asks for a transfer`;
-      case 'transfer_loss':
-        return t`${name} asks to write off goods in transit`;
-      case 'stocktake':
-        return t`${name} has submitted a stocktake`;
-      case 'adjustment':
-        return t`${name} asks for a stock adjustment`;
-    }
-  }
   const filters = [
     { value: 'pending' as const, label: t`Waiting` },
     { value: undefined, label: t`All` },
   ];
   return (
-    <Screen title={t`Approvals`} scroll={false} back={isPhone && chosenId ? close : undefined}>
+    <Screen
+      title={t`Approvals`}
+      scroll={false}
+      back={isPhone && chosenId ? close : undefined}
+      actions={<ExportButton list="listApprovals" input={{ status }} />}
+    >
       <SplitView
         list={
           <Pane
@@ -62,7 +47,7 @@ export function ApprovalsScreen() {
                 subtitle: `${dateTime(approval.at).slice(5)} · ${approval.detail.lines[0]?.name ?? ''}`,
                 trailing: <ApprovalBadge status={approval.status} />,
               })}
-              onPress={({ id }) => setChosenId(id)}
+              onPress={({ id }) => router.setParams({ approvalId: id })}
               empty={
                 <EmptyState
                   icon="stamp"

@@ -1,0 +1,1 @@
+export { Robots as default } from '@/areas/approvals';
