@@ -4,6 +4,7 @@ import { balancesArea } from './balances';
 import { catalogArea } from './catalog';
 import { couponBelongings, couponsArea } from './coupons';
 import { customersArea } from './customers';
+import { dealsArea } from './deals';
 import { mallArea } from './mall';
 import { messageBelongings, messagesArea } from './messages';
 import { Attempts, paymentsArea, Payouts } from './payments';
@@ -17,6 +18,7 @@ import {
   orderPayments,
   salesArea,
   figuresEffect,
+  type Tenders,
 } from './sales';
 import { auditArea } from './audit';
 import { commissionArea } from './commission';
@@ -41,8 +43,15 @@ import { backupsArea } from './backups';
 
 /** What follows from a sale and is undone by its refunds. */
 const effects = [benefitsEffect, invoiceEffect, figuresEffect];
-const attempts = new Attempts(orderPayments(effects));
-const payouts = new Payouts(refundPayouts(effects));
+/** The other side of each payment method that is no money. */
+const tenders: Tenders = {};
+const attempts = new Attempts({
+  order: orderPayments(effects),
+});
+const payouts = new Payouts({
+  refund: refundPayouts(effects),
+});
+const checkout = { attempts, payouts, tenders, effects };
 /** What is kept under a customer's id, and so follows when they are merged or erased. */
 const belongings = [orderBelongings, couponBelongings, messageBelongings];
 
@@ -52,12 +61,13 @@ const businessAreas: Area[] = [
   catalogArea,
   approvalsArea({
     discount: discountApproval,
-    refund: refundApproval({ payouts, effects }),
+    refund: refundApproval(checkout),
     transfer: transferApproval,
     transfer_loss: transferLossApproval,
     adjustment: adjustmentApproval,
     stocktake: stocktakeApproval,
   }),
+  dealsArea,
   stockArea,
   balancesArea,
   customersArea(belongings),
@@ -67,8 +77,8 @@ const businessAreas: Area[] = [
   adjustmentsArea,
   stocktakesArea,
   paymentsArea(attempts, payouts),
-  salesArea({ attempts, payouts, effects }),
-  returnsArea({ payouts, effects }),
+  salesArea(checkout),
+  returnsArea(checkout),
   printingArea,
   invoicesArea,
   shiftsArea,

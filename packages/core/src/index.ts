@@ -36,3 +36,5 @@ export * from './wholesale';
 export * from './carriers';
 export * from './price-protection';
 export * from './backups';
+export * from './deals';
+export * from './balances';

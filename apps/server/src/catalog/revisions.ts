@@ -40,6 +40,7 @@ const BLANK: Omit<ProductRow, 'id'> = {
   category: '',
   serialTracked: false,
   service: false,
+  passThrough: false,
   giftable: false,
   active: true,
   retailPrice: 0,

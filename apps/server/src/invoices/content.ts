@@ -1,4 +1,4 @@
-import { invoiceLines, sum, taxIn, type Fen } from '@phone-retail/core';
+import { invoiceLines, returnable, sum, taxIn, type Fen } from '@phone-retail/core';
 import type { Work } from '../platform';
 import type { OpenedOrder } from '../sales';
 import type { Content } from './records';
@@ -23,7 +23,8 @@ const returnedLines = ({ db }: Work, orderId: string) =>
 /** What was paid and has not been refunded. */
 export async function amountToInvoice(work: Work, order: OpenedOrder): Promise<Fen> {
   const returned = await returnedLines(work, order.id);
-  return order.paidAt ? order.total - sum(returned.map(({ amount }) => amount)) : 0;
+  const own = order.paidAt ? order.lines.filter((line) => !line.passThrough) : [];
+  return sum(own.map((line) => returnable(line, [{ status: 'refunded', lines: returned }]).amount));
 }
 
 /** What the customer has paid for and still keeps, taxed as the settings now say. */

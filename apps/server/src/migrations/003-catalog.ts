@@ -14,6 +14,7 @@ create table products (
   category text not null default '',
   serial_tracked boolean not null,
   service boolean not null default false,
+  pass_through boolean not null default false,
   giftable boolean not null default false,
   active boolean not null default true,
   retail_price bigint not null,

@@ -33,6 +33,8 @@ create table payments (
   provider_ref text,
   reference text,
   instalments integer,
+  ref_id uuid,
+  line_id uuid,
   -- On a payout: the payment whose money it gives back.
   reverses uuid,
   -- On exchange credit, and on a payout of it: the payment that really brought the money.
@@ -47,6 +49,7 @@ create unique index payments_by_trade_no on payments (trade_no, company_id)
   where trade_no is not null;
 create index payments_unresolved on payments (company_id, at)
   where status = 'pending' or cancelling or failure = 'cancelled';
+create index payments_of_ref on payments (ref_id, company_id) where ref_id is not null;
 create index payouts_of_payment on payments (reverses, company_id) where reverses is not null;
 call protect('payments', 'select, insert, update');
 

@@ -54,6 +54,8 @@ create table order_lines (
   moves_stock boolean not null,
   qty integer not null check (qty > 0),
   gift boolean not null,
+  pass_through boolean not null default false,
+  ref_id uuid,
   list_price bigint not null,
   unit_price bigint not null,
   line_discount bigint not null,

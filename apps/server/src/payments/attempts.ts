@@ -10,14 +10,8 @@ import {
   recordAttempt,
   type PaymentContext,
 } from './records';
+import { subjectOf, type PaymentSubjects } from './subjects';
 import type { PaymentRow } from './tables';
-
-/** What this area is told about the things that get paid for. It knows nothing else of them. */
-export interface PaymentSubject {
-  /** Taken before a payment changes, so that settling it and editing its subject cannot cross. */
-  lock(work: Work, subjectId: string): Promise<unknown>;
-  paymentChanged(work: Work, subjectId: string): Promise<void>;
-}
 
 /** The company and attempt that a step outside any transaction is about. */
 interface AttemptRef {
@@ -48,7 +42,7 @@ export class Attempts {
     run: (services, companyId, paymentId) => this.watch({ services, companyId, paymentId }),
   };
 
-  constructor(private readonly subject: PaymentSubject) {}
+  constructor(readonly subjects: PaymentSubjects) {}
 
   /** Stores an attempt. Call the `charge` that comes back once the transaction has committed. */
   async open(work: Work, context: PaymentContext, asked: NewPayment, description: string) {
@@ -83,9 +77,8 @@ export class Attempts {
   /** Records an event, with the money that it moves, and tells the payment's subject. */
   apply({ services, companyId, paymentId }: AttemptRef, event: AttemptEvent): Promise<PaymentRow> {
     return runWork(services, companyId, async (work) => {
-      const { subjectId } = await loadPayment(work, paymentId);
-      const { subject } = this;
-      await subject.lock(work, subjectId);
+      const subject = subjectOf(this.subjects, await loadPayment(work, paymentId));
+      await subject.lock(work);
 
       const before = await loadPayment(work, paymentId);
       const change = changeAfter(before, event, Date.parse(work.now) - Date.parse(before.at));
@@ -101,7 +94,8 @@ export class Attempts {
       if (change.status === 'failed' && change.failure === 'cancelled') {
         this.watchAfter(work, payment, GIVEN_UP_QUERY_EVERY);
       }
-      await subject.paymentChanged(work, subjectId);
+      work.changed('payments', paymentId, payment.storeId);
+      await subject.paymentChanged(work);
       return payment;
     });
   }

@@ -1,6 +1,6 @@
 import { api, Problem } from '@phone-retail/core';
 import { sql } from 'kysely';
-import { FollowUp, handle, noRows, type Area } from '../platform';
+import { FollowUp, handle, noRows, type Area, type Command } from '../platform';
 import type { Attempts } from './attempts';
 import {
   listAccounts,
@@ -14,7 +14,8 @@ import { serveNotifications } from './notifications';
 import type { Payouts } from './payouts';
 import { loadPayment } from './records';
 
-export { Attempts, type PaymentSubject } from './attempts';
+export { Attempts } from './attempts';
+export { collect } from './collecting';
 export { gatewayOf } from './merchant-accounts';
 export { Payouts } from './payouts';
 export {
@@ -22,9 +23,11 @@ export {
   paymentsFor,
   recordCredit,
   recordInHand,
+  recordTender,
   restateInHand,
   type PaymentContext,
 } from './records';
+export type { PaymentSubject } from './subjects';
 export type { PaymentRow } from './tables';
 
 const moneyMatchesPayments = noRows(
@@ -41,6 +44,12 @@ const moneyMatchesPayments = noRows(
     having sum(amount) <> 0`,
 );
 
+async function getPayment(command: Command, { paymentId }: { paymentId: string }) {
+  const payment = await loadPayment(command, paymentId);
+  command.stores.require(payment.storeId);
+  return payment;
+}
+
 export const paymentsArea = (attempts: Attempts, payouts: Payouts): Area => ({
   handlers: [
     handle(api.listPaymentAccounts, listAccounts),
@@ -49,9 +58,9 @@ export const paymentsArea = (attempts: Attempts, payouts: Payouts): Area => ({
     handle(api.saveTerminalAccount, saveTerminalAccount),
     handle(api.testPaymentAccount, testAccount),
     handle(api.retirePaymentAccount, retireAccount),
+    handle(api.getPayment, getPayment),
     handle(api.cancelPayment, async (command, { paymentId }) => {
-      const payment = await loadPayment(command, paymentId);
-      command.stores.require(payment.storeId);
+      const payment = await getPayment(command, { paymentId });
       if (payment.direction !== 'in') throw new Problem('not_found');
       const { services, companyId } = command;
       return new FollowUp(payment, () => attempts.cancel({ services, companyId, paymentId }));

@@ -1,4 +1,4 @@
-import { drawOn, isInHand, MINUTE, SECOND, sum, type Fen } from '@phone-retail/core';
+import { drawOn, isProvider, MINUTE, SECOND, sum, type Fen } from '@phone-retail/core';
 import {
   anyOf,
   newId,
@@ -9,8 +9,8 @@ import {
   type Services,
   type Work,
 } from '../platform';
-import type { PaymentSubject } from './attempts';
 import { findPayments, loadPayment, postMoney, providerSide, type PaymentContext } from './records';
+import { subjectOf, type PaymentSubjects } from './subjects';
 import type { PaymentRow } from './tables';
 
 // Alipay answers a question about a refund truly only ten seconds after it.
@@ -19,7 +19,7 @@ const SLOW_AFTER = 10 * MINUTE;
 
 /** What each paid payment still holds, and the payment through which its money can go back. */
 async function sourcesAmong(work: Work, payments: readonly PaymentRow[]) {
-  const paid = payments.filter(({ status }) => status === 'paid');
+  const paid = payments.filter(({ status, direction }) => status === 'paid' && direction === 'in');
   const [earlier, origins] = await Promise.all([
     work.db
       .from('payments')
@@ -51,11 +51,11 @@ export class Payouts {
     run: (services, companyId, paymentId) => this.send(services, companyId, paymentId),
   };
 
-  constructor(private readonly subject: PaymentSubject) {}
+  constructor(private readonly subjects: PaymentSubjects) {}
 
   /**
-   * Stores the payouts for an amount, of which `asCredit` stays in the shop toward an exchange. Cash
-   * is paid there and then; a job sends the rest.
+   * Stores the payouts for an amount, of which `asCredit` stays in the shop toward an exchange. A job
+   * sends those that go through a provider; the rest are paid there and then.
    */
   async open(
     work: Work,
@@ -69,7 +69,7 @@ export class Payouts {
       drawOn(sources, wanted).map(({ source, amount: part }): PaymentRow => {
         source.left -= part;
         const { payment, origin } = source;
-        const goesToProvider = !isCredit && !isInHand(origin.method);
+        const goesToProvider = !isCredit && isProvider(origin.method);
         return {
           ...origin,
           ...context,
@@ -78,6 +78,7 @@ export class Payouts {
             accountId: null,
             reference: null,
             instalments: null,
+            refId: null,
           }),
           id: newId(),
           direction: 'out',
@@ -142,7 +143,8 @@ export class Payouts {
     const outcome = await call();
 
     await runWork(services, companyId, async (work) => {
-      await this.subject.lock(work, (await loadPayment(work, paymentId)).subjectId);
+      const subject = subjectOf(this.subjects, await loadPayment(work, paymentId));
+      await subject.lock(work);
       const payout = await loadPayment(work, paymentId);
       if (payout.status === 'paid') return;
       if (outcome.status === 'unknown') {
@@ -157,7 +159,7 @@ export class Payouts {
           .where('id', '=', paymentId),
       );
       if (outcome.status === 'paid') postMoney(work, payout, -payout.amount, work.now);
-      await this.subject.paymentChanged(work, payout.subjectId);
+      await subject.paymentChanged(work);
     });
   }
 }

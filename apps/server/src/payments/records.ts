@@ -62,6 +62,8 @@ function newPayment(
     providerRef: null,
     reference: null,
     instalments: null,
+    refId: null,
+    lineId: null,
     reverses: null,
     originId: null,
   };
@@ -94,6 +96,12 @@ export const recordInHand = (
   asked: NewPayment,
   direction: PaymentRow['direction'] = 'in',
 ) => recordPaid(work, { ...newPayment(context, asked), ...inHandDetails(asked), direction });
+
+/** The caller books the other side: the debt that this raises or settles. */
+export function recordTender(work: Work, context: PaymentContext, asked: NewPayment) {
+  const { refId = null, lineId = null, reference = null } = asked;
+  return recordPaid(work, { ...newPayment(context, asked), refId, lineId, reference });
+}
 
 /** The receiving side of a payout of exchange credit. */
 export const recordCredit = (

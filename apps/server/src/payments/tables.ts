@@ -1,8 +1,10 @@
 import type { Fen, Payment, PaymentAccount, PaymentMethod } from '@phone-retail/core';
 import type { CompanyRow } from '../platform';
 
+export type SubjectType = 'order' | 'refund' | 'flag' | 'deposit' | 'account' | 'trade_in';
+
 export interface PaymentRow extends Payment {
-  subjectType: 'order' | 'refund' | 'flag';
+  subjectType: SubjectType;
   subjectId: string;
   storeId: string;
   direction: 'in' | 'out';

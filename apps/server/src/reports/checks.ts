@@ -12,10 +12,15 @@ export const reportChecks = [
     "A day's figures differ from its orders and refunds",
     sql`
       with booked as (
-        select store_id, (paid_at at time zone time_zone)::date as day, salesperson_id, 1 as orders, total, 0 as refunded
+        select store_id, (paid_at at time zone time_zone)::date as day, salesperson_id, 1 as orders, 0 as refunded,
+          (select coalesce(sum(total), 0) from order_lines where order_id = orders.id and not pass_through) as total
         from orders join companies using (company_id) where paid_at is not null
         union all
-        select refunds.store_id, (granted_at at time zone time_zone)::date, coalesce(salesperson_id, requested_by), 0, 0, amount
+        select refunds.store_id, (granted_at at time zone time_zone)::date, coalesce(salesperson_id, requested_by), 0,
+          amount - (
+            select coalesce(sum(refund_lines.amount), 0) from refund_lines
+            join order_lines on order_lines.order_id = orders.id and order_lines.id = order_line_id
+            where refund_id = refunds.id and pass_through), 0
         from refunds join companies using (company_id) left join orders on orders.id = order_id
         where granted_at is not null and (order_id is null or paid_at is not null))
       select kind, store_id, day, salesperson_id, sum(orders) as orders_over, sum(total) as total_over, sum(refunded) as refunded_over

@@ -40,7 +40,12 @@ export async function priceReplacement(
   }));
   const wanted = asked.map((line) => {
     const product = found(products.get(line.productId));
-    return { ...line, product, listPrice: listPriceFor(product, buyer) };
+    return {
+      ...line,
+      product,
+      passThrough: product.passThrough,
+      listPrice: listPriceFor(product, buyer),
+    };
   });
   const { total, need, lines } = priceExchange(back, wanted);
   return { orderId: newId(), total, need, lines };

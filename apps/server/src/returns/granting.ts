@@ -1,8 +1,8 @@
-import { amountFor, mayGrant, sum } from '@phone-retail/core';
+import { amountFor, amountPaid, mayGrant, splitPayments, sum } from '@phone-retail/core';
 import type { ApprovalKind } from '../approvals';
 import type { PaymentSubject, Payouts } from '../payments';
 import { found, type Command, type Work } from '../platform';
-import { closeFlagsOf, storeOrder, type SaleEffect } from '../sales';
+import { closeFlagsOf, giveBackTenders, storeOrder, type SaleEffect, type Tenders } from '../sales';
 import { takeBack } from '../stock';
 import { composeReplacement, sellReplacement } from './exchanges';
 import { lockRefund, payoutContextOf, updateRefund, type LockedRefund } from './refunds';
@@ -10,6 +10,7 @@ import { lockRefund, payoutContextOf, updateRefund, type LockedRefund } from './
 /** What returns are handed at start-up. */
 export interface Refunding {
   payouts: Payouts;
+  tenders: Tenders;
   effects: readonly SaleEffect[];
 }
 
@@ -59,24 +60,31 @@ async function noteProgress(
   }
 }
 
-export async function grant(
+/** What someone else paid for a returned piece goes back to them. Only the rest can pay for an exchange. */
+async function payBack(
   work: Work,
-  { payouts, effects }: Refunding,
-  locked: LockedRefund,
-): Promise<void> {
+  { payouts, tenders }: Refunding,
+  { order, refund }: LockedRefund,
+) {
+  const context = payoutContextOf(refund, work.now);
+  const { forThese, shared } = splitPayments(order.payments, refund.lines);
+  const rest = refund.amount - amountPaid(forThese);
+  const asCredit = Math.min(rest, refund.replacement?.total ?? 0);
+  refund.payouts = [
+    ...(await payouts.open(work, context, shared, rest, asCredit)),
+    ...(await payouts.open(work, context, forThese, amountPaid(forThese))),
+  ];
+  await giveBackTenders(work, tenders, refund.payouts);
+}
+
+export async function grant(work: Work, refunding: Refunding, locked: LockedRefund): Promise<void> {
   const { order, refund } = locked;
-  const { replacement, amount } = refund;
+  const { replacement } = refund;
+  const { effects } = refunding;
   await restock(work, locked);
   updateRefund(work, refund, { grantedAt: work.now });
 
-  const asCredit = Math.min(amount, replacement?.total ?? 0);
-  refund.payouts = await payouts.open(
-    work,
-    payoutContextOf(refund, work.now),
-    order.payments,
-    amount,
-    asCredit,
-  );
+  await payBack(work, refunding, locked);
   await noteProgress(work, effects, locked);
   // The parts paid toward an order that was never a sale were never takings.
   if (!order.paidAt) return;

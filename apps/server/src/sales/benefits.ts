@@ -95,8 +95,12 @@ const returnedOf = ({ db }: Work, orderId: string) =>
 
 /** Points earned go with the money. Points spent come back with refunded goods; an exchange carries them over. */
 async function bringPointsUpToDate(work: Work, order: OpenedOrder): Promise<void> {
-  const { id, lines, total, pointsEarned, pointsSpent } = order;
-  const returned = await returnedOf(work, id);
+  const { id, pointsEarned, pointsSpent } = order;
+  const lines = order.lines.filter((line) => !line.passThrough);
+  const total = sum(lines.map((line) => line.total));
+  const returned = (await returnedOf(work, id)).filter(({ orderLineId }) =>
+    lines.some((line) => line.id === orderLineId),
+  );
   const qtyRefunded = (lineId: string) =>
     sum(
       returned

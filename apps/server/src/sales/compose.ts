@@ -5,10 +5,13 @@ import {
   listPriceFor,
   pointsEarnedOn,
   MAX_FEN,
+  ownTotal,
   priceOrder,
   Problem,
+  sum,
   type Fen,
   type LineRequest,
+  type Order,
   type OrderRequest,
 } from '@phone-retail/core';
 import { found, newId, randomCode, type Work } from '../platform';
@@ -18,14 +21,19 @@ import { releaseGoods } from './holds';
 import type { OpenedOrder } from './orders';
 import type { LineRow } from './tables';
 
-export interface Composition extends OrderRequest {
+/** What only the server's own channels may say of an order. */
+export interface OwnTerms {
+  channel?: Order['channel'];
+  /** A sale made offline brings the names and list prices of its receipt, and wholesale its prices. */
+  lines: (LineRequest & { name?: string; listPrice?: Fen })[];
+}
+
+export interface Composition extends Omit<OrderRequest, 'lines'>, OwnTerms {
   id: string;
   storeId: string;
   staffId: string;
   number?: string | undefined;
   acceptShortStock?: boolean | undefined;
-  /** Only a sale made offline brings the name and list price from its receipt. */
-  lines: (LineRequest & { name?: string; listPrice?: Fen })[];
 }
 
 /** Prices a request into a draft, in place of an earlier state of the order, with its goods locked. */
@@ -38,6 +46,7 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     return {
       ...line,
       ...facts,
+      passThrough: facts.product.service && facts.product.passThrough,
       listPrice: line.listPrice ?? listPriceFor(facts.product, benefits?.customer),
     };
   });
@@ -54,6 +63,8 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     category: line.product.category,
     qty: line.qty,
     gift: line.gift ?? false,
+    passThrough: line.passThrough,
+    refId: line.refId ?? null,
     listPrice: line.listPrice,
     unitPrice: line.unitPrice,
     lineDiscount: line.lineDiscount,
@@ -68,7 +79,7 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     number: asked.number ?? earlier?.number ?? `W-${randomCode(8)}`,
     storeId: asked.storeId,
     status: 'draft',
-    channel: earlier?.channel ?? 'till',
+    channel: asked.channel ?? earlier?.channel ?? 'till',
     revision: (earlier?.revision ?? 0) + 1,
     staffId: asked.staffId,
     salespersonId: asked.salespersonId ?? asked.staffId,
@@ -81,7 +92,7 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     couponDiscount: price.couponDiscount,
     pointsDiscount: price.pointsDiscount,
     pointsSpent: price.pointsSpent,
-    pointsEarned: benefits ? pointsEarnedOn(price.total, benefits.rule) : 0,
+    pointsEarned: benefits ? pointsEarnedOn(sum(lines.map(ownTotal)), benefits.rule) : 0,
     total: price.total,
     approvalId: earlier?.approvalId ?? null,
     invoiceStatus: 'none',

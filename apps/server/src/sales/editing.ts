@@ -8,7 +8,7 @@ import {
 } from '@phone-retail/core';
 import { loadStaffMember } from '../accounts';
 import type { Command, Work } from '../platform';
-import { composeOrder } from './compose';
+import { composeOrder, type OwnTerms } from './compose';
 import { askForDiscount, carryOverApproval, dropApproval } from './discount-approval';
 import { refuseViolations } from './goods';
 import { releaseGoods } from './holds';
@@ -27,7 +27,7 @@ function assertEditable(order: OpenedOrder): void {
 /** Parks an order, or readies it for payment or approval. The caller stores it. */
 export async function submitOrder(
   command: Command,
-  asked: OrderSubmission & { id: string },
+  asked: OrderSubmission & OwnTerms & { id: string },
   earlier?: OpenedOrder,
 ) {
   const { actor } = command;

@@ -2,6 +2,7 @@ import type { Fen, RefundLine } from '@phone-retail/core';
 import type { Attempts, Payouts } from '../payments';
 import type { Work } from '../platform';
 import type { OpenedOrder } from './orders';
+import type { Tenders } from './tenders';
 
 /** The part of a sale that a granted refund undoes. */
 export interface Reversal {
@@ -25,6 +26,7 @@ export interface SaleEffect {
 export interface Checkout {
   attempts: Attempts;
   payouts: Payouts;
+  tenders: Tenders;
   effects: readonly SaleEffect[];
 }
 

@@ -18,13 +18,28 @@ type Place = Pick<FigureEntry, 'storeId' | 'day' | 'salespersonId'>;
 
 /** One sale or refund, as reports see it. */
 interface Booking {
-  goods: (Partial<Measures> & { productId: string; category: string })[];
+  goods: (Partial<Measures> & { productId: string; category: string; passThrough?: boolean })[];
   money: readonly { method: string; amount: Fen }[];
   isRefund: boolean;
 }
 
+/** Money collected for a carrier is no sale. It leaves the methods again, so that every view adds up. */
+function withoutCollected({ goods, money }: Booking) {
+  const collected = sum(
+    goods
+      .filter(({ passThrough }) => passThrough)
+      .map(({ gross = 0, refunded = 0 }) => gross + refunded),
+  );
+  return {
+    goods: goods.flatMap(({ passThrough, ...sold }) => (passThrough ? [] : sold)),
+    money: collected === 0 ? money : [...money, { method: 'collected', amount: -collected }],
+  };
+}
+
 /** Three views of the same money: in total, by product and by method. */
-export function entriesFor(place: Place, { goods, money, isRefund }: Booking): FigureEntry[] {
+export function entriesFor(place: Place, booking: Booking): FigureEntry[] {
+  const { goods, money } = withoutCollected(booking);
+  const { isRefund } = booking;
   const blank = { ...place, ...NO_MEASURES, item: '', category: '' };
   const total: FigureEntry = { ...blank, kind: 'total', orders: isRefund ? 0 : 1 };
   const byProduct = goods.map(({ productId, ...measures }): FigureEntry => ({
@@ -48,9 +63,21 @@ function saleEntries(
   day: string,
 ): FigureEntry[] {
   const goods = lines.map(
-    ({ productId, category, qty, unitPrice, total, cost, imei, movesStock, gift }) => ({
+    ({
       productId,
       category,
+      qty,
+      unitPrice,
+      total,
+      cost,
+      imei,
+      movesStock,
+      gift,
+      passThrough,
+    }) => ({
+      productId,
+      category,
+      passThrough,
       units: qty,
       phones: imei ? qty : 0,
       accessories: !imei && movesStock && !gift ? qty : 0,
@@ -94,6 +121,7 @@ async function refundEntries(
     return {
       productId: line.productId,
       category: line.category,
+      passThrough: line.passThrough,
       unitsBack: qty,
       refunded: amount,
       cost,

@@ -27,8 +27,8 @@ export {
   withContents,
   type OpenedOrder,
 } from './orders';
-export { orderPayments, paymentContextOf } from './paying';
-export { companyTimeZone } from '../accounts';
+export { createOrder, orderPayments, paymentContextOf } from './paying';
+export { giveBackTenders, type Tender, type Tenders } from './tenders';
 export { benefitsEffect, orderBelongings } from './benefits';
 export { entriesFor, figuresEffect } from './figures';
 export type { FigureEntry } from './tables';

@@ -2,6 +2,8 @@ import {
   amountDue,
   awaitsPickup,
   isInHand,
+  isProvider,
+  isTender,
   pendingPayment,
   Problem,
   sum,
@@ -14,10 +16,12 @@ import { recordInHand, type PaymentContext, type PaymentSubject } from '../payme
 import { FollowUp, found, newId, runWork, type Command } from '../platform';
 import { assertBenefitsFree } from './benefits';
 import { settleOrHold } from './complete';
+import type { OwnTerms } from './compose';
 import { submitOrder } from './editing';
 import type { Checkout, SaleEffect } from './effects';
 import { bindLines, lockGoods, refuseViolations, type Goods } from './goods';
 import { findOrder, lockOrder, lockOwnOrder, storeOrder, type OpenedOrder } from './orders';
+import { takeTender } from './tenders';
 
 export const paymentContextOf = (order: OpenedOrder, at: string): PaymentContext => ({
   subjectType: 'order',
@@ -27,7 +31,7 @@ export const paymentContextOf = (order: OpenedOrder, at: string): PaymentContext
   at,
 });
 
-const needsNoProvider = (payment: NewPayment) => isInHand(payment.method);
+const needsProvider = (payment: NewPayment) => isProvider(payment.method);
 
 function assertPayable(
   order: OpenedOrder,
@@ -36,7 +40,7 @@ function assertPayable(
 ): void {
   if (order.status !== 'awaiting_payment') throw new Problem('order_not_payable');
   if (order.revision !== revision) throw new Problem('order_changed');
-  const attempts = payments.filter((payment) => !needsNoProvider(payment));
+  const attempts = payments.filter(needsProvider);
   if (pendingPayment(order.payments) || attempts.length > 1) throw new Problem('payment_pending');
 
   const due = amountDue(order);
@@ -47,7 +51,7 @@ function assertPayable(
 /** `goods` is absent when the order holds its goods from an earlier attempt. */
 async function takePayments(
   command: Command,
-  { attempts, effects }: Checkout,
+  { attempts, tenders, effects }: Checkout,
   { order, goods }: { order: OpenedOrder; goods?: Goods },
   payments: readonly NewPayment[],
 ) {
@@ -55,10 +59,16 @@ async function takePayments(
   order.staffId = actor.userId;
   if (awaitsPickup(order)) order.salespersonId = actor.userId;
   const context = paymentContextOf(order, now);
-  for (const money of payments.filter(needsNoProvider))
-    order.payments.push(recordInHand(command, context, money));
+  for (const asked of payments) {
+    const { method } = asked;
+    if (isInHand(method)) order.payments.push(recordInHand(command, context, asked));
+    if (isTender(method))
+      order.payments.push(
+        await takeTender(command, tenders, { order, context }, { ...asked, method }),
+      );
+  }
 
-  const scanned = payments.find((payment) => !needsNoProvider(payment));
+  const scanned = payments.find(needsProvider);
   const attempt = scanned && (await attempts.open(command, context, scanned, describe(order)));
   if (attempt) order.payments.push(attempt.payment);
 
@@ -79,7 +89,7 @@ function describe({ lines, number }: OpenedOrder): string {
 export async function createOrder(
   command: Command,
   checkout: Checkout,
-  { id, payments = [], ...asked }: ParsedInputOf<Api['createOrder']>,
+  { id, payments = [], ...asked }: ParsedInputOf<Api['createOrder']> & OwnTerms,
 ) {
   if (id && (await lockOrder(command, id))) throw new Problem('already_exists');
   const submitted = await submitOrder(command, { ...asked, id: id ?? newId() });

@@ -37,6 +37,13 @@ const queued = ({ storeA, film, assistant }: World) => ({
   payments: [cash(4900, { id: randomUUID() })],
 });
 
+async function failedPayment(world: World) {
+  const order = await open(world, {
+    payments: [{ method: 'alipay', amount: 4900, authCode: samplePaymentCode('fail') }],
+  });
+  return { paymentId: order.payments[0].id };
+}
+
 export default {
   createOrder: (world) => ({ ...aFilm(world), payments: [cash(4900)] }),
   saveOrder: async (world) => ({ ...aFilm(world), ...(await orderId(world)) }),
@@ -78,12 +85,8 @@ export default {
       approver: { userId: world.manager.id, pin: '482913' },
     };
   },
-  async cancelPayment(world) {
-    const order = await open(world, {
-      payments: [{ method: 'alipay', amount: 4900, authCode: samplePaymentCode('fail') }],
-    });
-    return { paymentId: order.payments[0].id };
-  },
+  getPayment: failedPayment,
+  cancelPayment: failedPayment,
   listPaymentAccounts: () => ({}),
   saveAlipayAccount: ({ server }) => server.alipay.account,
   saveWechatAccount: ({ server, storeA }) => ({ ...server.wechat.account, storeId: storeA }),

@@ -11,6 +11,7 @@ import { reportRoutes } from '../reports/api';
 import { commissionRoutes } from '../commission/api';
 import { taskRoutes } from '../tasks/api';
 import { auditRoutes } from '../audit/api';
+import { dealRoutes } from '../deals/api';
 import { robotRoutes } from '../approvals/robots';
 import { paymentRoutes } from '../payments/api';
 import { printingRoutes } from '../printing/api';
@@ -63,6 +64,7 @@ export const api = {
   ...taskRoutes,
   ...auditRoutes,
   ...robotRoutes,
+  ...dealRoutes,
   ...subsidyRoutes,
   ...depositRoutes,
   ...tradeInRoutes,

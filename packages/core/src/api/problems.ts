@@ -19,6 +19,7 @@ import { WHOLESALE_PROBLEMS } from '../wholesale/problems';
 import { CARRIER_PROBLEMS } from '../carriers/problems';
 import { PRICE_PROTECTION_PROBLEMS } from '../price-protection/problems';
 import { BACKUP_PROBLEMS } from '../backups/problems';
+import { DEAL_PROBLEMS } from '../deals/api';
 import { Violation } from '../sales/violations';
 
 /** Every reason for which the server refuses a request, with its HTTP status. The app words them. */
@@ -121,6 +122,7 @@ export const PROBLEM_STATUS = {
   ...COUPON_PROBLEMS,
   ...MALL_PROBLEMS,
   ...COMMISSION_PROBLEMS,
+  ...DEAL_PROBLEMS,
   ...BACKUP_PROBLEMS,
   ...PRICE_PROTECTION_PROBLEMS,
   ...CARRIER_PROBLEMS,

@@ -41,6 +41,8 @@ export const Product = z.object({
   serialTracked: z.boolean(),
   /** Sold without stock, such as fitting a film or moving data. */
   service: z.boolean(),
+  /** A service whose price is collected for a carrier. */
+  passThrough: z.boolean(),
   giftable: z.boolean(),
   /** False once archived: it is neither listed nor sold. */
   active: z.boolean(),
@@ -65,6 +67,7 @@ export const ProductFields = z.object({
   category: text(40).optional(),
   serialTracked: z.boolean(),
   service: z.boolean().optional(),
+  passThrough: z.boolean().optional(),
   giftable: z.boolean().optional(),
   active: z.boolean().optional(),
   retailPrice: Price,

@@ -66,6 +66,7 @@ export interface CouponLine {
   unitPrice: Fen;
   /** After the discounts given by hand. */
   total: Fen;
+  passThrough?: boolean | undefined;
 }
 
 export type CouponFault =
@@ -76,7 +77,7 @@ export type CouponFault =
   | 'coupon_below_minimum';
 
 const covers = ({ category }: CouponTerms, line: CouponLine) =>
-  category === null || line.product.category === category;
+  !line.passThrough && (category === null || line.product.category === category);
 
 /** Why a coupon cannot be used on any order on this day. It is good through the end of its last. */
 export function faultOnDay(

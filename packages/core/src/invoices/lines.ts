@@ -33,15 +33,19 @@ export const taxIn = (gross: Fen, ratePct: number): Fen =>
 type SoldLine = Pick<
   OrderLine,
   'id' | 'name' | 'category' | 'imei' | 'qty' | 'unitPrice' | 'total'
->;
+> & { passThrough?: boolean };
 
-/** What the customer keeps after the granted refunds. A gift stays, discounted to nothing. */
+/**
+ * What the customer keeps after the granted refunds. A gift stays, discounted to nothing. A carrier
+ * invoices for itself what was collected for it.
+ */
 export function invoiceLines(
   sold: readonly SoldLine[],
   granted: readonly Pick<Refund, 'status' | 'lines'>[],
   taxationOf: (category: string) => Taxation,
 ): InvoiceLine[] {
   return sold.flatMap((line) => {
+    if (line.passThrough) return [];
     const { name, imei, unitPrice } = line;
     const { qty, amount } = returnable(line, granted);
     const { taxRate, taxCode } = taxationOf(line.category);

@@ -11,13 +11,44 @@ export type InHandMethod = z.output<typeof InHandMethod>;
 export const Provider = z.enum(['alipay', 'wechat', 'card']);
 export type Provider = z.output<typeof Provider>;
 
+/** Part of a price that someone else pays, or that is paid earlier, later or in kind. */
+export const TenderMethod = z.enum(['subsidy', 'trade_in', 'deposit', 'account', 'carrier']);
+export type TenderMethod = z.output<typeof TenderMethod>;
+
+export const MoneyMethod = z.enum([...InHandMethod.options, ...Provider.options]);
+export type MoneyMethod = z.output<typeof MoneyMethod>;
+
 /** `exchange` is credit for goods given back. It moves from one order to another, and is no money. */
-export const PaymentMethod = z.enum([...InHandMethod.options, ...Provider.options, 'exchange']);
+export const PaymentMethod = z.enum([...MoneyMethod.options, ...TenderMethod.options, 'exchange']);
 export type PaymentMethod = z.output<typeof PaymentMethod>;
 
 /** Whether the cashier vouches for the money, with no provider to ask. */
 export const isInHand = (method: PaymentMethod): method is InHandMethod =>
   method === 'cash' || method === 'outside';
+
+export const isProvider = (method: PaymentMethod): method is Provider =>
+  Provider.options.some((provider) => provider === method);
+
+export const isTender = (method: PaymentMethod): method is TenderMethod =>
+  TenderMethod.options.some((tender) => tender === method);
+
+export const isMoney = (method: PaymentMethod): method is MoneyMethod =>
+  isInHand(method) || isProvider(method);
+
+/** As paper and spreadsheets name them. */
+export const METHOD_NAMES: Record<PaymentMethod, string> = {
+  cash: '现金',
+  outside: '其他收款',
+  alipay: '支付宝',
+  wechat: '微信支付',
+  card: '银行卡',
+  subsidy: '国补',
+  trade_in: '旧机抵扣',
+  deposit: '订金抵扣',
+  account: '挂账',
+  carrier: '运营商补贴',
+  exchange: '换货抵扣',
+};
 
 /** How to find a payment taken outside in the shop's own records. */
 export const Reference = requiredText(60);
@@ -53,20 +84,32 @@ export const Payment = z.object({
   providerRef: z.string().nullable(),
   reference: z.string().nullable(),
   instalments: Instalments.nullable(),
+  /** On a tender: the claim, trade-in, deposit, customer or carrier behind it. */
+  refId: Id.nullable(),
+  /** On a tender for one piece alone: the order line with which it goes back. */
+  lineId: Id.nullable(),
   takenBy: Id,
   at: Instant,
 });
 export type Payment = z.output<typeof Payment>;
 
-export const NewPayment = z.object({
+export const NewMoney = z.object({
   /** A repeat under the same id takes no second payment. */
   id: Id.optional(),
-  method: PaymentMethod.exclude(['exchange']),
+  method: MoneyMethod,
   amount: Amount,
   tendered: Amount.optional(),
   reference: Reference.optional(),
   instalments: Instalments.optional(),
   authCode: secret(Code.optional()),
+});
+export type NewMoney = z.output<typeof NewMoney>;
+
+/** An order takes tenders as well as money. */
+export const NewPayment = NewMoney.extend({
+  method: PaymentMethod.exclude(['exchange']),
+  refId: Id.optional(),
+  lineId: Id.optional(),
 });
 export type NewPayment = z.output<typeof NewPayment>;
 
@@ -120,6 +163,15 @@ const TerminalAccountFields = z.object({
 });
 
 export const paymentRoutes = {
+  getPayment: route({
+    method: 'GET',
+    path: '/api/payments/{paymentId}',
+    summary: 'Read a payment, to follow one that is pending',
+    access: 'sales.view',
+    scope: 'own-stores',
+    reply: Payment,
+    topics: ['payments'],
+  }),
   cancelPayment: route({
     method: 'POST',
     path: '/api/payments/{paymentId}/cancellation',

@@ -1,17 +1,9 @@
 import { BUYER_LINK_DAYS } from '../invoices/invoice';
 import { formatMoney, sum, toYuan, type Fen } from '../money';
+import { METHOD_NAMES, type PaymentMethod } from '../payments/api';
 import type { Slip, SlipRow } from './slip';
 import type { ReceiptTemplate } from './template';
 import { typesetter, type Typesetter } from './typesetter';
-
-const METHOD_NAMES = {
-  cash: '现金',
-  alipay: '支付宝',
-  wechat: '微信支付',
-  card: '银行卡',
-  outside: '其他收款',
-  exchange: '换货抵扣',
-} as const;
 
 export interface ReceiptLine {
   name: string;
@@ -26,7 +18,7 @@ export interface ReceiptLine {
 }
 
 export interface ReceiptPayment {
-  method: keyof typeof METHOD_NAMES;
+  method: PaymentMethod;
   amount: Fen;
   /** The cash handed over, where that was more than the amount. */
   tendered?: Fen | null;

@@ -85,3 +85,16 @@ export function drawOn<Source extends { left: Fen }>(sources: readonly Source[],
     return drawn > 0 ? { source, amount: drawn } : [];
   });
 }
+
+/** The payments made for the returned pieces alone, and those that every line shares. With no lines, all goes back. */
+export function splitPayments<Paid extends Pick<Payment, 'lineId'>>(
+  payments: readonly Paid[],
+  returned: readonly Pick<RefundLine, 'orderLineId'>[],
+) {
+  const comesBack = (lineId: string) =>
+    returned.length === 0 || returned.some(({ orderLineId }) => orderLineId === lineId);
+  return {
+    forThese: payments.filter(({ lineId }) => lineId !== null && comesBack(lineId)),
+    shared: payments.filter(({ lineId }) => lineId === null),
+  };
+}

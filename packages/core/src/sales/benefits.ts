@@ -1,6 +1,6 @@
 import { couponShares, type CouponLine, type CouponTerms } from '../coupons/coupon';
 import { spread, sum, type Fen } from '../money';
-import type { LineTerms, OrderPrice } from './pricing';
+import { ownTotal, type LineTerms, type OrderPrice } from './pricing';
 
 /** What a customer brings to an order. It comes off after the discounts given by hand, and needs no leave. */
 export interface Benefits {
@@ -20,7 +20,7 @@ export function applyBenefits<Line extends LineTerms & Pick<CouponLine, 'product
   { coupon, points }: Benefits,
 ) {
   const fromCoupon = coupon ? couponShares(coupon, price.lines as CouponLine[]) : [];
-  const left = price.lines.map((line, index) => line.total - (fromCoupon[index] ?? 0));
+  const left = price.lines.map((line, index) => ownTotal(line) - (fromCoupon[index] ?? 0));
   const { count = 0, pointValue = 1 } = points ?? {};
   const pointsSpent = Math.min(count, Math.floor(sum(left) / pointValue));
   const pointsDiscount = pointsSpent * pointValue;
@@ -30,7 +30,7 @@ export function applyBenefits<Line extends LineTerms & Pick<CouponLine, 'product
     const benefit = (fromCoupon[index] ?? 0) + (fromPoints[index] ?? 0);
     return { ...line, benefit, orderShare: line.orderShare + benefit, total: line.total - benefit };
   });
-  const total = sum(left) - pointsDiscount;
+  const total = price.total - sum(fromCoupon) - pointsDiscount;
   return {
     ...price,
     lines,

@@ -14,6 +14,7 @@ export type CartProduct = Pick<
   | 'name'
   | 'serialTracked'
   | 'service'
+  | 'passThrough'
   | 'giftable'
   | 'floorPrice'
   | 'category'
@@ -27,6 +28,7 @@ export interface CartLine extends LineTerms {
   key: number;
   product: CartProduct;
   imei: string | null;
+  refId?: string | null | undefined;
 }
 
 export interface Cart {
@@ -41,10 +43,11 @@ export interface Cart {
 
 export const EMPTY_CART: Cart = { lines: [], note: '' };
 
-export type LineEdit = Partial<Omit<CartLine, 'key' | 'product' | 'listPrice'>>;
+export type LineEdit = Partial<Omit<CartLine, 'key' | 'product' | 'listPrice' | 'passThrough'>>;
 
 export type CartAction =
   | { type: 'add'; product: CartProduct; imei?: string | undefined }
+  | { type: 'add_business'; product: CartProduct; unitPrice: Fen; refId: string }
   | { type: 'edit_line'; key: number; edit: LineEdit }
   | { type: 'remove_line'; key: number }
   | { type: 'edit_order'; edit: Partial<Omit<Cart, 'lines' | 'customer'>> }
@@ -58,11 +61,18 @@ export const priceCart = (cart: Cart) => applyBenefits(priceByHand(cart), cart);
 export const lacksUnit = (line: CartLine): boolean =>
   line.product.serialTracked && line.imei === null;
 
+export const isOnePiece = (line: CartLine): boolean =>
+  line.product.serialTracked || Boolean(line.refId);
+
 const isPlain = (line: CartLine) =>
-  !line.gift && line.unitPrice === undefined && !line.lineDiscount && !line.discountPct;
+  !line.refId &&
+  !line.gift &&
+  line.unitPrice === undefined &&
+  !line.lineDiscount &&
+  !line.discountPct;
 
 function toCartProduct(product: CartProduct): CartProduct {
-  const { id, name, category, serialTracked, service, giftable } = product;
+  const { id, name, category, serialTracked, service, passThrough, giftable } = product;
   const { retailPrice, memberPrice, floorPrice } = product;
   return {
     id,
@@ -70,6 +80,7 @@ function toCartProduct(product: CartProduct): CartProduct {
     category,
     serialTracked,
     service,
+    passThrough,
     giftable,
     retailPrice,
     memberPrice,
@@ -80,32 +91,29 @@ function toCartProduct(product: CartProduct): CartProduct {
 function edited(lines: CartLine[], key: number, edit: LineEdit): CartLine[] {
   return lines.map((line) => {
     if (line.key !== key) return line;
-    const qty = line.product.serialTracked ? 1 : Math.min(edit.qty ?? line.qty, LIMITS.qty);
+    const qty = isOnePiece(line) ? 1 : Math.min(edit.qty ?? line.qty, LIMITS.qty);
     return { ...line, ...edit, qty };
   });
 }
 
-function added(
-  { lines, customer }: Cart,
-  { product, imei }: Extract<CartAction, { type: 'add' }>,
-): CartLine[] {
+const newLine = ({ lines, customer }: Cart, product: CartProduct): CartLine => ({
+  key: Math.max(0, ...lines.map((line) => line.key)) + 1,
+  product: toCartProduct(product),
+  listPrice: listPriceFor(product, customer),
+  passThrough: product.passThrough,
+  qty: 1,
+  imei: null,
+});
+
+function added(cart: Cart, { product, imei }: Extract<CartAction, { type: 'add' }>): CartLine[] {
+  const { lines } = cart;
   if (imei && lines.some((line) => line.imei === imei)) return lines;
 
   const ofProduct = lines.filter((line) => line.product.id === product.id);
   const joined = product.serialTracked ? ofProduct.find(lacksUnit) : ofProduct.find(isPlain);
   if (joined) return edited(lines, joined.key, { qty: joined.qty + 1, imei: imei ?? null });
 
-  const key = Math.max(0, ...lines.map((line) => line.key)) + 1;
-  return [
-    ...lines,
-    {
-      key,
-      product: toCartProduct(product),
-      listPrice: listPriceFor(product, customer),
-      qty: 1,
-      imei: imei ?? null,
-    },
-  ];
+  return [...lines, { ...newLine(cart, product), imei: imei ?? null }];
 }
 
 /** A typed total was agreed for the lines as they were, so a change in their price drops it. */
@@ -127,6 +135,10 @@ export function reduceCart(cart: Cart, action: CartAction): Cart {
   switch (action.type) {
     case 'add':
       return withLines(cart, added(cart, action));
+    case 'add_business': {
+      const { product, unitPrice, refId } = action;
+      return withLines(cart, [...cart.lines, { ...newLine(cart, product), unitPrice, refId }]);
+    }
     case 'edit_line':
       return withLines(cart, edited(cart.lines, action.key, action.edit));
     case 'remove_line':
@@ -145,15 +157,18 @@ export function toOrderRequest(cart: Cart): OrderRequest {
   const { lines, finalTotal, salespersonId, customer, coupon, note } = cart;
   const { couponDiscount, pointsSpent } = priceCart(cart);
   return {
-    lines: lines.map(({ product, qty, imei, unitPrice, lineDiscount, discountPct, gift }) => ({
-      productId: product.id,
-      qty,
-      imei,
-      unitPrice,
-      lineDiscount,
-      discountPct,
-      gift,
-    })),
+    lines: lines.map(
+      ({ product, qty, imei, unitPrice, lineDiscount, discountPct, gift, refId }) => ({
+        productId: product.id,
+        qty,
+        imei,
+        unitPrice,
+        lineDiscount,
+        discountPct,
+        gift,
+        refId,
+      }),
+    ),
     finalTotal,
     salespersonId,
     customerId: customer?.id,
@@ -172,13 +187,14 @@ export function toCart(
 ): Cart {
   const lines = request.lines.map(({ productId, imei, unitPrice, ...terms }, index): CartLine => {
     const product = productOf(productId);
-    const { qty, lineDiscount, discountPct, gift } = terms;
-    const line = { qty, unitPrice, lineDiscount, discountPct, gift, imei: imei ?? null };
+    const { qty, lineDiscount, discountPct, gift, refId } = terms;
+    const line = { qty, unitPrice, lineDiscount, discountPct, gift, refId, imei: imei ?? null };
     return {
       ...line,
       key: index + 1,
       product: toCartProduct(product),
       listPrice: listPriceFor(product, brought.customer),
+      passThrough: product.passThrough,
     };
   });
   return {

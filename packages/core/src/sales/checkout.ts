@@ -156,8 +156,9 @@ export function checkoutStep(ticket: Ticket, online: boolean): CheckoutStep {
 export function requestOf(order: Order): OrderRequest {
   return {
     lines: order.lines.map(
-      ({ productId, qty, imei, gift, listPrice, unitPrice, lineDiscount }) => ({
+      ({ productId, qty, imei, gift, refId, listPrice, unitPrice, lineDiscount }) => ({
         productId,
+        refId,
         qty,
         imei,
         gift,
@@ -199,18 +200,18 @@ export function toQueuedSale(
   return {
     ...context,
     format: QUEUE_FORMAT,
-    lines: lines.map(
-      ({ productId, name, qty, imei, gift, listPrice, unitPrice, lineDiscount }) => ({
-        productId,
-        name,
-        qty,
-        imei,
-        gift,
-        listPrice,
-        unitPrice,
-        lineDiscount,
-      }),
-    ),
+    lines: lines.map((line) => ({
+      productId: line.productId,
+      name: line.name,
+      qty: line.qty,
+      imei: line.imei,
+      gift: line.gift,
+      passThrough: line.passThrough,
+      refId: line.refId,
+      listPrice: line.listPrice,
+      unitPrice: line.unitPrice,
+      lineDiscount: line.lineDiscount,
+    })),
     finalTotal: total,
     salespersonId,
     customerId: customer?.id,

@@ -38,6 +38,7 @@ interface MeasuredLine extends LinePrice {
   listPrice: Fen;
   qty: number;
   gift?: boolean | undefined;
+  passThrough?: boolean | undefined;
   product: { floorPrice: Fen | null; giftable: boolean };
 }
 
@@ -48,20 +49,20 @@ function cutInBasisPoints(off: bigint, list: bigint): number {
 
 const listAmount = (line: MeasuredLine) => line.listPrice * line.qty;
 
-export function discountNeed(order: { lines: readonly MeasuredLine[]; total: Fen }): DiscountNeed {
+export function discountNeed(order: { lines: readonly MeasuredLine[] }): DiscountNeed {
+  const lines = order.lines.filter((line) => !line.passThrough);
+  const total = sum(lines.map((line) => line.total));
   // The order's discount scales every line by total / asked. Multiplying through by `asked` keeps
   // that exact, where the fen that `spread` rounds up could tip a line over the limit.
-  const asked = BigInt(sum(order.lines.map((line) => line.total + line.orderShare)) || 1);
+  const asked = BigInt(sum(lines.map((line) => line.total + line.orderShare)) || 1);
   const scaledList = (line: MeasuredLine) => BigInt(listAmount(line)) * asked;
   const scaledOff = (line: MeasuredLine) =>
-    scaledList(line) - BigInt(line.total + line.orderShare) * BigInt(order.total);
+    scaledList(line) - BigInt(line.total + line.orderShare) * BigInt(total);
 
   // A markup on one line does not pay for a discount on another.
-  const orderOff = order.lines
-    .map(scaledOff)
-    .reduce((all, off) => (off > 0n ? all + off : all), 0n);
-  const orderList = BigInt(sum(order.lines.map(listAmount))) * asked;
-  const sold = order.lines.filter((line) => !(line.gift && line.product.giftable));
+  const orderOff = lines.map(scaledOff).reduce((all, off) => (off > 0n ? all + off : all), 0n);
+  const orderList = BigInt(sum(lines.map(listAmount))) * asked;
+  const sold = lines.filter((line) => !(line.gift && line.product.giftable));
   return {
     basisPoints: Math.max(
       cutInBasisPoints(orderOff, orderList),

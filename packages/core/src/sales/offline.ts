@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { Id, Instant, LIMITS, Price, requiredText } from '../api/fields';
-import { InHandMethod, NewPayment } from '../payments/api';
+import { InHandMethod, NewMoney } from '../payments/api';
 import { LineRequest, OrderRequest, ReceiptNumber } from './order';
 import { isUnitViolation, Violation } from './violations';
 
@@ -20,7 +20,7 @@ const Queued = z.object({
 /** A coupon and points need a connection. */
 const QueuedOrder = OrderRequest.omit({ couponId: true, points: true }).extend(Queued.shape);
 
-const MoneyInHand = NewPayment.omit({ authCode: true, instalments: true }).extend({
+const MoneyInHand = NewMoney.omit({ authCode: true, instalments: true }).extend({
   id: Id,
   method: InHandMethod,
 });
@@ -31,7 +31,13 @@ export type QueuedDraft = z.output<typeof QueuedDraft>;
 /** A sale as its receipt shows it, complete enough to book even if the server has lost the product. */
 export const QueuedSale = QueuedOrder.extend({
   lines: z
-    .array(LineRequest.extend({ name: requiredText(100), listPrice: Price }))
+    .array(
+      LineRequest.extend({
+        name: requiredText(100),
+        listPrice: Price,
+        passThrough: z.boolean().optional(),
+      }),
+    )
     .min(1)
     .max(LIMITS.lines),
   /** They add up to the total. Their ids tell a resent sale from a new one. */

@@ -32,6 +32,10 @@ export const OrderLine = z.object({
   unitId: Id.nullable(),
   qty: z.int(),
   gift: z.boolean(),
+  /** Money collected for a carrier, which is no revenue. */
+  passThrough: z.boolean(),
+  /** The carrier business that this line sells. */
+  refId: Id.nullable(),
   listPrice: z.int(),
   unitPrice: z.int(),
   lineDiscount: z.int(),
@@ -49,7 +53,7 @@ export const Order = z.object({
   number: z.string(),
   storeId: Id,
   status: OrderStatus,
-  channel: z.enum(['till', 'mall']),
+  channel: z.enum(['till', 'mall', 'wholesale']),
   /** Goes up each time that the lines or prices are written anew. */
   revision: z.int(),
   /** The cashier. */
@@ -89,6 +93,7 @@ export const LineRequest = z.object({
   lineDiscount: Amount.optional(),
   discountPct: Percent.optional(),
   gift: z.boolean().optional(),
+  refId: Id.nullish(),
 });
 export type LineRequest = z.output<typeof LineRequest>;
 

@@ -9,6 +9,8 @@ export interface LineTerms {
   lineDiscount?: Fen | undefined;
   discountPct?: number | undefined;
   gift?: boolean | undefined;
+  /** Money collected for someone else, which is not the shop's to discount. */
+  passThrough?: boolean | undefined;
 }
 
 export interface LinePrice {
@@ -30,7 +32,14 @@ export interface OrderPrice<Line = LineTerms> {
   total: Fen;
 }
 
+/** The shop's own part of a line's total. */
+export const ownTotal = (line: { total: Fen; passThrough?: boolean | undefined }): Fen =>
+  line.passThrough ? 0 : line.total;
+
+const unitPriceOf = (line: LineTerms) => Math.max(line.listPrice, line.unitPrice ?? 0);
+
 function askedAmount(line: LineTerms): Fen {
+  if (line.passThrough) return unitPriceOf(line) * line.qty;
   if (line.gift) return 0;
   const gross = (line.unitPrice ?? line.listPrice) * line.qty;
   return Math.max(0, gross - percentOf(gross, line.discountPct ?? 0) - (line.lineDiscount ?? 0));
@@ -42,12 +51,13 @@ export function priceOrder<Line extends LineTerms>(
   finalTotal?: Fen,
 ): OrderPrice<Line> {
   const asked = terms.map(askedAmount);
-  const total = Math.min(sum(asked), finalTotal ?? Infinity);
-  const orderDiscount = sum(asked) - total;
-  const shares = spread(orderDiscount, asked);
+  const own = terms.map((line, index) => (line.passThrough ? 0 : (asked[index] ?? 0)));
+  const orderDiscount = Math.min(sum(own), Math.max(0, sum(asked) - (finalTotal ?? Infinity)));
+  const total = sum(asked) - orderDiscount;
+  const shares = spread(orderDiscount, own);
 
   const lines = terms.map((line, index) => {
-    const unitPrice = Math.max(line.listPrice, line.unitPrice ?? 0);
+    const unitPrice = unitPriceOf(line);
     const amount = asked[index] ?? 0;
     const orderShare = shares[index] ?? 0;
     const lineDiscount = unitPrice * line.qty - amount;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { Amount, Id, Instant } from '../api/fields';
 import { restricted } from '../api/visibility';
 import { MAX_FEN, sum, type Fen } from '../money';
-import { InHandMethod, PaymentMethod } from '../payments/api';
+import { InHandMethod, isMoney, PaymentMethod } from '../payments/api';
 
 /** A `float` states what the drawer began with. The others move cash that is no sale or refund. */
 export const DrawerEntry = z.object({
@@ -75,9 +75,8 @@ export type ClosedShift = z.output<typeof ClosedShift>;
 
 export const netOf = ({ received, refunded }: MethodTakings): Fen => received - refunded;
 
-/** Exchange credit is no money. */
 export const netTakings = (takings: readonly MethodTakings[]): Fen =>
-  sum(takings.filter(({ method }) => method !== 'exchange').map(netOf));
+  sum(takings.filter(({ method }) => isMoney(method)).map(netOf));
 
 export const handedOver = ({ cash, leftInDrawer }: DrawerCount): Fen => cash - leftInDrawer;
 

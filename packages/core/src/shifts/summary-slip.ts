@@ -1,5 +1,5 @@
 import { formatMoney, toYuan } from '../money';
-import { isInHand, type PaymentMethod } from '../payments/api';
+import { isInHand, isProvider, isTender, type PaymentMethod } from '../payments/api';
 import type { PaperWidth, Slip, SlipRow } from '../printing/slip';
 import { typesetter, type Typesetter } from '../printing/typesetter';
 import {
@@ -40,14 +40,14 @@ const takingsByMethod: Part = (set, { takings }, { methodNames }) => {
   ];
   const group = (title: string, rows: MethodTakings[]) =>
     rows.length === 0 ? [] : [...set.centred(title, { bold: true }), ...rows.flatMap(methodRows)];
-  const money = takings.filter(({ method }) => method !== 'exchange');
-  const byHand = money.filter(({ method }) => isInHand(method));
-  const byProvider = money.filter(({ method }) => !isInHand(method));
+  const rowsOf = (isKind: (method: PaymentMethod) => boolean) =>
+    takings.filter(({ method }) => isKind(method));
   return [
     ...set.rule(),
-    ...group('人工确认', byHand),
-    ...group('支付机构确认', byProvider),
+    ...group('人工确认', rowsOf(isInHand)),
+    ...group('支付机构确认', rowsOf(isProvider)),
     ...set.between('实收合计', formatMoney(netTakings(takings)), { bold: true }),
+    ...group('抵扣与挂账（不计入实收）', rowsOf(isTender)),
   ];
 };
 

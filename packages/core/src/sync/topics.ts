@@ -23,6 +23,7 @@ export const Topic = z.enum([
   'approvals',
   'flags',
   'refunds',
+  'payments',
   'paymentAccounts',
   'prints',
   'devices',

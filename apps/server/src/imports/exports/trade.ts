@@ -1,4 +1,4 @@
-import { formatMoney, sum, type Payment } from '@phone-retail/core';
+import { METHOD_NAMES, formatMoney, sum, type Payment } from '@phone-retail/core';
 import {
   lineSheet,
   money,
@@ -14,14 +14,6 @@ import {
   type ListSheets,
 } from './columns';
 
-const METHODS = {
-  cash: '现金',
-  outside: '其他收款',
-  alipay: '支付宝',
-  wechat: '微信支付',
-  card: '银行卡',
-  exchange: '换货抵扣',
-};
 const ORDER_STATUSES = {
   draft: '挂单',
   awaiting_approval: '待审批',
@@ -76,7 +68,7 @@ const DIFFERENCES = { bill_only: '仅账单有', books_only: '仅系统有', amo
 const describePayments = (payments: readonly Payment[]) =>
   payments
     .filter(({ status }) => status === 'paid' || status === 'refunded')
-    .map(({ method, amount }) => `${METHODS[method]} ${formatMoney(amount)}`)
+    .map(({ method, amount }) => `${METHOD_NAMES[method]} ${formatMoney(amount)}`)
     .join('、');
 
 export const tradeSheets = {
@@ -182,7 +174,7 @@ export const tradeSheets = {
   listBills: [
     sheet('对账单', [
       text('日期', (bill) => bill.day, 12),
-      text('渠道', (bill) => METHODS[bill.provider], 10),
+      text('渠道', (bill) => METHOD_NAMES[bill.provider], 10),
       text('商户号', (bill) => bill.merchantId),
       store('门店', (bill) => bill.storeId),
       text('状态', (bill) => BILL_STATUSES[bill.status], 10),

@@ -1,7 +1,8 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { api, awaitsPickup, can, sum, type Permission } from '@phone-retail/core';
+import { api, awaitsPickup, can, sum, type Deal, type Permission } from '@phone-retail/core';
+import { useDeals } from '@/areas/deals';
 import { useApi, useCan, useWorkplace } from '@/data';
 import type { IconName } from '@/ui';
 
@@ -10,6 +11,8 @@ export interface Place {
   icon: IconName;
   href: string;
   permission?: Permission;
+  /** It shows only while this is switched on. */
+  deal?: Deal;
   group?: MessageDescriptor;
   tab?: boolean;
   phoneOnly?: boolean;
@@ -149,8 +152,10 @@ const PLACES: Place[] = [
 export function usePlaces(places: readonly Place[]) {
   const { t } = useLingui();
   const { role } = useWorkplace();
+  const deals = useDeals();
   return places
     .filter(({ permission }) => !permission || can(role, permission))
+    .filter(({ deal }) => !deal || deals.includes(deal))
     .map((place) => ({ ...place, label: t(place.label), group: place.group && t(place.group) }));
 }
 

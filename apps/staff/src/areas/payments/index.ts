@@ -2,5 +2,7 @@ import { guarded } from '@/areas/accounts';
 import { PaymentAccountsScreen } from './PaymentAccountsScreen';
 
 export { useFailureAdvice, useMethodNames } from './names';
+export { CancelAttempt, PendingNotice } from './Pending';
+export { HALF_ROW, WaysToPay } from './WaysToPay';
 
 export const PaymentAccounts = guarded('payments.configure', PaymentAccountsScreen);

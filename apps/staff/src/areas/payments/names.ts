@@ -9,6 +9,11 @@ export function useMethodNames(): Record<PaymentMethod, string> {
     alipay: t`Alipay`,
     wechat: t`WeChat Pay`,
     card: t`Bank card`,
+    subsidy: t`Government subsidy`,
+    trade_in: t`Trade-in credit`,
+    deposit: t`Deposit applied`,
+    account: t`On account`,
+    carrier: t`Carrier subsidy`,
     exchange: t`Exchange credit`,
   };
 }

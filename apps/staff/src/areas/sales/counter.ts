@@ -109,8 +109,8 @@ export class Counter {
     }
   }
 
-  /** A wallet, or the card terminal. */
-  charge(asked: Pick<NewPayment, 'method' | 'amount' | 'authCode' | 'instalments'>): Promise<void> {
+  /** What only the server can take: a wallet, the card terminal or a tender. */
+  charge(asked: Omit<NewPayment, 'id'>): Promise<void> {
     return this.payOnline({ ...asked, id: newId() }, (request) =>
       command(api.payOrder, request, PROVIDER),
     );

@@ -5,7 +5,8 @@ import {
   isInHand,
   netOf,
   netTakings,
-  Provider,
+  isProvider,
+  isTender,
   type MethodTakings,
   type Shift,
 } from '@phone-retail/core';
@@ -62,11 +63,15 @@ export function TakingsSections({ shift: { takings } }: { shift: Shift }) {
       />
       <MethodSection
         title={t`Confirmed by the provider`}
-        rows={takings.filter(({ method }) => Provider.safeParse(method).success)}
+        rows={takings.filter(({ method }) => isProvider(method))}
       />
       <Section>
         <KeyValue bold label={t`Takings after refunds`} value={formatMoney(netTakings(takings))} />
       </Section>
+      <MethodSection
+        title={t`Paid by others, later or in kind`}
+        rows={takings.filter(({ method }) => isTender(method))}
+      />
     </>
   );
 }

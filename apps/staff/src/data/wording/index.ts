@@ -7,6 +7,7 @@ import { catalogWording } from './catalog';
 import { customerWording } from './customers';
 import { commissionWording } from './commission';
 import { couponWording } from './coupons';
+import { dealWording } from './deals';
 import { mallWording } from './mall';
 import { importWording } from './imports';
 import { invoiceWording } from './invoices';
@@ -119,6 +120,7 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   ...mallWording,
   ...couponWording,
   ...customerWording,
+  ...dealWording,
   ...backupWording,
   ...priceProtectionWording,
   ...carrierWording,

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, formatMoney, pendingPayment } from '@phone-retail/core';
 import { ApproveByPin } from '@/areas/approvals';
-import { command, useApi, useOnline } from '@/data';
-import { Button, confirm, EmptyState, Pane, toast, useAction } from '@/ui';
+import { CancelAttempt, PendingNotice } from '@/areas/payments';
+import { useApi, useOnline } from '@/data';
+import { Button, EmptyState, Pane, toast, useAction } from '@/ui';
 import { useTicket } from '../ticket';
 import { useCounter } from '../useCounter';
 
@@ -96,46 +97,17 @@ export function VoidedStep() {
 }
 
 export function PendingStep() {
-  const { t } = useLingui();
   const attempt = pendingPayment(useTicket().ticket.order?.payments ?? []);
-  const online = useOnline();
-  const { busy, run } = useAction();
-
-  async function cancel() {
-    const question = {
-      title: t`Cancel this payment?`,
-      message: t`If the customer has just paid, the sale completes instead.`,
-      confirmLabel: t`Cancel the payment`,
-      cancelLabel: t`Keep waiting`,
-    };
-    if (attempt && (await confirm(question)))
-      await command(api.cancelPayment, { paymentId: attempt.id }, { deadlineMs: 30_000 });
-  }
-
-  const waitingFor =
-    attempt?.method === 'card'
-      ? t`Take the card on the terminal`
-      : t`Waiting for the customer's password`;
+  if (!attempt) return null;
   const keys = (
     <>
-      {!attempt?.cancelling && (
-        <Button label={t`Cancel and pay another way`} loading={busy} onPress={() => run(cancel)} />
-      )}
+      <CancelAttempt attempt={attempt} />
       <ServeNext />
     </>
   );
   return (
     <Pane footer={keys}>
-      <EmptyState
-        icon="clock"
-        tone="warning"
-        title={attempt?.cancelling ? t`Cancelling the payment` : waitingFor}
-        message={
-          online
-            ? t`Do not hand over the goods or charge again. The result shows here by itself.`
-            : t`The result shows when the connection is back. Do not take cash for this order.`
-        }
-      />
+      <PendingNotice attempt={attempt} />
     </Pane>
   );
 }

@@ -1,0 +1,1 @@
+export { DealSettings as default } from '@/areas/deals';
