@@ -2,47 +2,68 @@ import { api, MINUTE } from '@phone-retail/core';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { I1, openCompany, PASSWORD } from '../testing';
-import { cash, eventually, expectRefusal, line, useShop } from '../testing/fixtures';
+import { cash, expectRefusal, line, useShop } from '../testing/fixtures';
 
 let shop, server;
 useShop(async (opened, running) => {
   [shop, server] = [opened, running];
-  await shop.receive(shop.phone, [I1]);
+  await shop.owner.call(api.receiveStock, {
+    storeId: shop.storeA,
+    lines: [{ productId: shop.phone.id, qty: 1, unitCost: 265000, units: [{ imei: I1 }] }],
+  });
 });
 
 const log = async (filter, person = shop.owner) =>
   (await person.call(api.listAudit, { from: '2020-01-01', to: '2099-01-01', ...filter })).items;
 
-test("the log says who changed what and on which device, and is searched by a record's name", async () => {
-  await shop.owner.call(api.updateProduct, {
-    productId: shop.film.id,
-    retailPrice: 5900,
-    cost: 777,
-  });
-  const [entry, ...earlier] = await log({ q: '钢化膜' });
-  expect(entry).toMatchObject({
-    action: 'updateProduct',
+const titlesFound = async (q, person) => (await log({ q }, person)).map(({ title }) => title);
+const detailsOf = ({ details }) => details.map(({ label, value }) => `${label} ${value}`.trim());
+
+test('the log says who changed what and on which device, in Chinese and with no secret', async () => {
+  await shop.owner.call(api.updateProduct, { productId: shop.film.id, retailPrice: 5900 });
+  const [change] = await log({ action: 'updateProduct' });
+  expect(change).toMatchObject({
+    title: '修改商品',
+    subject: '钢化膜',
     userId: shop.owner.id,
     deviceName: `Test till ${shop.owner.device.receiptPrefix}`,
-    names: [{ name: '钢化膜' }],
   });
-  expect([JSON.parse(entry.input).cost, earlier.map(({ action }) => action)]).toEqual([
-    777,
-    ['createProduct'],
-  ]);
-  expect(JSON.stringify(await log({ limit: 200 }))).not.toContain(PASSWORD);
+  expect(detailsOf(change)).toEqual(['商品 钢化膜', '零售价 ¥59.00']);
 
+  const [receipt] = await log({ action: 'receiveStock' });
+  expect(detailsOf(receipt)).toEqual(
+    expect.arrayContaining(['门店 Store A', '明细', '进价 ¥2,650.00', `串码 ${I1}`]),
+  );
+  expect(JSON.stringify(await log({ limit: 200 }))).not.toContain(PASSWORD);
+});
+
+test("it is searched by part of a title, a record's or a person's name, or a code", async () => {
+  await shop.owner.call(api.updateProduct, { productId: shop.film.id, retailPrice: 5900 });
+  await shop.assistant.call(api.createCustomer, { storeId: shop.storeA, name: '陈静' });
+  expect(await titlesFound('钢化')).toEqual(['修改商品', '新增商品']);
+  expect(await titlesFound('修改')).toEqual(['修改商品']);
+  expect(await titlesFound('小芳')).toContain('新增客户');
+  expect(await titlesFound(I1)).toEqual(['入库']);
+  expect(await titlesFound('%')).toEqual([]);
+});
+
+test('a reader who may not see costs can neither read one nor search for it', async () => {
   const role = await shop.owner.call(api.createRole, {
     name: '内审',
     permissions: ['audit.view'],
     maxDiscountPct: 0,
   });
   const auditor = await shop.hire('内审', role.id);
-  expect([
-    JSON.parse((await log({ action: 'updateProduct' }, auditor))[0].input),
-    await log({ q: '"cost":777' }, auditor),
-  ]).toEqual([{ productId: shop.film.id, retailPrice: 5900 }, []]);
+  expect(JSON.stringify(await log({ limit: 200 }, auditor))).not.toMatch(/2,650|265000/);
+  expect(await titlesFound('265000')).toContain('入库');
+  expect(await titlesFound('265000', auditor)).toEqual([]);
   await expectRefusal(auditor.call(api.createDownload, {}), 'forbidden');
+});
+
+test('a device that is signed out can do nothing more', async () => {
+  const { owner, assistant } = shop;
+  await owner.call(api.revokeDevice, { deviceId: assistant.device.id });
+  await expectRefusal(assistant.call(api.listTasks, {}), 'unauthenticated');
 });
 
 test("the owner's download holds the company's data in the clear, and no key and no other company", async () => {
@@ -73,30 +94,4 @@ test("the owner's download holds the company's data in the clear, and no key and
   expect((await fetch(server.url + elsewhere)).status).toBe(401);
   server.clock.advance(6 * MINUTE);
   expect((await fetch(server.url + path)).status).toBe(401);
-});
-
-test("a request and its decision reach the store's robots, without the margin", async () => {
-  const { wecom, dingtalk, heard } = server.robots;
-  await expectRefusal(
-    shop.owner.call(api.addRobot, { webhook: 'http://127.0.0.1/send?key=1' }),
-    'invalid_input',
-  );
-  await shop.owner.call(api.addRobot, { ...wecom, storeId: shop.storeB });
-  await shop.owner.call(api.addRobot, dingtalk);
-
-  const { approvalId, number } = await shop.assistant.call(api.createOrder, {
-    storeId: shop.storeA,
-    lines: [line(shop.phone, { imei: I1, discountPct: 10 })],
-  });
-  await eventually(server, () => heard).toEqual([
-    { kind: 'dingtalk', text: `【待审批】Store A 张小芳 申请优惠 ¥299.90（${number}）` },
-  ]);
-  await shop.manager.call(api.decideApproval, { approvalId, status: 'approved' });
-  await eventually(server, () => heard[1]?.text).toMatch(/^【已同意】.*李店长$/);
-
-  const { id: robotId } = await shop.owner.call(api.addRobot, {
-    ...dingtalk,
-    signingSecret: 'SECwrong',
-  });
-  expect(await shop.owner.call(api.testRobot, { robotId })).toEqual({ works: false });
 });

@@ -9,7 +9,9 @@ import { runWork, type Command, type Services, type Work } from '../platform';
 
 const PATH = '/api/company-downloads';
 const GOOD_FOR = 5 * MINUTE;
-const ROWS_AT_ONCE = 1000;
+const STALLED_AFTER = 2 * MINUTE;
+/** Few, since a row may hold a photo. */
+const ROWS_AT_ONCE = 200;
 
 /** Ways to sign in or to act as the company, and the server's own working state. */
 const LEFT_OUT = {
@@ -17,12 +19,13 @@ const LEFT_OUT = {
     'sessions',
     'guesses',
     'idempotency_keys',
+    'import_slices',
     'changes',
     'feeds',
     'wechat_users',
     'wechat_pushes',
   ],
-  columns: /_hash$|^(credentials|keys|app_secret|token)$/,
+  columns: '(_hash|credentials|keys|secret|token|password)$',
 };
 
 const Ticket = z.object({ downloadUntil: z.number() });
@@ -47,49 +50,75 @@ function isGood({ vault, clock }: Services, companyId: string, ticket: string): 
 
 /** Every table that the application may read, so that a new one is never forgotten. */
 async function tablesOf({ db }: Work) {
-  const { rows } = await sql<{ name: string; columns: string[] }>`
-    select table_name::text as name, array_agg(column_name::text order by ordinal_position) as columns
-    from information_schema.columns where table_schema = current_schema() and table_name <> all(${LEFT_OUT.tables})
+  const { rows } = await sql<{ name: string; columns: string[]; sealed: string[] }>`
+    select table_name::text as name, array_agg(column_name::text order by ordinal_position) as columns,
+      coalesce(array_agg(column_name::text) filter (where data_type = 'bytea'), '{}') as sealed
+    from information_schema.columns
+    where table_schema = current_schema() and table_name <> all(${LEFT_OUT.tables})
+      and column_name !~ ${LEFT_OUT.columns}
     group by 1 having bool_or(column_name = 'company_id') order by 1`.execute(db);
-  return rows.map(({ name, columns }) => ({
-    name,
-    columns: columns.filter((column) => !LEFT_OUT.columns.test(column)),
-  }));
+  return rows;
+}
+
+function unsealed({ services, companyId }: Work, json: string, columns: readonly string[]): string {
+  if (columns.length === 0) return json;
+  const row = JSON.parse(json) as Record<string, unknown>;
+  for (const column of columns) {
+    const hex = (row[column] as string | null)?.slice('\\x'.length);
+    if (hex) row[column] = services.vault.open(companyId, Buffer.from(hex, 'hex'));
+  }
+  return JSON.stringify(row);
+}
+
+/** Table by table. It is all one query, so that every table is read as of the same moment. */
+async function* batchesOf(work: Work): AsyncGenerator<{ table: string; lines: string[] }> {
+  const tables = await tablesOf(work);
+  const selects = tables.map(
+    ({ name, columns }) =>
+      sql`select ${sql.lit(name)} as source, to_json(kept)::text as json
+        from (select ${sql.join(columns.map((column) => sql.id(column)))} from ${sql.id(name)}) kept`,
+  );
+  await sql`declare everything cursor for ${sql.join(selects, sql` union all `)}`.execute(work.db);
+
+  const fetchMore = sql<{
+    source: string;
+    json: string;
+  }>`fetch ${sql.lit(ROWS_AT_ONCE)} from everything`;
+  for (;;) {
+    const { rows } = await fetchMore.execute(work.db);
+    if (rows.length === 0) return;
+    for (const { name, sealed } of tables) {
+      const lines = rows.flatMap(({ source, json }) =>
+        source === name ? unsealed(work, json, sealed) : [],
+      );
+      if (lines.length > 0) yield { table: name, lines };
+    }
+  }
 }
 
 async function writeZip(work: Work, output: PassThrough): Promise<void> {
-  const { db, services, companyId } = work;
-  const opened = (value: unknown) =>
-    Buffer.isBuffer(value) ? services.vault.open(companyId, value) : value;
-  const toLine = (row: object) =>
-    `${JSON.stringify(Object.fromEntries(Object.entries(row).map(([name, value]) => [name, opened(value)])))}\n`;
   const zip = new Zip((error, chunk, isLast) =>
     error ? output.destroy(error) : output[isLast ? 'end' : 'write'](chunk),
   );
   const gone = new AbortController();
   output.once('close', () => gone.abort());
 
-  // Each cursor sees the moment at which it is declared, so all are declared before any is read.
-  const tables = await tablesOf(work);
-  await Promise.all(
-    tables.map(({ name, columns }) =>
-      sql`declare ${sql.id(name)} cursor for select ${sql.join(columns.map((column) => sql.id(column)))} from ${sql.id(name)}`.execute(
-        db,
-      ),
-    ),
-  );
-  for (const { name } of tables) {
-    const file = new ZipDeflate(`${name}.jsonl`, { level: 3 });
-    zip.add(file);
-    for (let isLast = false; !isLast;) {
-      const { rows } =
-        await sql<object>`fetch ${sql.lit(ROWS_AT_ONCE)} from ${sql.id(name)}`.execute(db);
-      isLast = rows.length < ROWS_AT_ONCE;
-      file.push(Buffer.from(rows.map(toLine).join('')), isLast);
-      gone.signal.throwIfAborted();
-      if (output.writableNeedDrain) await once(output, 'drain', { signal: gone.signal });
+  let file: ZipDeflate | undefined;
+  const endFile = () => file?.push(new Uint8Array(), true);
+  for await (const { table, lines } of batchesOf(work)) {
+    if (file?.filename !== `${table}.jsonl`) {
+      endFile();
+      zip.add((file = new ZipDeflate(`${table}.jsonl`, { level: 3 })));
+    }
+    file.push(Buffer.from(`${lines.join('\n')}\n`));
+    gone.signal.throwIfAborted();
+    if (output.writableNeedDrain) {
+      // A stalled reader must not hold a database connection for ever.
+      const signal = AbortSignal.any([gone.signal, AbortSignal.timeout(STALLED_AFTER)]);
+      await once(output, 'drain', { signal });
     }
   }
+  endFile();
   zip.end();
 }
 

@@ -1,99 +1,88 @@
 import {
   api,
-  PERMISSIONS,
-  QUIET_ACTIONS,
+  can,
   visibleTo,
   type Api,
+  type AuditEntry,
+  type Page,
   type ParsedInputOf,
   type Route,
 } from '@phone-retail/core';
 import { sql } from 'kysely';
-import { newestFirst, onDays, readPage, type Command, type Work } from '../platform';
+import { newestFirst, onDays, readPage, type Command } from '../platform';
+import { detailsOf, fieldsOf, idsIn, subjectOf } from './details';
+import { idsCalled, namesOf } from './records';
+import { actionsTitled, QUIET_ACTIONS, titleOf } from './titles';
 
-const SHOWN_LENGTH = 4000;
-const ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+/** What a device uploads from its queue says whose it was. */
+const AUTHOR = sql<string | null>`coalesce(user_id::text, input->>'authorId')`;
 
-/** The tables whose rows people know by a name or a number, and that column. */
-const NAMED = {
-  users: 'name',
-  stores: 'name',
-  roles: 'name',
-  products: 'name',
-  customers: 'name',
-  suppliers: 'name',
-  campaigns: 'name',
-  tags: 'name',
-  tasks: 'title',
-  orders: 'number',
-  transfers: 'number',
-  stocktakes: 'number',
-};
+const DEVICE_NAME = sql<string | null>`(select name || ' ' || receipt_prefix from devices
+  where company_id = audit_log.company_id and id = device_id)`;
 
-async function namedRecords({ db, companyId }: Work, match: { ids: string[] } | { name: string }) {
-  const parts = Object.entries(NAMED).map(([table, column]) => {
-    const name = sql.ref(column);
-    const condition = 'ids' in match ? sql`id = any(${match.ids})` : sql`${name} = ${match.name}`;
-    return sql`select id, ${name} as name from ${sql.table(table)} where company_id = ${companyId} and ${condition}`;
-  });
-  return (await sql<{ id: string; name: string }>`${sql.join(parts, sql` union all `)}`.execute(db))
-    .rows;
-}
+/** Any sum in a request may be a cost or a wholesale price, whether or not its schema says so. */
+const seesEverySum = ({ actor }: Command) =>
+  can(actor, 'cost.view') && can(actor, 'wholesale.view');
 
 /** The ids of the path, and the fields that the route's schema opens to this reader. */
-function shownInput({ actor }: Command, action: string, input: object): string {
+function shownInput({ actor }: Command, action: string, input: object) {
   const schema = (api as Partial<Record<string, Route>>)[action]?.input;
   const ids = Object.entries(input).filter(([name]) => name.endsWith('Id'));
   const fields = schema && visibleTo(actor.permissions, schema, input as Record<string, unknown>);
-  return JSON.stringify({ ...Object.fromEntries(ids), ...fields }, null, 1).slice(0, SHOWN_LENGTH);
+  return { ...Object.fromEntries(ids), ...fields };
 }
 
-export async function listAudit(command: Command, input: ParsedInputOf<Api['listAudit']>) {
-  const { db, actor } = command;
+async function matching(command: Command, q: string) {
+  const ids = await idsCalled(command, q);
+  const matches = [sql`action = any(${actionsTitled(q)})`];
+  // Being able to search for a figure would tell it to someone who may not see it.
+  if (seesEverySum(command) || !/\d/.test(q)) {
+    const asStored = JSON.stringify(q).slice(1, -1);
+    matches.push(sql`strpos(lower(input::text), lower(${asStored})) > 0`);
+  }
+  if (ids.length > 0) {
+    const mentioned = sql`string_to_array(input::text, '"') || array[user_id::text, device_id::text]`;
+    matches.push(
+      sql`exists (select from unnest(${mentioned}) word where (word in (select unnest(${ids}::text[]))) is true)`,
+    );
+  }
+  return sql<boolean>`(${sql.join(matches, sql` or `)})`;
+}
+
+export async function listAudit(
+  command: Command,
+  input: ParsedInputOf<Api['listAudit']>,
+): Promise<Page<AuditEntry>> {
+  const {
+    db,
+    actor: { timeZone },
+  } = command;
   const { q, userId, action } = input;
   let query = db
     .from('auditLog')
-    .selectAll()
-    .select(
-      sql<
-        string | null
-      >`(select name || ' ' || receipt_prefix from devices where company_id = audit_log.company_id and id = device_id)`.as(
-        'deviceName',
-      ),
-    )
-    .where(onDays('at', input, actor.timeZone))
+    .select(['id', 'action', 'input', 'at', AUTHOR.as('userId'), DEVICE_NAME.as('deviceName')])
+    .where(onDays('at', input, timeZone))
     .where(sql<boolean>`action <> all(${QUIET_ACTIONS})`);
-  if (userId)
-    query = query.where(sql<boolean>`coalesce(user_id::text, input->>'authorId') = ${userId}`);
+  if (userId) query = query.where(AUTHOR, '=', userId);
   if (action) query = query.where('action', '=', action);
-  if (q) {
-    // Being able to search for a figure would tell it to someone who may not see it.
-    const seesAll = PERMISSIONS.every(
-      (permission) => !permission.endsWith('.view') || actor.permissions.includes(permission),
-    );
-    const texts = [
-      ...(seesAll ? [q] : []),
-      ...(await namedRecords(command, { name: q })).map(({ id }) => id),
-    ];
-    query = query.where(
-      sql<boolean>`exists (select from unnest(${texts}::text[]) wanted where strpos(input::text, wanted) > 0)`,
-    );
-  }
+  if (q) query = query.where(await matching(command, q));
 
-  const page = await readPage(query, newestFirst('at'), input);
-  const entries = page.items.map((row) => ({
-    ...row,
-    // What a device uploads from its queue says whose it was.
-    userId: row.userId ?? (row.input as { authorId?: string }).authorId ?? null,
-    input: shownInput(command, row.action, row.input),
+  const { items, nextCursor } = await readPage(query, newestFirst('at'), input);
+  const entries = items.map(({ input: sent, ...entry }) => ({
+    ...entry,
+    ...fieldsOf(shownInput(command, entry.action, sent)),
   }));
-  const names = await namedRecords(command, {
-    ids: entries.flatMap((entry) => entry.input.match(ID) ?? []),
-  });
+  const names = await namesOf(command, [
+    ...new Set(entries.flatMap(({ fields }) => idsIn(fields))),
+  ]);
+  const reading = { names, timeZone, showsMoney: seesEverySum(command) };
   return {
-    ...page,
-    items: entries.map((entry) => ({
+    nextCursor,
+    items: entries.map(({ fields, ...entry }) => ({
       ...entry,
-      names: names.filter(({ id }) => entry.input.includes(id)),
+      title: titleOf(entry.action),
+      subject: subjectOf(fields, reading),
+      details: detailsOf(fields, reading),
     })),
   };
 }

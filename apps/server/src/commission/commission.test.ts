@@ -77,6 +77,7 @@ test('a closed month never changes: a later correction goes on the next, once', 
     change: { kind: 'salesperson', salespersonId: shop.manager.id },
     reason: '选错',
   });
+  expect(await statement('2026-04', shop.assistant)).toEqual({ 张小芳: -3000 });
   on('2026-05-02');
   await close('2026-04');
   expect(await Promise.all(['03', '04', '05'].map((month) => statement(`2026-${month}`)))).toEqual([
@@ -110,4 +111,11 @@ test('staff see only their own, and a share of profit only as the sum of a close
     await linesOf(shop.assistant),
     await linesOf(shop.manager),
   ]).toEqual([{ 张小芳: 3990 }, [500], []]);
+});
+
+test('staff keep sight of what they earned in a store that they have left', async () => {
+  await addRule('product', shop.film.id, 'each', 500);
+  await sell(shop.film, { qty: 2 });
+  await shop.owner.call(api.updateUser, { userId: shop.assistant.id, storeIds: [shop.storeB] });
+  expect(await statement('2026-03', shop.assistant)).toEqual({ 张小芳: 1000 });
 });

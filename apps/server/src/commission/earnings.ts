@@ -3,6 +3,7 @@ import {
   addMonths,
   amountFor,
   commissionOn,
+  dayOf,
   daysOfMonth,
   monthOf,
   ruleFinder,
@@ -12,6 +13,12 @@ import { sql, type RawBuilder } from 'kysely';
 import { anyOf, midnightOf, onDays, type Command } from '../platform';
 import { allRules, lastClosed } from './rules';
 import type { EarningRow } from './tables';
+
+/** Each of these narrows a statement. With neither it is the whole company's. */
+export interface Whose {
+  storeIds?: readonly string[];
+  userId?: string;
+}
 
 interface LineOfMonth extends SoldLine {
   lineId: string;
@@ -29,11 +36,15 @@ interface LineOfMonth extends SoldLine {
 async function linesOf(
   { db, companyId, actor: { timeZone } }: Command,
   month: string,
-  storeIds: readonly string[],
+  { storeIds, userId }: Whose,
   alsoWhere: RawBuilder<unknown>,
 ) {
   const days = daysOfMonth(month);
+  const start = midnightOf(days.from, timeZone);
   const end = midnightOf(addDays(days.to, 1), timeZone);
+  const inStores = storeIds ? sql`orders.store_id = any(${storeIds})` : sql`true`;
+  // An earlier sale may have been this person's until a correction.
+  const ofPerson = userId ? sql`(salesperson_id = ${userId} or paid_at < ${start})` : sql`true`;
   const { rows } = await sql<LineOfMonth>`
     select line.id as line_id, orders.id as order_id, number as order_number, orders.store_id, salesperson_id as user_id,
       (paid_at at time zone ${timeZone})::date as day, product_id, line.name, brand, line.category, qty, gift, line.total, line.cost,
@@ -47,21 +58,27 @@ async function linesOf(
     join order_lines line on line.company_id = orders.company_id and line.order_id = orders.id
     join products on products.company_id = orders.company_id and products.id = product_id
     left join (
-      select order_line_id, sum(qty) as by_end, sum(qty) filter (where granted_at < ${midnightOf(days.from, timeZone)}) as before
+      select order_line_id, sum(qty) as by_end, sum(qty) filter (where granted_at < ${start}) as before
       from refunds join refund_lines on refund_lines.company_id = refunds.company_id and refund_id = refunds.id
       where refunds.company_id = ${companyId} and granted_at < ${end} group by 1
     ) back on order_line_id = line.id
-    where paid_at < ${end} and orders.store_id = any(${storeIds})
+    where paid_at < ${end} and ${inStores} and ${ofPerson}
     order by paid_at desc, position`.execute(db);
   return rows;
 }
 
 /** The month that is next to be closed, and when the one before it was. */
-export async function firstOpenMonth(command: Command) {
+async function firstOpenMonth(command: Command) {
   const [closed, rules] = await Promise.all([lastClosed(command), allRules(command).execute()]);
   const firstDay = rules.at(-1)?.validFrom;
   const month = closed ? addMonths(closed.month, 1) : firstDay && monthOf(firstDay);
   return { month, closed, rules };
+}
+
+/** The month that can be closed now, if there is one. */
+export async function dueMonth(command: Command): Promise<string | null> {
+  const { month } = await firstOpenMonth(command);
+  return month && month < monthOf(dayOf(command.now, command.actor.timeZone)) ? month : null;
 }
 
 /**
@@ -71,13 +88,12 @@ export async function firstOpenMonth(command: Command) {
 export async function earningsIn(
   command: Command,
   month: string,
-  storeIds: readonly string[],
+  whose: Whose,
 ): Promise<{ closed: boolean; rows: EarningRow[] }> {
   const { month: firstOpen, closed, rules } = await firstOpenMonth(command);
-  const stated = command.db
-    .from('commissionLines')
-    .selectAll()
-    .where('storeId', '=', anyOf(storeIds));
+  let stated = command.db.from('commissionLines').selectAll();
+  if (whose.storeIds) stated = stated.where('storeId', '=', anyOf(whose.storeIds));
+  if (whose.userId) stated = stated.where('userId', '=', whose.userId);
   if (closed && month <= closed.month)
     return {
       closed: true,
@@ -94,7 +110,7 @@ export async function earningsIn(
   const changedSince = followsClosed
     ? sql`updated_at > paid_at and updated_at > ${closed.closedAt}::timestamptz - interval '1 hour'`
     : sql`false`;
-  const lines = await linesOf(command, month, storeIds, changedSince);
+  const lines = await linesOf(command, month, whose, changedSince);
   const isEarlier = ({ day }: LineOfMonth) => monthOf(day) < month;
   const earlierIds = [...new Set(lines.filter(isEarlier).map(({ orderId }) => orderId))];
   const frozen = followsClosed
@@ -109,7 +125,7 @@ export async function earningsIn(
   const ruleFor = ruleFinder(rules);
   for (const line of lines) {
     const rule = ruleFor(line);
-    if (!rule) continue;
+    if (!rule || (whose.userId && line.userId !== whose.userId)) continue;
     const { lineId, orderId, orderNumber, storeId, userId, name, day: soldOn, qty } = line;
     const row = {
       lineId,

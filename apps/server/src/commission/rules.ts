@@ -1,4 +1,13 @@
-import { addDays, DONE, monthOf, Problem, type Api, type ParsedInputOf } from '@phone-retail/core';
+import {
+  addDays,
+  DONE,
+  Id,
+  monthOf,
+  Problem,
+  RATE_PER_PERCENT,
+  type Api,
+  type ParsedInputOf,
+} from '@phone-retail/core';
 import { found, newId, type Work } from '../platform';
 
 export const allRules = ({ db }: Work) =>
@@ -27,14 +36,21 @@ export const listCommissionRules = async (work: Work) => ({
   nextCursor: null,
 });
 
+async function isProduct({ db }: Work, subject: string): Promise<boolean> {
+  if (Id.safeParse(subject).data !== subject) return false;
+  return !!(await db.from('products').select('id').where('id', '=', subject).executeTakeFirst());
+}
+
 export async function createCommissionRule(
   work: Work,
   { id = newId(), ...fields }: ParsedInputOf<Api['createCommissionRule']>,
 ) {
-  if (fields.basis !== 'each' && fields.rate > 10_000)
+  if (fields.basis !== 'each' && fields.rate > 100 * RATE_PER_PERCENT)
     throw new Problem('invalid_input', { field: 'rate' });
   if (fields.validTo && fields.validTo < fields.validFrom)
     throw new Problem('invalid_input', { field: 'validTo' });
+  if (fields.appliesTo === 'product' && !(await isProduct(work, fields.subject)))
+    throw new Problem('invalid_input', { field: 'subject' });
   await assertOpenFrom(work, fields.validFrom);
   work.db.insert('commissionRules', [{ ...fields, id }]);
   return { ...fields, id };

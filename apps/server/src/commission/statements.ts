@@ -1,28 +1,16 @@
-import {
-  can,
-  dayOf,
-  DONE,
-  monthOf,
-  Problem,
-  type Api,
-  type Earner,
-  type ParsedInputOf,
-} from '@phone-retail/core';
+import { can, DONE, Problem, type Api, type Earner, type ParsedInputOf } from '@phone-retail/core';
 import { anyOf, pageByOffset, type Command } from '../platform';
-import { earningsIn, firstOpenMonth } from './earnings';
-import { lockCommission } from './rules';
+import { dueMonth, earningsIn, type Whose } from './earnings';
+import { lastClosed, lockCommission } from './rules';
 
-async function visibleEarnings(command: Command, month: string) {
-  const { actor } = command;
-  const { closed, rows } = await earningsIn(command, month, command.stores.covering());
-  return {
-    closed,
-    rows: can(actor, 'sales.takings') ? rows : rows.filter(({ userId }) => userId === actor.userId),
-  };
+/** A manager sees what was earned in their stores, and anyone else their own, wherever they earned it. */
+function whoseFor({ actor, stores }: Command): Whose {
+  const storeIds = stores.covering();
+  return can(actor, 'sales.takings') ? { storeIds } : { userId: actor.userId };
 }
 
 export async function listEarners(command: Command, { month }: { month: string }) {
-  const { closed, rows } = await visibleEarnings(command, month);
+  const { closed, rows } = await earningsIn(command, month, whoseFor(command));
   // Watching a running sum rise with one sale would tell that sale's profit.
   const showsProfit = closed || can(command.actor, 'cost.view');
   const sums = new Map<string, { plain: number; fromProfit: number | undefined }>();
@@ -44,14 +32,16 @@ export async function listEarners(command: Command, { month }: { month: string }
       return { id, name, amount: plain, fromProfit: null };
     return { id, name, amount: plain + (fromProfit ?? 0), fromProfit: fromProfit ?? 0 };
   });
-  return { closed, items: items.sort((a, b) => b.amount - a.amount), nextCursor: null };
+  items.sort((a, b) => b.amount - a.amount);
+  return { closed, dueMonth: await dueMonth(command), items, nextCursor: null };
 }
 
 export async function listCommissionLines(
   command: Command,
   input: ParsedInputOf<Api['listCommissionLines']>,
 ) {
-  const { rows } = await visibleEarnings(command, input.month);
+  const whose = { userId: input.userId, ...whoseFor(command) };
+  const { rows } = await earningsIn(command, input.month, whose);
   const seesCost = can(command.actor, 'cost.view');
   const shown = rows.filter(
     ({ userId, fromProfit }) => userId === input.userId && (seesCost || !fromProfit),
@@ -65,17 +55,12 @@ export async function closeCommissionMonth(command: Command, { month }: { month:
   const { db, actor, now } = command;
   if (!can(actor, 'stores.all')) throw new Problem('forbidden');
   lockCommission(command);
-  const { month: due, closed } = await firstOpenMonth(command);
+  const closed = await lastClosed(command);
   if (closed && month <= closed.month) return DONE;
-  if (month !== due || month >= monthOf(dayOf(now, actor.timeZone)))
-    throw new Problem('month_not_due', { subject: due });
+  const due = await dueMonth(command);
+  if (month !== due) throw new Problem('month_not_due', { subject: due ?? undefined });
 
-  const stores = await db.from('stores').select('id').execute();
-  const { rows } = await earningsIn(
-    command,
-    month,
-    stores.map(({ id }) => id),
-  );
+  const { rows } = await earningsIn(command, month, {});
   db.insert(
     'commissionLines',
     rows.map((row) => ({ ...row, month })),

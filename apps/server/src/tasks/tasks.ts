@@ -34,6 +34,7 @@ async function loadOwnTask(command: Command, id: string): Promise<TaskRow> {
 
 export async function listTasks(command: Command, input: ParsedInputOf<Api['listTasks']>) {
   const conditions = {
+    open: sql<boolean>`progress < 100`,
     todo: sql<boolean>`progress = 0`,
     doing: sql<boolean>`progress between 1 and 99`,
     done: sql<boolean>`progress = 100`,

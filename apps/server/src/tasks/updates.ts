@@ -1,6 +1,6 @@
 import {
-  can,
   DONE,
+  maySetProgress,
   Problem,
   type Api,
   type ParsedInputOf,
@@ -47,8 +47,7 @@ async function apply(
   const { db } = work;
   const { id, progress = null, text = '', photo } = update;
   if (progress === null && !text && !photo) throw new Problem('invalid_input', { field: 'text' });
-  const isTheirs = (task.assigneeId ?? userId) === userId || can(rights, 'tasks.assign');
-  if (progress !== null && !isTheirs) throw new Problem('forbidden');
+  if (progress !== null && !maySetProgress(task, userId, rights)) throw new Problem('forbidden');
   if (await db.from('taskComments').select('id').where('id', '=', id).executeTakeFirst()) return;
 
   db.insert('taskComments', [

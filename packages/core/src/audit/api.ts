@@ -2,25 +2,31 @@ import * as z from 'zod';
 import { Day, Id, Instant, PageQuery, pageOf, text } from '../api/fields';
 import { route } from '../api/route';
 
-/** Requests that are sent like writes, and change nothing that anyone would look for. */
-export const QUIET_ACTIONS = [
-  'countCustomers',
-  'createFollowCode',
-  'markThreadRead',
-  'convertLogo',
-  'refreshSession',
-] as const;
+/** One field of a request. Those inside a list or a group follow it, one level deeper. */
+export const AuditDetail = z.object({
+  /** Its name in the API. */
+  name: z.string(),
+  label: z.string(),
+  value: z.string(),
+  depth: z.int(),
+});
+export type AuditDetail = z.output<typeof AuditDetail>;
 
+/** Worded in Chinese by the server, so that the search, the screen and the export agree. */
 export const AuditEntry = z.object({
   id: Id,
   /** The name of the route. */
   action: z.string(),
+  title: z.string(),
+  /** The records that it is about, by name or number. */
+  subject: z.string(),
+  /** Null for a customer, or the server's operator. */
   userId: Id.nullable(),
   deviceName: z.string().nullable(),
-  /** What was asked for, as JSON, less secrets and what the reader may not see. Long ones are cut. */
-  input: z.string(),
-  /** The names of the records that it mentions by id. */
-  names: z.array(z.object({ id: Id, name: z.string() })),
+  /** What was asked for, less secrets and what the reader may not see. */
+  details: z.array(AuditDetail),
+  /** There were too many details to give them all. */
+  cut: z.boolean(),
   at: Instant,
 });
 export type AuditEntry = z.output<typeof AuditEntry>;
@@ -37,7 +43,7 @@ export const auditRoutes = {
       to: Day,
       userId: Id.optional(),
       action: text(60).optional(),
-      /** Any text that was sent, or the name or number of a record that was named. */
+      /** Part of a title, a name or any text that was sent, or a document's whole number. */
       q: text(64).optional(),
     }),
     reply: pageOf(AuditEntry),

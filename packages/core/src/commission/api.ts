@@ -66,11 +66,15 @@ export const commissionRoutes = {
     method: 'GET',
     path: '/api/commissions',
     summary:
-      "A month's commission by person, in the caller's stores; without the right, the caller's own",
+      "A month's commission by person in the caller's stores, or without the right the caller's own in all",
     access: 'sales.view',
     scope: 'own-stores',
     input: z.object({ month: Month }),
-    reply: pageOf(Earner).extend({ closed: z.boolean() }),
+    reply: pageOf(Earner).extend({
+      closed: z.boolean(),
+      /** The next month to be closed, once it is over. */
+      dueMonth: Month.nullable(),
+    }),
     topics: ['commission', 'orders'],
   }),
   listCommissionLines: route({

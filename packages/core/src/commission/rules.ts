@@ -2,6 +2,9 @@ import * as z from 'zod';
 import { Amount, Day, Id, requiredText } from '../api/fields';
 import { percentOf, type Fen } from '../money';
 
+/** A percent is held in hundredths. */
+export const RATE_PER_PERCENT = 100;
+
 export const RuleFields = z.object({
   appliesTo: z.enum(['product', 'brand', 'category']),
   /** The product's id, or the brand's or category's name. */
@@ -50,6 +53,6 @@ export function commissionOn(line: SoldLine, { basis, rate }: CommissionRule): F
   if (basis === 'each') return rate * line.qty;
   return percentOf(
     basis === 'sales' ? line.total : Math.max(0, line.total - line.cost),
-    rate / 100,
+    rate / RATE_PER_PERCENT,
   );
 }

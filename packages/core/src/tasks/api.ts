@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { can, type Rights } from '../accounts/permissions';
 import { Day, Done, Id, Instant, PageQuery, pageOf, requiredText, text } from '../api/fields';
 import { route } from '../api/route';
 import { secret } from '../api/visibility';
@@ -31,6 +32,19 @@ export type Task = z.output<typeof Task>;
 
 export const isOverdue = ({ dueDate, progress }: Task, today: string) =>
   progress < 100 && dueDate < today;
+
+/** `open` is whatever is not done. */
+export const TaskFilter = z.enum(['open', 'overdue', ...TaskStatus.options]);
+export type TaskFilter = z.output<typeof TaskFilter>;
+
+export function passesFilter(task: Task, filter: TaskFilter, today: string): boolean {
+  if (filter === 'open') return task.status !== 'done';
+  return filter === 'overdue' ? isOverdue(task, today) : task.status === filter;
+}
+
+/** Progress is for the assignee to set, or anyone if there is none, or a manager. */
+export const maySetProgress = (task: Pick<Task, 'assigneeId'>, userId: string, rights: Rights) =>
+  (task.assigneeId ?? userId) === userId || can(rights, 'tasks.assign');
 
 export const TaskComment = z.object({
   id: Id,
@@ -80,9 +94,9 @@ export const taskRoutes = {
     summary: "The tasks of the caller's stores, newest first",
     access: 'signed-in',
     scope: 'own-stores',
-    input: PageQuery.extend({ status: z.enum([...TaskStatus.options, 'overdue']).optional() }),
+    input: PageQuery.extend({ status: TaskFilter.optional() }),
     reply: pageOf(Task),
-    topics: ['tasks', 'taskComments'],
+    topics: ['tasks'],
   }),
   getTask: route({
     method: 'GET',
