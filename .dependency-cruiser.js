@@ -1,6 +1,7 @@
 /** The server's areas, top first. An area imports only from the rows below its own. */
 const SERVER_LAYERS = [
-  ['mall', 'reports', 'commission', 'imports', 'audit', 'backups'],
+  ['audit'],
+  ['mall', 'reports', 'commission', 'imports', 'backups'],
   ['subsidies', 'deposits', 'trade-ins', 'wholesale', 'carriers', 'price-protection'],
   ['returns', 'invoices', 'shifts', 'reconciliation', 'printing', 'messages'],
   ['sales'],

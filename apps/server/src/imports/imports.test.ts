@@ -308,6 +308,7 @@ describe('export', () => {
     listPrintTemplates: 'a setting',
     listPrinters: 'a setting',
     listWechatApps: 'a setting',
+    listRobots: 'a setting',
     listMessages: 'one conversation, which is read in its thread',
     listTags: 'a setting',
     listCorrections: 'a few notes on one order',

@@ -15,6 +15,8 @@ import { getTemplate } from './template';
 
 export { writeXlsx } from './files';
 
+export { exportTitleOf } from './exports/export';
+
 export const importsArea: Area = {
   handlers: [
     handle(api.getImportTemplate, getTemplate),

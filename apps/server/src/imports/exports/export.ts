@@ -5,6 +5,7 @@ import {
   Problem,
   type Api,
   type Download,
+  type ExportedList,
   type Page,
   type ParsedInputOf,
 } from '@phone-retail/core';
@@ -12,12 +13,21 @@ import { runWork, type Reader } from '../../platform';
 import { writeXlsx } from '../files';
 import type { ListSheet, ListSheets } from './columns';
 import { goodsSheets } from './goods';
+import { managementSheets } from './management';
 import { loadNames, type Names } from './names';
 import { peopleSheets } from './people';
 import { stockWorkSheets } from './stock-work';
 import { tradeSheets } from './trade';
 
-const SHEETS: ListSheets = { ...tradeSheets, ...goodsSheets, ...stockWorkSheets, ...peopleSheets };
+const SHEETS: ListSheets = {
+  ...tradeSheets,
+  ...goodsSheets,
+  ...stockWorkSheets,
+  ...peopleSheets,
+  ...managementSheets,
+};
+
+export const exportTitleOf = (list: ExportedList): string => SHEETS[list][0].title;
 
 const ITEMS_PER_PAGE = 1000;
 
