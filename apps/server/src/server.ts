@@ -10,8 +10,9 @@ import {
   Database,
   forgetOldKeys,
   listCompanyIds,
+  listenForBroadcasts,
   migrate,
-  randomCode,
+  readableCode,
   runForEachCompany,
   startJobs,
   systemClock,
@@ -33,6 +34,8 @@ import {
 
 export interface ServiceOptions {
   databaseUrl: string;
+  /** Where the database is stored, if that is on this machine. Its free space is watched. */
+  databaseDir?: string | undefined;
   masterKey: Buffer;
   logLevel: string;
   publicUrl?: string | undefined;
@@ -66,17 +69,20 @@ export interface RunningServer {
 export async function openServices(options: ServiceOptions): Promise<Services> {
   await migrate(options.databaseUrl, migrations);
   const log = createLogger(options.logLevel);
+  const vault = new Vault(options.masterKey);
   return {
     log,
-    database: new Database(options.databaseUrl, log),
+    vault,
+    database: new Database(options.databaseUrl, log, options.databaseDir),
     clock: options.clock ?? systemClock,
-    vault: new Vault(options.masterKey),
-    events: new EventEmitter(),
+    // Each connected print relay listens.
+    events: new EventEmitter().setMaxListeners(0) as Services['events'],
     settings: {
       publicUrl: options.publicUrl ?? options.lanUrl ?? null,
       notifyUrl: options.publicUrl ?? null,
       openSignup: options.openSignup ?? false,
-      setupCode: randomCode(8),
+      // From the key, so that every server of one database asks for the same code.
+      setupCode: readableCode(vault.keyFor('setup-code').subarray(0, 8)),
       alipayGateway: options.alipayGateway ?? ALIPAY_GATEWAY_URL,
       wechat: options.wechat ?? { url: WECHAT_URL },
       terminalUrl: options.terminalUrl ?? TERMINAL_URL,
@@ -96,6 +102,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   }
 
   try {
+    services.events.on('connected', (postgres) => services.database.keepOnly(postgres));
+    const broadcasts = await listenForBroadcasts(services, options.databaseUrl);
+    stops.push(() => broadcasts.stop());
+
     const worker = await startJobs(services, {
       databaseUrl: options.databaseUrl,
       jobs: areas.flatMap((area) => area.jobs ?? []),

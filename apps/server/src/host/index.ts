@@ -1,3 +1,4 @@
+export { isDiskLow } from './disk';
 export { OperatorError, hasErrorCode } from './errors';
 export { tryLock } from './lock';
 export { aptInstall, installWith, type Installer } from './packages';

@@ -53,6 +53,16 @@ create table idempotency_keys (
 );
 call protect('idempotency_keys');
 
+-- Lost in a crash, which only starts the counting afresh.
+create unlogged table rate_counts (
+  company_id uuid,
+  key text,
+  count integer not null,
+  ends_at timestamptz not null,
+  primary key (company_id, key)
+);
+call protect('rate_counts');
+
 create table audit_log (
   company_id uuid,
   id uuid,

@@ -38,6 +38,16 @@ create table print_relays (
 );
 call protect('print_relays');
 
+-- Open sockets to relays. The server that holds one renews its row.
+create unlogged table relay_links (
+  company_id uuid,
+  store_id uuid,
+  id uuid,
+  held_until timestamptz not null,
+  primary key (company_id, store_id, id)
+);
+call protect('relay_links');
+
 create table receipt_prints (
   company_id uuid,
   order_id uuid,

@@ -1,6 +1,7 @@
 export * from './actor';
 export type * from './area';
 export * from './book-check';
+export * from './broadcasts';
 export * from './clock';
 export { APP_ROLE, Database, NO_COMPANY } from './database/database';
 export * from './database/days';

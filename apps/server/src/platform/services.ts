@@ -29,6 +29,17 @@ export interface Settings {
   demo: DemoGuide | null;
 }
 
+/** The events that reach every server. An area adds its own to this interface. */
+export interface Broadcasts {
+  numbered: [companyId: string, changes: Change[]];
+}
+
+interface LocalEvents {
+  committed: [companyId: string];
+  /** This server hears broadcasts again, from this run of PostgreSQL, and may have missed some. */
+  connected: [postgres: string];
+}
+
 /** What lives as long as the process. */
 export interface Services {
   database: Database;
@@ -36,5 +47,5 @@ export interface Services {
   vault: Vault;
   log: Logger;
   settings: Settings;
-  events: EventEmitter<{ committed: [companyId: string] }>;
+  events: EventEmitter<LocalEvents & Pick<Broadcasts, keyof Broadcasts>>;
 }

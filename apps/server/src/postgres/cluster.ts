@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { OperatorError } from '../host';
+import { isDiskLow, OperatorError } from '../host';
 import { databaseAccount, handOver, spawnOnCluster, type Account } from './account';
 import { connectionUrl, DATABASE, listenSettings, releaseAddress, reserveAddress } from './address';
 import { postgresBinaries } from './binaries';
@@ -75,7 +75,7 @@ export async function startPrivateCluster(options: ClusterOptions): Promise<Priv
       ...listenSettings(address),
       cluster_name: await clusterName(dataDir),
     };
-    postgres = await launch({ dataDir, binDir, account, settings, url });
+    postgres = await launchAgainAfterFullDisk({ dataDir, binDir, account, settings, url });
     await createDatabase(url);
     return { url, binDir, ended: postgres.ended, stop };
   } catch (error) {
@@ -122,6 +122,30 @@ interface Launch {
 }
 
 type Postgres = Pick<PrivateCluster, 'ended' | 'stop'>;
+
+/** A full disk can end PostgreSQL. The server stays up to say so, and it returns once there is room. */
+async function launchAgainAfterFullDisk(options: Launch): Promise<Postgres> {
+  const stopping = new AbortController();
+  const isWanted = () => !stopping.signal.aborted;
+  let postgres = await launch(options);
+
+  async function supervise() {
+    for (await postgres.ended; isWanted() && isDiskLow(options.dataDir); await postgres.ended) {
+      while (isWanted() && isDiskLow(options.dataDir)) await sleep(500);
+      if (isWanted()) postgres = await launch(options).catch(() => postgres);
+      if (!isWanted()) await postgres.stop();
+    }
+  }
+  const ended = supervise().catch(() => undefined);
+  return {
+    ended,
+    async stop() {
+      stopping.abort();
+      await postgres.stop();
+      await ended;
+    },
+  };
+}
 
 async function launch({ dataDir, binDir, account, settings, url }: Launch): Promise<Postgres> {
   const { clusterDir, logFile } = clusterPaths(dataDir);

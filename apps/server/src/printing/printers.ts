@@ -10,7 +10,7 @@ import {
   type Work,
 } from '../platform';
 import { printDirectly } from './direct';
-import { relayOf } from './relay-link';
+import { findLinkId, printThrough } from './relay-hub';
 
 const printersOf = ({ db }: Work, storeId: string) =>
   db.from('printers').selectAll().where('storeId', '=', storeId);
@@ -50,10 +50,10 @@ export async function deletePrinter(command: Command, { printerId }: { printerId
 export async function print(command: Command, { printerId, slip }: ParsedInputOf<Api['print']>) {
   const { ip, port, storeId } = await loadOwnPrinter(command, printerId);
   const job = { printer: { ip, port }, slip };
+  const linkId = await findLinkId(command, storeId);
 
   function send(): Promise<PrintStatus> | PrintStatus {
-    const relay = relayOf(command.companyId, storeId);
-    if (relay) return relay.print(job);
+    if (linkId) return printThrough(command, linkId, job);
     // A hosted server's network is its operator's, not the shop's.
     return command.services.settings.openSignup ? 'no_relay' : printDirectly(job);
   }

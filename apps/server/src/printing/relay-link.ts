@@ -4,27 +4,15 @@ import { parseJson } from '../platform';
 import type { PrintJob } from './direct';
 import { PING_EVERY, ReportMessage } from './relay-protocol';
 
-const TAKEN_WITHIN = 2.5 * SECOND;
-const DONE_WITHIN = 50 * SECOND;
-
-const links = new Map<string, RelayLink>();
-
-export const relayOf = (companyId: string, storeId: string) => links.get(companyId + storeId);
+export const TAKEN_WITHIN = 2.5 * SECOND;
+export const DONE_WITHIN = 50 * SECOND;
 
 /** The server's end of a connected relay. A job is handed over at once or not at all, never queued. */
 export class RelayLink {
   private readonly awaited = new Map<number, (status: ReportMessage['status'] | 'lost') => void>();
   private jobsSent = 0;
 
-  constructor(
-    private readonly socket: WebSocket,
-    companyId: string,
-    storeId: string,
-  ) {
-    const key = companyId + storeId;
-    links.get(key)?.close();
-    links.set(key, this);
-
+  constructor(private readonly socket: WebSocket) {
     let isAlive = true;
     const heartbeat = setInterval(() => {
       if (!isAlive) socket.terminate();
@@ -38,13 +26,18 @@ export class RelayLink {
     });
     socket.on('close', () => {
       clearInterval(heartbeat);
-      if (links.get(key) === this) links.delete(key);
       for (const hear of this.awaited.values()) hear('lost');
     });
   }
 
-  close(): void {
-    this.socket.terminate();
+  onClose(listener: () => void): void {
+    this.socket.on('close', listener);
+  }
+
+  /** With a code, the relay is told why. */
+  close(code?: number): void {
+    if (code) this.socket.close(code);
+    else this.socket.terminate();
   }
 
   print(job: PrintJob): Promise<PrintStatus> {

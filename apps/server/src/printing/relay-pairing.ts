@@ -2,7 +2,8 @@ import { DONE, Id, MINUTE, Problem } from '@phone-retail/core';
 import type { FastifyInstance } from 'fastify';
 import { companyIdOf } from '../accounts';
 import { after, randomCode, runWork, type Services, type Visit, type Work } from '../platform';
-import { RelayLink, relayOf } from './relay-link';
+import { findLinkId, revokeLinks, shareLink } from './relay-hub';
+import { RelayLink } from './relay-link';
 import { NOT_PAIRED, RELAY_PATH } from './relay-protocol';
 
 const OFFER_LIFE = 10 * MINUTE;
@@ -13,16 +14,16 @@ interface OfStore {
 
 const hashOf = ({ vault }: Services, secret: string) => vault.hash('print-relay', secret);
 
-export async function getRelay({ db, companyId, services }: Work, { storeId }: OfStore) {
-  const relay = await db
+export async function getRelay(work: Work, { storeId }: OfStore) {
+  const relay = await work.db
     .from('printRelays')
     .select('credentialHash')
     .where('storeId', '=', storeId)
     .executeTakeFirst();
-  const paired = relayOf(companyId, storeId) ? 'online' : 'offline';
+  const paired = (await findLinkId(work, storeId)) ? 'online' : 'offline';
   return {
     state: relay?.credentialHash ? paired : 'none',
-    serverPrints: !services.settings.openSignup,
+    serverPrints: !work.services.settings.openSignup,
   } as const;
 }
 
@@ -52,14 +53,14 @@ export async function pairRelay(visit: Visit<{ credential: string }>, { code }: 
       .returning('storeId')
       .executeTakeFirst();
     if (!relay) throw new Problem('pairing_code_wrong');
-    relayOf(companyId, relay.storeId)?.close();
+    revokeLinks(work, relay.storeId);
     return { credential };
   });
 }
 
 export async function unpairRelay(work: Work, { storeId }: OfStore) {
   await work.db.remove('printRelays').where('storeId', '=', storeId).execute();
-  relayOf(work.companyId, storeId)?.close();
+  revokeLinks(work, storeId);
   work.changed('printers', storeId, storeId);
   return DONE;
 }
@@ -69,28 +70,18 @@ export function acceptRelays(app: FastifyInstance, services: Services): void {
   app.get(RELAY_PATH, { websocket: true, schema: { hide: true } }, async (socket, { headers }) => {
     const credential = headers.authorization?.replace('Bearer ', '') ?? '';
     const companyId = Id.safeParse(credential.split('.')[0]).data;
+    const credentialHash = hashOf(services, credential);
     const relay =
       companyId &&
       (await runWork(services, companyId, ({ db }) =>
-        // The lock waits for a revocation that is just being committed.
         db
           .from('printRelays')
           .select('storeId')
-          .where('credentialHash', '=', hashOf(services, credential))
-          .forShare()
+          .where('credentialHash', '=', credentialHash)
           .executeTakeFirst(),
       ));
     if (!relay) return socket.close(NOT_PAIRED);
     if (socket.readyState !== socket.OPEN) return;
-
-    const { storeId } = relay;
-    // Settings shows whether the relay is online.
-    const announce = () =>
-      void runWork(services, companyId, (work) => work.changed('printers', storeId, storeId)).catch(
-        () => undefined,
-      );
-    new RelayLink(socket, companyId, storeId);
-    socket.on('close', announce);
-    announce();
+    shareLink(services, new RelayLink(socket), { companyId, credentialHash, ...relay });
   });
 }

@@ -11,6 +11,7 @@ declare module '../platform/database/tables' {
       pairingUntil: string | null;
       credentialHash: string | null;
     };
+    relayLinks: CompanyRow & { storeId: string; id: string; heldUntil: string };
     receiptPrints: CompanyRow & { orderId: string; id: string };
   }
 }

@@ -3,6 +3,8 @@ import pg from 'pg';
 import type { Logger } from '../logger';
 import { PipelinedConnection } from './connection';
 import { Db } from './db';
+import { Disk, isOutage } from './outage';
+import { Pool } from './pool';
 
 /** Requests and jobs run as this role, which owns nothing and cannot bypass row-level security. */
 export const APP_ROLE = 'phone_retail_app';
@@ -11,6 +13,7 @@ export const APP_ROLE = 'phone_retail_app';
 export const NO_COMPANY = '00000000-0000-0000-0000-000000000000';
 
 const POOL_SIZE = 16;
+const SIDE_POOL_SIZE = 2;
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 5;
 
@@ -31,29 +34,31 @@ function apiTypes() {
   return types;
 }
 
-export class Database {
-  private readonly pool: pg.Pool;
+type Task<Result> = (db: Db) => Promise<Result>;
 
-  constructor(url: string, log: Logger) {
-    this.pool = new pg.Pool({
-      connectionString: url,
-      options: `-c role=${APP_ROLE} -c jit=off -c timezone=UTC -c random_page_cost=1.1`,
-      max: POOL_SIZE,
-      connectionTimeoutMillis: 10_000,
+export class Database {
+  readonly disk: Disk;
+  private readonly pool: Pool;
+  private readonly sidePool: Pool;
+
+  /** `dir` is where the database is stored, if that is on this machine. */
+  constructor(url: string, log: Logger, dir?: string) {
+    const options = {
+      setUp: `set role ${APP_ROLE}; set jit = off; set timezone = 'UTC'; set random_page_cost = 1.1`,
       idleTimeoutMillis: 300_000,
       pipeline: true,
       types: apiTypes(),
-    });
-    this.pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
-    // A connection lost during a transaction fails its queries, which is report enough.
-    this.pool.on('connect', (client) => client.on('error', () => undefined));
+    };
+    this.disk = new Disk(dir);
+    this.pool = new Pool(url, log, { ...options, max: POOL_SIZE });
+    this.sidePool = new Pool(url, log, { ...options, max: SIDE_POOL_SIZE });
   }
 
   /** Runs `work` in one transaction that sees only this company, again if it meets a deadlock. */
-  async transaction<Result>(companyId: string, work: (db: Db) => Promise<Result>): Promise<Result> {
+  async transaction<Result>(companyId: string, work: Task<Result>): Promise<Result> {
     for (let attempt = 1; ; attempt++) {
       try {
-        return await this.attempt(companyId, work);
+        return await this.attempt(this.pool, companyId, work);
       } catch (error) {
         const deadlocked = error instanceof pg.DatabaseError && error.code === DEADLOCK;
         if (!deadlocked || attempt === DEADLOCK_TRIES) throw error;
@@ -62,14 +67,28 @@ export class Database {
     }
   }
 
-  close(): Promise<void> {
-    return this.pool.end();
+  /** A brief transaction of no company, for a caller who may already hold the last connection. */
+  aside<Result>(work: Task<Result>): Promise<Result> {
+    return this.attempt(this.sidePool, NO_COMPANY, work);
   }
 
-  private async attempt<Result>(companyId: string, work: (db: Db) => Promise<Result>) {
-    const client = await this.pool.connect();
+  keepOnly(postgres: string): void {
+    this.pool.keepOnly(postgres);
+    this.sidePool.keepOnly(postgres);
+  }
+
+  async close(): Promise<void> {
+    await Promise.all([this.pool.end(), this.sidePool.end()]);
+  }
+
+  private async attempt<Result>(pool: Pool, companyId: string, work: Task<Result>) {
+    const client = await pool.connect().catch((error: unknown) => {
+      throw this.disk.explain(error);
+    });
     const connection = new PipelinedConnection(client);
-    let broken = false;
+    let lost = false;
+    const onLost = () => (lost = true);
+    client.on('error', onLost);
     try {
       connection.send('begin');
       connection.send("select set_config('app.company_id', $1, true)", [companyId]);
@@ -77,10 +96,12 @@ export class Database {
       await connection.commit();
       return result;
     } catch (error) {
-      await connection.rollBack().catch(() => (broken = true));
-      throw error;
+      await connection.rollBack().catch(onLost);
+      lost ||= isOutage(error);
+      throw lost ? this.disk.explain(error) : error;
     } finally {
-      client.release(broken);
+      client.off('error', onLost);
+      client.release(lost);
     }
   }
 }

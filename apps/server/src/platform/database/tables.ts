@@ -15,6 +15,7 @@ export interface Tables {
     reply: Buffer | null;
     at: string;
   };
+  rateCounts: CompanyRow & { key: string; count: number; endsAt: string };
   auditLog: CompanyRow & {
     id: string;
     action: string;

@@ -3,7 +3,7 @@ import { SECOND, type Topic } from '@phone-retail/core';
 import type { FastifyInstance } from 'fastify';
 import type { Gatekeeper } from '../actor';
 import type { Change, Services } from '../services';
-import { runWork } from '../work';
+import { ALL_RECORDS, runWork } from '../work';
 import { CableClient } from './cable-client';
 
 const PROTOCOL = 'actioncable-v1-json';
@@ -11,6 +11,15 @@ const BEAT_EVERY = 3 * SECOND;
 const MAX_FRAME_BYTES = 4096;
 
 const ABOUT_ONE_USER: Topic[] = ['colleagues', 'sessions'];
+
+/** The fewest changes that sockets would hear alike. */
+export function gistOf(changes: readonly Change[]): Change[] {
+  const distinct = changes.map(({ topic, id, storeId }) => {
+    const change = { topic, storeId, id: ABOUT_ONE_USER.includes(topic) ? id : ALL_RECORDS };
+    return [JSON.stringify(change), change] as const;
+  });
+  return [...new Map(distinct).values()];
+}
 
 interface Listener {
   client: CableClient;
@@ -29,6 +38,9 @@ export class Cable {
 
   async mount(app: FastifyInstance): Promise<void> {
     const timer = setInterval(() => this.beat(), BEAT_EVERY).unref();
+    this.services.events
+      .on('numbered', (companyId, changes) => this.announce(companyId, changes))
+      .on('connected', () => this.announceAnything());
     await app.register(fastifyWebsocket, {
       options: {
         maxPayload: MAX_FRAME_BYTES,
@@ -47,7 +59,13 @@ export class Cable {
     );
   }
 
-  announce(companyId: string, changes: readonly Change[]): void {
+  private announceAnything(): void {
+    for (const companyId of this.listeners.keys()) {
+      this.announce(companyId, [{ topic: 'stores', id: ALL_RECORDS }]);
+    }
+  }
+
+  private announce(companyId: string, changes: readonly Change[]): void {
     const everyoneAffected = changes.some(({ topic }) => topic === 'stores');
     const affected = new Set(
       changes.filter(({ topic }) => ABOUT_ONE_USER.includes(topic)).map(({ id }) => id),

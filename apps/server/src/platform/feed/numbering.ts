@@ -1,8 +1,10 @@
 import { SECOND } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { broadcast } from '../broadcasts';
 import { NO_COMPANY } from '../database/database';
 import type { Change, Services } from '../services';
+import { gistOf } from './cable';
 
 const BATCH_EVERY = 20;
 // For changes left by a crash, or written by another process.
@@ -14,8 +16,8 @@ export const parseChanges = (row: { records: string }) => JSON.parse(row.records
  * Numbers a company's committed changes. Doing it after their commits means that numbers appear in
  * order with no gaps, and that no sale waits for the counter.
  */
-function numberChanges({ database }: Services, companyId: string): Promise<Change[]> {
-  return database.transaction(companyId, async (db) => {
+function numberChanges(services: Services, companyId: string): Promise<void> {
+  return services.database.transaction(companyId, async (db) => {
     // A statement of its own, so that the next one sees all that the lock's last holder numbered.
     db.send(db.from('feeds').select('seq').forUpdate());
     const { rows } = await sql<{ records: string }>`
@@ -29,15 +31,13 @@ function numberChanges({ database }: Services, companyId: string): Promise<Chang
       update changes set seq = before + place from fresh, counter
       where company_id = ${companyId} and changes.id = fresh.id and changes.seq is null
       returning records`.execute(db);
-    return rows.flatMap(parseChanges);
+    const gist = gistOf(rows.flatMap(parseChanges));
+    if (gist.length > 0) broadcast({ services, db }, 'numbered', companyId, gist);
   });
 }
 
-/** Numbers changes as they commit, and hands each batch to `announce`. */
-export function startNumbering(
-  services: Services,
-  announce: (companyId: string, changes: Change[]) => void,
-) {
+/** Numbers changes as they commit, and tells every server of each batch. */
+export function startNumbering(services: Services) {
   const waiting = new Set<string>();
   let running: Promise<void> | undefined;
   const report = (error: unknown) => services.log.warn({ err: error }, 'could not number changes');
@@ -47,10 +47,7 @@ export function startNumbering(
       await sleep(BATCH_EVERY);
       for (const companyId of [...waiting]) {
         waiting.delete(companyId);
-        await numberChanges(services, companyId).then(
-          (changes) => announce(companyId, changes),
-          report,
-        );
+        await numberChanges(services, companyId).catch(report);
       }
     }
     running = undefined;

@@ -107,9 +107,12 @@ export async function buildApp(
   const hidden = { schema: { hide: true } };
   app.get('/api/openapi.json', hidden, () => app.swagger());
   app.get('/api/health', hidden, async () => {
-    await services.database
-      .transaction(NO_COMPANY, (db) => sql`select 1`.execute(db))
-      .catch(() => Promise.reject(new Problem('unavailable')));
+    const { database } = services;
+    database.disk.assertRoom();
+    const { rows } = await database.transaction(NO_COMPANY, (db) =>
+      sql`select where pg_is_in_recovery()`.execute(db),
+    );
+    if (rows.length > 0) throw new Problem('unavailable');
     return { status: 'ok' };
   });
 
@@ -119,11 +122,8 @@ export async function buildApp(
     areas.flatMap((area) => area.handlers),
   );
 
-  const cable = new Cable(services, gatekeeper);
-  await cable.mount(app);
-  const numbering = startNumbering(services, (companyId, changes) =>
-    cable.announce(companyId, changes),
-  );
+  await new Cable(services, gatekeeper).mount(app);
+  const numbering = startNumbering(services);
   app.addHook('onClose', () => numbering.stop());
 
   for (const { webhooks } of areas) {

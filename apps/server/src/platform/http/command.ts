@@ -82,6 +82,7 @@ export async function runCommand<Caller>(
 ): Promise<unknown> {
   const { route, services, idempotencyKey } = call;
   const writes = route.method !== 'GET';
+  if (writes) services.database.disk.assertRoom();
 
   const { who, key, outcome } = await runWork(services, companyId, async (work) => {
     const who = await admit(work);
