@@ -310,6 +310,7 @@ describe('export', () => {
     listWechatApps: 'a setting',
     listRobots: 'a setting',
     listMessages: 'one conversation, which is read in its thread',
+    listReportOrders: 'the orders behind one figure, which the list of orders exports',
     listTags: 'a setting',
     listCorrections: 'a few notes on one order',
     loadCollection: 'the feed, whose records all have lists of their own',

@@ -10,7 +10,7 @@ import {
   readUpload,
 } from './drafts';
 import { exportList } from './exports/export';
-import { importJob, releaseInterrupted, reverseImport, startImport } from './running';
+import { importJob, reverseImport, startImport } from './running';
 import { getTemplate } from './template';
 
 export { writeXlsx } from './files';
@@ -31,5 +31,4 @@ export const importsArea: Area = {
   ],
   jobs: [importJob],
   chores: [forgetOldDrafts],
-  recoveries: [releaseInterrupted],
 };

@@ -1,5 +1,5 @@
 import { isProblem, Problem, type Api, type ParsedInputOf } from '@phone-retail/core';
-import { runWork, type Chore, type Command, type Job, type Services, type Work } from '../platform';
+import { runWork, type Command, type Job, type Services, type Work } from '../platform';
 import { check } from './check';
 import { lockDraft } from './drafts';
 import type { Run } from './kind';
@@ -68,15 +68,12 @@ async function importAll(work: Work, run: Run): Promise<void> {
   });
 }
 
-/** Leaves running imports as drafts that say why nothing was imported. */
-function fail(services: Services, companyId: string, failure: string, importId?: string) {
+/** Leaves a running import as a draft that says why nothing was imported. */
+function fail(services: Services, companyId: string, failure: string, importId: string) {
   return runWork(services, companyId, async (work) => {
     const running = work.db.from('imports').selectAll().where('status', '=', 'running').forUpdate();
-    for (const record of await (
-      importId ? running.where('id', '=', importId) : running
-    ).execute()) {
-      updateImport(work, record, { status: 'draft', percent: 0, failure });
-    }
+    const record = await running.where('id', '=', importId).executeTakeFirst();
+    if (record) updateImport(work, record, { status: 'draft', percent: 0, failure });
   });
 }
 
@@ -91,10 +88,6 @@ export const importJob: Job<Run> = {
     }
   },
 };
-
-/** A crash rolls an import back, and its job stays locked for hours. The user may start it again. */
-export const releaseInterrupted: Chore = (services, companyId) =>
-  fail(services, companyId, 'internal');
 
 export async function startImport(command: Command, { importId }: { importId: string }) {
   const draft = await lockDraft(command, importId);

@@ -83,7 +83,7 @@ async function join(visit: Visit, signUps: RateLimit): Promise<Answer> {
     };
   }
 
-  signUps.require(visit.caller);
+  await signUps.require(visit.caller);
   const fields = {
     ...joiner.data,
     phoneVerified: false,
@@ -126,10 +126,10 @@ export async function serveMall(app: FastifyInstance, services: Services) {
   const post = (path: string, serve: Parameters<typeof handler>[0]) =>
     app.post(base + path, options, handler(serve));
   const limits = {
-    signUps: new RateLimit(20, HOUR),
-    orders: new RateLimit(10, HOUR),
-    messages: new RateLimit(20, MINUTE),
-    miniSignIns: new RateLimit(30, MINUTE),
+    signUps: new RateLimit(services, 'mall signUps', 20, HOUR),
+    orders: new RateLimit(services, 'mall orders', 10, HOUR),
+    messages: new RateLimit(services, 'mall messages', 20, MINUTE),
+    miniSignIns: new RateLimit(services, 'mall miniSignIns', 30, MINUTE),
   };
   const [toMine, toChat] = [() => '/me', () => '/chat'];
 
@@ -171,7 +171,7 @@ export async function serveMall(app: FastifyInstance, services: Services) {
     `${base}/mini-sessions`,
     { ...options, schema: { hide: true, body: MiniSignIn } },
     async (request) => {
-      limits.miniSignIns.require(request.ip);
+      await limits.miniSignIns.require(request.ip);
       return signInFromMini(
         services,
         await companyOf(services, request),
@@ -197,7 +197,7 @@ export async function serveMall(app: FastifyInstance, services: Services) {
     own(
       (visit) => `/products/${idIn(visit, 'productId')}`,
       async ({ work, mall, read, caller }, { id, phoneVerified }) => {
-        limits.orders.require(phoneVerified ? id : caller);
+        await limits.orders.require(phoneVerified ? id : caller);
         await orderForPickup(work, mall, id, read(PickupRequest));
         return { goTo: `${mall.path}/me` };
       },
@@ -249,7 +249,7 @@ export async function serveMall(app: FastifyInstance, services: Services) {
   post(
     '/chat',
     own(toChat, async ({ work, mall, read }, { id }) => {
-      limits.messages.require(id);
+      await limits.messages.require(id);
       const said = read(z.object({ text: requiredText(MESSAGE_LENGTH), storeId: Id.optional() }));
       await hearFrom(work, id, said.text, said.storeId);
       return { goTo: `${mall.path}/chat` };

@@ -52,13 +52,13 @@ async function send(reply: FastifyReply, answer: Answer) {
 /** Turns what a page does into a route's handler. A refusal undoes the visit and is shown as a page. */
 export function visiting(services: Services) {
   // A page with photos and an open chat ask often, and a shop's Wi-Fi is one address.
-  const requests = new RateLimit(600, MINUTE);
+  const requests = new RateLimit(services, 'mall', 600, MINUTE);
 
   return (serve: (visit: Visit) => Answer | Promise<Answer>) =>
     async (request: FastifyRequest, reply: FastifyReply) => {
       let frame: Frame | undefined;
       try {
-        requests.require(request.ip);
+        await requests.require(request.ip);
         const companyId = await companyOf(services, request);
         const answer = await runWork(services, companyId, async (work) => {
           const [mall, customer] = await Promise.all([

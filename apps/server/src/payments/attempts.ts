@@ -100,7 +100,7 @@ export class Attempts {
     });
   }
 
-  /** A job that was running when the server was killed stays locked for hours, so start new ones. */
+  /** After a stop, asks at once about every attempt in doubt. */
   readonly resumeWatching: Chore = (services, companyId) =>
     runWork(services, companyId, async (work) => {
       const unresolved = await work.db

@@ -6,7 +6,7 @@ export * from './clock';
 export { APP_ROLE, Database, NO_COMPANY } from './database/database';
 export * from './database/days';
 export { anyOf, type Db } from './database/db';
-export { migrate, type Migration } from './database/migrate';
+export { migrate, refuseNewerSchema, type Migration } from './database/migrate';
 export * from './database/paging';
 export { statement } from './database/statement';
 export type { CompanyRow, Tables } from './database/tables';

@@ -35,6 +35,7 @@ export const PROBLEM_STATUS = {
   too_many_attempts: 429,
   internal: 500,
   unavailable: 503,
+  disk_full: 507,
 
   // Accounts
   wrong_credentials: 401,

@@ -9,6 +9,8 @@ export const ExportedList = z.enum([
   'listShifts',
   'listBills',
   'listBillDifferences',
+  'listSales',
+  'listTargets',
   'listProducts',
   'listUnusedProducts',
   'listPriceChanges',

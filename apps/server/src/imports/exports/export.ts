@@ -16,11 +16,13 @@ import { goodsSheets } from './goods';
 import { managementSheets } from './management';
 import { loadNames, type Names } from './names';
 import { peopleSheets } from './people';
+import { reportSheets } from './reports';
 import { stockWorkSheets } from './stock-work';
 import { tradeSheets } from './trade';
 
 const SHEETS: ListSheets = {
   ...tradeSheets,
+  ...reportSheets,
   ...goodsSheets,
   ...stockWorkSheets,
   ...peopleSheets,
@@ -70,5 +72,6 @@ export async function exportList(
   const sheets: [ListSheet<never>, ...ListSheet<never>[]] = SHEETS[list];
   const file = await writeXlsx(sheets.map((sheet) => toWrite(sheet, first, readPage, names)));
   const today = dayOf(services.clock.now(), actor.timeZone);
-  return { fileName: `${sheets[0].title} ${today}.xlsx`, base64: file.toString('base64') };
+  const days = input.from && input.to ? `${input.from}至${input.to}` : today;
+  return { fileName: `${sheets[0].title} ${days}.xlsx`, base64: file.toString('base64') };
 }

@@ -1,10 +1,9 @@
 import formBody from '@fastify/formbody';
 import { buyerLink, Code, Id, MINUTE } from '@phone-retail/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import { companyIdOf } from '../../accounts';
-import { runWork, type Services } from '../../platform';
+import { RateLimit, runWork, type Services } from '../../platform';
 import { noticePage } from './pages';
 import { UNKNOWN_SALE, visit, type Answer } from './visit';
 
@@ -33,12 +32,10 @@ const Form = z
 
 /** The page behind a receipt's QR code. Holding the link is the only right that it asks for. */
 export async function serveBuyerPage(app: FastifyInstance, services: Services) {
-  const visits = new LRUCache<string, number>({ max: 10_000, ttl: MINUTE });
+  const visits = new RateLimit(services, 'invoice page', VISITS_PER_MINUTE, MINUTE);
 
   async function answer({ ip, params, method, body }: FastifyRequest): Promise<Answer> {
-    const count = (visits.get(ip) ?? 0) + 1;
-    visits.set(ip, count, { noUpdateTTL: count > 1 });
-    if (count > VISITS_PER_MINUTE) return { status: 429, page: noticePage('busy') };
+    if (!(await visits.allows(ip))) return { status: 429, page: noticePage('busy') };
 
     const link = Link.safeParse(params).data;
     if (!link) return UNKNOWN_SALE;

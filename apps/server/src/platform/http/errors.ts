@@ -1,10 +1,9 @@
 import { Problem, type ProblemCode } from '@phone-retail/core';
 import type { FastifyError, FastifyReply } from 'fastify';
 import pg from 'pg';
+import { Outage } from '../database/outage';
 
 const UNIQUE_VIOLATION = '23505';
-// Lost connections, a full disk, a shutdown: worth trying again, and no fault of the request.
-const DATABASE_TROUBLE = /^(08|53|57P|ECONNREFUSED|ECONNRESET|ENOENT|EPIPE)/;
 
 function invalidInput({ validation, message }: FastifyError): Problem {
   const [issue] = validation ?? [];
@@ -15,13 +14,14 @@ function invalidInput({ validation, message }: FastifyError): Problem {
 
 export function toProblem(error: FastifyError, constraints: Record<string, ProblemCode>): Problem {
   if (error instanceof Problem) return error;
+  if (error instanceof Outage) return new Problem(error.code);
   if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) {
     return new Problem(constraints[error.constraint ?? ''] ?? 'already_exists');
   }
   if (error.statusCode === 413) return new Problem('too_large');
   if (error.statusCode === 404) return new Problem('not_found');
   if (error.statusCode && error.statusCode < 500) return invalidInput(error);
-  return new Problem(DATABASE_TROUBLE.test(error.code) ? 'unavailable' : 'internal');
+  return new Problem('internal');
 }
 
 export function sendProblem(reply: FastifyReply, problem: Problem): FastifyReply {

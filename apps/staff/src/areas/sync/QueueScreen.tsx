@@ -8,6 +8,7 @@ import {
   useDateTime,
   useNames,
   useOnline,
+  useOutage,
   useSyncedAt,
   useUnsent,
   useWorkplace,
@@ -15,6 +16,7 @@ import {
 } from '@/data';
 import {
   Badge,
+  Banner,
   Button,
   EmptyState,
   KeyValue,
@@ -30,6 +32,7 @@ import { OfflineStartNotice } from './Notices';
 export function QueueScreen() {
   const { t } = useLingui();
   const online = useOnline();
+  const outage = useOutage();
   const unsent = useUnsent();
   const syncedAt = useSyncedAt();
   const dateTime = useDateTime();
@@ -54,6 +57,7 @@ export function QueueScreen() {
         />
       }
     >
+      {outage && <Banner tone="danger" message={describeProblem(outage)} />}
       <Section
         hint={
           online

@@ -1,17 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useIsLoaded, useOnline, useUnsent } from '@/data';
+import { useIsLoaded, useOnline, useOutage, useUnsent } from '@/data';
 import { Badge, Icon, sizes, Touchable } from '@/ui';
 
 /** The one place that says whether the till is online and how much it has not sent. */
 export function SyncBadge() {
   const { t } = useLingui();
   const online = useOnline();
+  const outage = useOutage();
   const unsent = useUnsent().length;
   const isLoaded = useIsLoaded('stock');
 
+  const outages = { unavailable: t`Server fault`, disk_full: t`Server disk full` };
   const news = [
-    !online && t`Offline`,
+    !online && (outage ? outages[outage] : t`Offline`),
     unsent > 0 && t`${unsent} not synced`,
     online && !isLoaded && t`Syncing`,
   ];

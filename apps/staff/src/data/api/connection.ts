@@ -1,6 +1,6 @@
 import { Problem, ProblemBody, SECOND } from '@phone-retail/core';
 import { createStore } from 'zustand/vanilla';
-import { Unreachable } from '../failures';
+import { Unreachable, type Outage } from '../failures';
 import type { Host } from '../host';
 import { Repeater } from '../repeater';
 
@@ -18,7 +18,7 @@ export interface Request {
 
 /** Requests to one server, each with a deadline, and the knowledge of whether it answers. */
 export class Connection {
-  readonly state = createStore(() => ({ online: true }));
+  readonly state = createStore<{ online: boolean; outage?: Outage }>(() => ({ online: true }));
   private readonly prober: Repeater;
   private readonly inFlight = new Set<AbortController>();
 
@@ -40,12 +40,12 @@ export class Connection {
 
   /** Fails at once while offline, so that nothing on the till waits for a dead network. */
   async send(request: Request, { evenIfOffline = false, serverUrl = this.serverUrl() } = {}) {
-    if (!this.online && !evenIfOffline) throw new Unreachable(false);
+    if (!this.online && !evenIfOffline) throw new Unreachable(false, this.state.getState().outage);
     try {
       return await this.exchange(serverUrl, request);
     } catch (error) {
       if (error instanceof Unreachable && serverUrl === this.serverUrl()) {
-        this.state.setState({ online: false });
+        this.state.setState({ online: false, outage: error.outage });
         void this.check();
       }
       throw error;
@@ -65,8 +65,9 @@ export class Connection {
         deadlineMs: PROBE_DEADLINE,
       });
       return null;
-    } catch {
-      this.state.setState({ online: false });
+    } catch (error) {
+      const outage = error instanceof Unreachable ? error.outage : undefined;
+      this.state.setState({ online: false, outage });
       for (const request of this.inFlight) request.abort();
       return PROBE_EVERY;
     }
@@ -97,8 +98,11 @@ export class Connection {
     }
 
     const problem = response.ok ? undefined : ProblemBody.safeParse(reply).data;
-    if (!response.ok && (!problem || problem.code === 'unavailable')) throw new Unreachable();
-    if (serverUrl === this.serverUrl() && !this.online) this.state.setState({ online: true });
+    if (!response.ok && !problem) throw new Unreachable();
+    if (problem?.code === 'unavailable' || problem?.code === 'disk_full')
+      throw new Unreachable(true, problem.code);
+    if (serverUrl === this.serverUrl() && !this.online)
+      this.state.setState({ online: true, outage: undefined });
     if (problem) throw new Problem(problem.code, problem);
     return reply;
   }

@@ -37,5 +37,8 @@ export function useDateTime(): (instant: string) => string {
 export const useOnline = (): boolean =>
   useStore(till.account.connection.state, (state) => state.online);
 
+/** Why the till is offline, when the server itself has said. */
+export const useOutage = () => useStore(till.account.connection.state, (state) => state.outage);
+
 /** The company's day, by the server's clock. */
 export const useToday = (): string => dayOf(till.now(), useWorkplace().company.timeZone);

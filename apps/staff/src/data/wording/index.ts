@@ -38,7 +38,8 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   idempotency_key_reused: UNEXPECTED,
   too_many_attempts: msg`Too many wrong tries. Wait a few minutes, then try again.`,
   internal: msg`The server ran into a fault. Try again.`,
-  unavailable: msg`The server is busy. Try again in a moment.`,
+  unavailable: msg`The server cannot reach its database. Try again in a moment, and tell the owner if it lasts.`,
+  disk_full: msg`The server’s disk is full. Ask the owner to free some space on it.`,
 
   wrong_credentials: msg`The company code, account or password is wrong.`,
   account_disabled: msg`This account is disabled. Ask the owner to enable it.`,
@@ -138,6 +139,7 @@ export function describeProblem(code: ProblemCode, subject?: string): string {
 /** Any failure in the user's words, with what to do next. */
 export function describeError(error: unknown): string {
   if (isProblem(error)) return describeProblem(error.code, error.details.subject);
+  if (error instanceof Unreachable && error.outage) return describeProblem(error.outage);
   if (error instanceof Unreachable)
     return i18n._(msg`No connection. Check the network and try again.`);
   if (error instanceof StorageFailure) {
