@@ -1,10 +1,16 @@
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { existsSync } from 'node:fs';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
-// Found by package name, since this file runs both from the source and from the bundle.
-const staffApp = dirname(
-  createRequire(import.meta.url).resolve('@phone-retail/staff/package.json'),
-);
+// This runs from the source, from the bundle, and from an installed package of the same layout.
+const here = import.meta.url;
+const root = fileURLToPath(here.slice(0, here.lastIndexOf('/apps/server/') + 1));
+const isCheckout = existsSync(join(root, 'apps', 'server', 'src'));
 
-export const WEB_ROOT = join(staffApp, 'dist');
-export const DEFAULT_DATA_DIR = join(staffApp, '..', '..', '.data');
+export const WEB_ROOT = join(root, 'apps', 'staff', 'dist');
+
+/** Never inside an installed package, which an upgrade replaces whole. */
+export const DEFAULT_DATA_DIR = isCheckout
+  ? join(root, '.data')
+  : join(homedir(), '.local', 'share', 'phone-retail', 'data');
