@@ -8,7 +8,7 @@ import {
 } from '@phone-retail/core';
 import { money, number, person, sheet, store, text, WIDE, type ListSheets } from './columns';
 
-const METHOD_ROWS: Record<string, string> = { ...METHOD_NAMES, collected: '代收款' };
+const METHOD_ROWS: Record<string, string> = { ...METHOD_NAMES, collected: '代收运营商款' };
 
 const nameUnder = (by: Grouping, heading: string, width?: number) =>
   text<ReportRow>(heading, (row) => (row.by === by ? row.name : undefined), width);

@@ -5,7 +5,7 @@ import { OrderScreen } from './orders/OrderScreen';
 import { OrdersScreen } from './orders/OrdersScreen';
 import { SellScreen } from './SellScreen';
 
-export { useOrderRow } from './orders/order-row';
+export { useOrderColumns, useOrderRow } from './orders/order-row';
 
 export const Flags = guarded('flags.settle', FlagsScreen);
 export const OrderDetail = guarded('sales.view', OrderScreen);

@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, orderIdIn, type Order } from '@phone-retail/core';
+import { api, orderIdIn } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScanField } from '@/areas/scanning';
-import { useApiPages, useDateTime, useNames, useUnsent, useWorkplace } from '@/data';
-import { Banner, Chips, EmptyState, Money, PagedList, Screen, type Column } from '@/ui';
-import { goodsOf, OrderBadge, useOrderRow } from './order-row';
+import { useApiPages, useUnsent, useWorkplace } from '@/data';
+import { Banner, Chips, EmptyState, PagedList, Screen } from '@/ui';
+import { useOrderColumns, useOrderRow } from './order-row';
 
 type Filter = 'open' | 'paid' | 'void' | undefined;
 
@@ -18,27 +18,13 @@ export function OrdersScreen() {
   const pages = useApiPages(api.listOrders, q ? { q } : { storeId, status });
   const unsent = useUnsent().length;
   const rowOf = useOrderRow();
-  const nameOf = useNames('colleagues');
-  const dateTime = useDateTime();
+  const columns = useOrderColumns();
 
   const filters: { value: Filter; label: string }[] = [
     { value: undefined, label: t`All` },
     { value: 'open', label: t`Unfinished` },
     { value: 'paid', label: t`Paid` },
     { value: 'void', label: t`Voided` },
-  ];
-  const columns: Column<Order>[] = [
-    { title: t`Time`, width: 170, cell: (order) => dateTime(order.paidAt ?? order.createdAt) },
-    { title: t`Order number`, width: 150, cell: (order) => order.number },
-    { title: t`Goods`, cell: goodsOf },
-    { title: t`Salesperson`, width: 110, cell: (order) => nameOf(order.salespersonId) },
-    { title: t`Status`, width: 120, cell: (order) => <OrderBadge order={order} /> },
-    {
-      title: t`Total`,
-      width: 130,
-      align: 'right',
-      cell: (order) => <Money bold fen={order.total} />,
-    },
   ];
   const header = (
     <>

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { awaitsPickup, pendingPayment, type Order } from '@phone-retail/core';
-import { useDateTime } from '@/data';
-import { Badge, Money, type ListRowProps } from '@/ui';
+import { useDateTime, useNames } from '@/data';
+import { Badge, Money, type Column, type ListRowProps } from '@/ui';
 
 export function OrderBadge({ order }: { order: Order }) {
   const { t } = useLingui();
@@ -36,4 +36,23 @@ export function useOrderRow(): (order: Order) => ListRowProps {
       </>
     ),
   });
+}
+
+export function useOrderColumns(): Column<Order>[] {
+  const { t } = useLingui();
+  const nameOf = useNames('colleagues');
+  const dateTime = useDateTime();
+  return [
+    { title: t`Time`, width: 170, cell: (order) => dateTime(order.paidAt ?? order.createdAt) },
+    { title: t`Order number`, width: 150, cell: (order) => order.number },
+    { title: t`Goods`, cell: goodsOf },
+    { title: t`Salesperson`, width: 110, cell: (order) => nameOf(order.salespersonId) },
+    { title: t`Status`, width: 120, cell: (order) => <OrderBadge order={order} /> },
+    {
+      title: t`Total`,
+      width: 130,
+      align: 'right',
+      cell: (order) => <Money bold fen={order.total} />,
+    },
+  ];
 }
