@@ -6,6 +6,7 @@ import type { PaymentRow } from './tables';
 export type AttemptEvent =
   | { type: 'provider_said'; outcome: ChargeOutcome }
   | { type: 'cancel_asked' }
+  | { type: 'abandoned' }
   | { type: 'cancelled'; moneyReturned: boolean }
   /** The provider would not cancel, and says that it has the money. */
   | { type: 'cancel_refused'; outcome: Paid };
@@ -22,6 +23,10 @@ const LOST_AFTER = MINUTE;
 /** Silence is never a reason to cancel: the customer may have paid and left with the goods. */
 const isHopeless = ({ needsCancel, noSuchTrade, waitingForBuyer }: Unknown, ageMs: number) =>
   needsCancel ?? (noSuchTrade ? ageMs > LOST_AFTER : waitingForBuyer && ageMs > GIVE_UP_AFTER);
+
+/** Such as one sent under a mistyped merchant number. Only a person can end it. */
+export const isStuck = ({ status, cancelling, providerRef }: PaymentRow, ageMs: number) =>
+  status === 'pending' && cancelling && providerRef === null && ageMs > GIVE_UP_AFTER;
 
 const isWanted = (payment: PaymentRow, { amount }: Paid) =>
   payment.status === 'pending' && amount === payment.amount;
@@ -58,6 +63,10 @@ export function changeAfter(
       return afterProviderSaid(payment, event.outcome, ageMs);
     case 'cancel_asked':
       return payment.status === 'pending' && !payment.cancelling ? { cancelling: true } : null;
+    case 'abandoned':
+      return isStuck(payment, ageMs)
+        ? { status: 'failed', failure: 'cancelled', cancelling: false }
+        : null;
     case 'cancelled': {
       if (!payment.cancelling) return null;
       const wasPaid = event.moneyReturned || payment.providerRef !== null;

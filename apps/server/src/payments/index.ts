@@ -1,6 +1,7 @@
 import { api, Problem } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { FollowUp, handle, noRows, type Area, type Command } from '../platform';
+import { isStuck } from './attempt-states';
 import type { Attempts } from './attempts';
 import {
   listAccounts,
@@ -21,6 +22,7 @@ export { Payouts } from './payouts';
 export {
   findPayments,
   paymentsFor,
+  payOutInHand,
   recordCredit,
   recordInHand,
   recordTender,
@@ -64,6 +66,16 @@ export const paymentsArea = (attempts: Attempts, payouts: Payouts): Area => ({
       if (payment.direction !== 'in') throw new Problem('not_found');
       const { services, companyId } = command;
       return new FollowUp(payment, () => attempts.cancel({ services, companyId, paymentId }));
+    }),
+    handle(api.abandonPayment, async (command, { paymentId }) => {
+      const payment = await getPayment(command, { paymentId });
+      if (payment.status !== 'pending') return payment;
+      const { services, companyId, now } = command;
+      if (!isStuck(payment, Date.parse(now) - Date.parse(payment.at)))
+        throw new Problem('too_early_to_abandon');
+      return new FollowUp(payment, () =>
+        attempts.apply({ services, companyId, paymentId }, { type: 'abandoned' }),
+      );
     }),
   ],
   jobs: [attempts.watchJob, payouts.job],

@@ -135,6 +135,29 @@ export async function restateInHand(
   return restated;
 }
 
+/** Pays by hand what a provider has refused to pay back. */
+export function payOutInHand(
+  work: Work,
+  refused: PaymentRow,
+  stated: Pick<NewPayment, 'method' | 'reference'>,
+): PaymentRow {
+  const { id, amount } = refused;
+  const { reference } = inHandDetails({ ...stated, amount });
+  const change = {
+    method: stated.method,
+    reference,
+    status: 'paid',
+    failure: null,
+    accountId: null,
+    tradeNo: null,
+    at: work.now,
+  } as const;
+  work.db.send(work.db.update('payments').set(change).where('id', '=', id));
+  const payout = { ...refused, ...change };
+  postMoney(work, payout, -amount, work.now);
+  return payout;
+}
+
 /** Stores an attempt under a new random number. The provider is called only after the commit. */
 export async function recordAttempt(work: Work, context: PaymentContext, asked: NewPayment) {
   const accountId = await accountIdFor(work, asked.method, context.storeId);

@@ -1,7 +1,7 @@
 import { amountFor, amountPaid, mayGrant, splitPayments, sum } from '@phone-retail/core';
 import type { ApprovalKind } from '../approvals';
 import type { PaymentSubject, Payouts } from '../payments';
-import { found, type Command, type Work } from '../platform';
+import { found, type Work } from '../platform';
 import { closeFlagsOf, giveBackTenders, storeOrder, type SaleEffect, type Tenders } from '../sales';
 import { takeBack } from '../stock';
 import { composeReplacement, sellReplacement } from './exchanges';
@@ -44,7 +44,7 @@ async function restock(work: Work, { order, refund, refunds }: LockedRefund): Pr
 }
 
 /** A refund is done when all its money is back, and an order when all its lines are. */
-async function noteProgress(
+export async function noteProgress(
   work: Work,
   effects: readonly SaleEffect[],
   { order, refund, refunds }: LockedRefund,
@@ -93,20 +93,6 @@ export async function grant(work: Work, refunding: Refunding, locked: LockedRefu
     replacement && (await composeReplacement(work, order, refund.requestedBy, replacement));
   for (const effect of effects) await effect.reverse(work, order, refund);
   if (instead) await sellReplacement(work, effects, refund, instead);
-}
-
-export async function retryRefund(
-  command: Command,
-  payouts: Payouts,
-  { refundId }: { refundId: string },
-) {
-  const { refund } = await lockRefund(command, refundId);
-  command.stores.require(refund.storeId);
-  command.changed('refunds', refund.id, refund.storeId);
-  const retried = refund.payouts.map((payout) =>
-    payout.status === 'paid' ? payout : payouts.retry(command, payout),
-  );
-  return { ...refund, payouts: retried };
 }
 
 export const refundApproval = (refunding: Refunding): ApprovalKind<'refund'> => ({

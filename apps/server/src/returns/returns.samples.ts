@@ -28,4 +28,5 @@ export default {
   listRefunds: (world) => refundId(world).then(() => ({})),
   getRefund: refundId,
   retryRefund: refundId,
+  payRefundByHand: async (world) => ({ ...(await refundId(world)), method: 'cash' }),
 } satisfies Samples;

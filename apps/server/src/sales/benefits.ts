@@ -4,6 +4,7 @@ import {
   holdsMoney,
   Problem,
   sum,
+  type OrderLine,
   type OrderRequest,
 } from '@phone-retail/core';
 import { sql } from 'kysely';
@@ -19,7 +20,7 @@ import {
 } from '../customers';
 import { found, type Work } from '../platform';
 import type { SaleEffect } from './effects';
-import type { OpenedOrder } from './orders';
+import { storeOrder, type OpenedOrder } from './orders';
 
 type Asked = Pick<OrderRequest, 'customerId' | 'couponId' | 'points'> & { id: string };
 
@@ -74,7 +75,7 @@ export async function assertBenefitsFree(
   });
 }
 
-/** The goods that have come back, and whether they were exchanged rather than refunded. */
+/** The goods that have come back, and what was taken instead. */
 const returnedOf = ({ db }: Work, orderId: string) =>
   db
     .from('refunds')
@@ -83,17 +84,12 @@ const returnedOf = ({ db }: Work, orderId: string) =>
         .onRef('refundLines.companyId', '=', 'refunds.companyId')
         .onRef('refundId', '=', 'refunds.id'),
     )
-    .select([
-      'orderLineId',
-      'qty',
-      'refundLines.amount',
-      sql<boolean>`replacement is not null`.as('exchanged'),
-    ])
+    .select(['orderLineId', 'qty', 'refundLines.amount', 'replacement'])
     .where('orderId', '=', orderId)
     .where('grantedAt', 'is not', null)
     .execute();
 
-/** Points earned go with the money. Points spent come back with refunded goods; an exchange carries them over. */
+/** Points earned go with the money. Points spent come back with refunded goods; a like-for-like exchange carries them over. */
 async function bringPointsUpToDate(work: Work, order: OpenedOrder): Promise<void> {
   const { id, pointsEarned, pointsSpent } = order;
   const lines = order.lines.filter((line) => !line.passThrough);
@@ -101,18 +97,26 @@ async function bringPointsUpToDate(work: Work, order: OpenedOrder): Promise<void
   const returned = (await returnedOf(work, id)).filter(({ orderLineId }) =>
     lines.some((line) => line.id === orderLineId),
   );
-  const qtyRefunded = (lineId: string) =>
-    sum(
-      returned
-        .filter((back) => back.orderLineId === lineId && !back.exchanged)
-        .map(({ qty }) => qty),
+  function qtyRefunded({ id: lineId, productId }: OrderLine) {
+    const back = returned.filter(({ orderLineId }) => orderLineId === lineId);
+    return sum(
+      back.map(({ qty, replacement }) => {
+        const alike = replacement?.lines.filter((line) => line.productId === productId) ?? [];
+        return Math.max(0, qty - sum(alike.map((line) => line.qty)));
+      }),
     );
+  }
   const benefitBack = sum(
-    lines.map((line) => amountFor(qtyRefunded(line.id), { qty: line.qty, amount: line.benefit })),
+    lines.map((line) => amountFor(qtyRefunded(line), { qty: line.qty, amount: line.benefit })),
   );
   const benefit = sum(lines.map((line) => line.benefit));
 
   const customer = order.customerId ? await lockCustomer(work, order.customerId) : undefined;
+  // The customer was merged while this order was being written.
+  if (customer && customer.id !== order.customerId) {
+    order.customerId = customer.id;
+    storeOrder(work, order);
+  }
   if (customer?.listed) noteVisit(work, customer, order.storeId);
   await settlePoints(work, id, customer?.id ?? null, {
     earned: amountFor(total - sum(returned.map(({ amount }) => amount)), {
@@ -133,7 +137,7 @@ export const benefitsEffect: SaleEffect = {
     if (order.customerId) await bringPointsUpToDate(work, order);
   },
   async repaid(work, { id, couponId }) {
-    if (couponId && !(await returnedOf(work, id)).some(({ exchanged }) => exchanged))
+    if (couponId && !(await returnedOf(work, id)).some(({ replacement }) => replacement))
       markRedeemed(work, couponId, null);
   },
   async restate(work, order, former) {

@@ -1,4 +1,4 @@
-import type { Fen, RefundLine } from '@phone-retail/core';
+import type { Fen, PaymentMethod, RefundLine } from '@phone-retail/core';
 import type { Attempts, Payouts } from '../payments';
 import type { Work } from '../platform';
 import type { OpenedOrder } from './orders';
@@ -11,11 +11,20 @@ export interface Reversal {
   lines: readonly RefundLine[];
 }
 
+export interface Rerouting {
+  day: string;
+  amount: Fen;
+  from: PaymentMethod;
+  to: PaymentMethod;
+}
+
 /** Something that follows from a sale, and is undone by its refunds. `areas.ts` lists them all. */
 export interface SaleEffect {
   /** `day` is the day on which the sale counts, in the company's time zone. */
   post(work: Work, order: OpenedOrder, day: string): void | Promise<void>;
   reverse(work: Work, order: OpenedOrder, reversal: Reversal): void | Promise<void>;
+  /** When part of a refund that counts on `day` was paid by another method after all. */
+  rerouted?(work: Work, order: OpenedOrder, change: Rerouting): void;
   /** When the last of its money is back. */
   repaid?(work: Work, order: OpenedOrder): Promise<void>;
   /** When a paid order has been corrected. */

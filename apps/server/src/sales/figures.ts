@@ -163,6 +163,16 @@ export const figuresEffect: SaleEffect = {
     work.db.insert('figureEntries', found(ofRefunds.get(id)));
     work.changed('orders', order.id, order.storeId);
   },
+  rerouted(work, { storeId, salespersonId }, { day, amount, from, to }) {
+    const money = [
+      { method: from, amount: -amount },
+      { method: to, amount },
+    ];
+    work.db.insert(
+      'figureEntries',
+      entriesFor({ storeId, day, salespersonId }, { goods: [], money, isRefund: true }),
+    );
+  },
   async restate(work, order, former) {
     const undone = (await allEntries(work, former)).map(opposite);
     work.db.insert('figureEntries', [...undone, ...(await allEntries(work, order))]);

@@ -87,6 +87,10 @@ export default {
   },
   getPayment: failedPayment,
   cancelPayment: failedPayment,
+  abandonPayment: async (world) => ({
+    ...(await failedPayment(world)),
+    reason: '商户后台查无此单',
+  }),
   listPaymentAccounts: () => ({}),
   saveAlipayAccount: ({ server }) => server.alipay.account,
   saveWechatAccount: ({ server, storeA }) => ({ ...server.wechat.account, storeId: storeA }),

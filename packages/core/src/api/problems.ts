@@ -93,6 +93,7 @@ export const PROBLEM_STATUS = {
 
   // Payments
   payment_pending: 409,
+  too_early_to_abandon: 409,
   payment_mismatch: 422,
   tendered_too_little: 422,
   payment_code_invalid: 422,

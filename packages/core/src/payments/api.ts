@@ -180,6 +180,16 @@ export const paymentRoutes = {
     scope: 'own-stores',
     reply: Payment,
   }),
+  abandonPayment: route({
+    method: 'POST',
+    path: '/api/payments/{paymentId}/abandonment',
+    summary:
+      'Count an attempt as failed when, after half an hour, its provider still answers no cancel',
+    access: 'sales.correct',
+    scope: 'own-stores',
+    input: z.object({ reason: requiredText(200) }),
+    reply: Payment,
+  }),
   listPaymentAccounts: route({
     method: 'GET',
     path: '/api/payment-accounts',

@@ -81,6 +81,15 @@ export const returnRoutes = {
     reply: Refund,
     topics: ['refunds'],
   }),
+  payRefundByHand: route({
+    method: 'POST',
+    path: '/api/refunds/{refundId}/payment-by-hand',
+    summary: 'Pay in cash, or outside the system, what a provider has refused to pay back',
+    access: 'refunds.approve',
+    scope: 'own-stores',
+    input: z.object({ method: InHandMethod, reference: Reference.optional() }),
+    reply: Refund,
+  }),
   retryRefund: route({
     method: 'POST',
     path: '/api/refunds/{refundId}/retry',

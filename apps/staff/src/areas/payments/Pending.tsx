@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, type Payment } from '@phone-retail/core';
-import { command, useOnline } from '@/data';
-import { Button, confirm, EmptyState, useAction } from '@/ui';
+import { useState } from 'react';
+import { command, useCan, useOnline } from '@/data';
+import { Button, confirm, EmptyState, FormSheet, Text, useAction, useAppForm } from '@/ui';
 
 export function PendingNotice({ attempt }: { attempt: Payment }) {
   const { t } = useLingui();
@@ -39,8 +40,43 @@ export function CancelAttempt({ attempt }: { attempt: Payment }) {
       await command(api.cancelPayment, { paymentId: attempt.id }, { deadlineMs: 30_000 });
   }
 
-  if (attempt.cancelling) return null;
+  if (attempt.cancelling) return <Abandon paymentId={attempt.id} />;
   return (
     <Button label={t`Cancel and pay another way`} loading={busy} onPress={() => run(cancel)} />
+  );
+}
+
+function Abandon({ paymentId }: { paymentId: string }) {
+  const { t } = useLingui();
+  const [isOpen, setOpen] = useState(false);
+  if (!useCan('sales.correct')) return null;
+  return (
+    <>
+      <Button label={t`The provider never answers`} onPress={() => setOpen(true)} />
+      {isOpen && <AbandonSheet paymentId={paymentId} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function AbandonSheet({ paymentId, onClose }: { paymentId: string; onClose: () => void }) {
+  const { t } = useLingui();
+  const form = useAppForm({
+    schema: api.abandonPayment.input,
+    defaultValues: { reason: '' },
+    async onSubmit({ reason }) {
+      await command(api.abandonPayment, { paymentId, reason });
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t`The provider never answers`}
+      submitLabel={t`Count it as not paid`}
+      onClose={onClose}
+    >
+      <Text>{t`Look in the merchant account first, and go on only if the money is not there.`}</Text>
+      <form.AppField name="reason">{(field) => <field.Text label={t`Reason`} />}</form.AppField>
+    </FormSheet>
   );
 }

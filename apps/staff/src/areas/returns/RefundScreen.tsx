@@ -3,6 +3,8 @@ import {
   amountDue,
   api,
   formatMoney,
+  isTender,
+  sum,
   type Order,
   type Payment,
   type Refund,
@@ -12,6 +14,7 @@ import { ApproveByPin, RefundSummary } from '@/areas/approvals';
 import { useFailureAdvice, useMethodNames } from '@/areas/payments';
 import { command, useApi, useDateTime, useNames } from '@/data';
 import { Banner, Button, KeyValue, ListRow, Loaded, Screen, Section, useAction } from '@/ui';
+import { PayByHand } from './PayByHand';
 import { RefundBadge } from './RefundBadge';
 
 export function RefundScreen() {
@@ -28,16 +31,19 @@ export function RefundScreen() {
   function mainAction() {
     if (status === 'awaiting_approval' && approvalId)
       return <ApproveByPin approvalId={approvalId} type="refund" />;
-    const isRefused = payouts.some((payout) => payout.status === 'failed');
-    if (isRefused) {
+    const refused = payouts.filter((payout) => payout.status === 'failed');
+    if (refused.length > 0) {
       return (
-        <Button
-          variant="primary"
-          size="large"
-          label={t`Retry the refund`}
-          loading={busy}
-          onPress={() => run(() => command(api.retryRefund, { refundId }))}
-        />
+        <>
+          <PayByHand refundId={refundId} amount={sum(refused.map(({ amount }) => amount))} />{' '}
+          <Button
+            variant="primary"
+            size="large"
+            label={t`Retry the refund`}
+            loading={busy}
+            onPress={() => run(() => command(api.retryRefund, { refundId }))}
+          />
+        </>
       );
     }
     return newOrder && newOrder.status !== 'void' && <NewOrderKey order={newOrder} />;
@@ -128,6 +134,14 @@ function PayoutNotice({ payout }: { payout: Payment }) {
   if (payout.status === 'pending')
     return (
       <Banner tone="warning" icon="clock" message={t`${amount} is on its way back by ${method}.`} />
+    );
+  if (isTender(payout.method))
+    return (
+      <Banner
+        tone="warning"
+        title={method}
+        message={t`${amount} is booked back. Hand over no money for it here.`}
+      />
     );
   if (payout.method === 'cash')
     return (

@@ -11,6 +11,7 @@ import {
   reduceCart,
   toOrderRequest,
   returnable,
+  splitPayments,
   sum,
   type Order,
   type Refund,
@@ -80,6 +81,10 @@ function ReturnForm({ order, earlier }: { order: Order; earlier: readonly Refund
     isSale ? sum(back.map((piece) => piece.amount)) : amountPaid(order.payments),
   );
   const exchange = isExchange ? priceExchange(back, cart.lines) : null;
+  // A subsidy goes back with its phone, so it pays nothing toward the new goods.
+  const returning = back.map(({ sold }) => ({ orderLineId: sold.id }));
+  const paidByOthers =
+    back.length > 0 ? amountPaid(splitPayments(order.payments, returning).forThese) : 0;
   const actsAtOnce = mayGrant(role, exchange);
 
   async function submit() {
@@ -127,7 +132,7 @@ function ReturnForm({ order, earlier }: { order: Order; earlier: readonly Refund
   );
   const footer = (
     <>
-      {exchange && cart.lines.length > 0 && <Difference fen={exchange.difference} />}
+      {exchange && cart.lines.length > 0 && <Difference fen={exchange.difference + paidByOthers} />}
       {refusal && <Banner tone="danger" message={refusal} />}
       <Button
         variant="primary"

@@ -96,6 +96,7 @@ const PROBLEMS: Record<ProblemCode, MessageDescriptor> = {
   tendered_too_little: msg`The cash received is less than the amount.`,
   payment_code_invalid: msg`That is not a payment code. Ask the customer to show their payment code.`,
   instalments_unavailable: msg`Huabei instalments need an Alipay code and at least ¥100.`,
+  too_early_to_abandon: msg`The provider may still answer. Try again half an hour after the payment.`,
   provider_not_set_up: msg`This way to pay is not set up. Use another, or ask the owner to set it up.`,
   provider_key_invalid: msg`This key cannot be used. Copy it again from the provider.`,
 
