@@ -1,39 +1,59 @@
-import { Day, Id, Problem, type Api, type Grouping, type ParsedInputOf } from '@phone-retail/core';
+import {
+  Day,
+  Id,
+  Month,
+  partIn,
+  Problem,
+  type Api,
+  type Grouping,
+  type ParsedInputOf,
+  type Period,
+} from '@phone-retail/core';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf, newestFirst, onDays, readPage, type Command } from '../platform';
 import { withContents } from '../sales';
 import { scopeOf } from './scope';
 
-const hasLine = (condition: RawBuilder<unknown>) => sql<boolean>`exists (
-  select from order_lines line join products on products.company_id = line.company_id and products.id = product_id
-  where line.company_id = orders.company_id and order_id = orders.id and ${condition})`;
+// Plain semi-joins, so that the planner can start from whichever side is rare.
+const hasLine = (condition: RawBuilder<unknown>) => sql<boolean>`orders.id in (
+  select order_id from order_lines where company_id = current_company() and ${condition})`;
 
-const ownRefunds = sql`refunds where refunds.company_id = orders.company_id and order_id = orders.id`;
+const hasPayment = (method: string) => sql<boolean>`orders.id in (
+  select subject_id from payments where company_id = current_company() and method = ${method} and status = 'paid'
+  union all
+  select order_id from refunds join payments on subject_id = refunds.id
+  where refunds.company_id = current_company() and method = ${method})`;
 
 function belongsTo(by: Grouping, row: string): RawBuilder<boolean> {
   const isId = Id.safeParse(row).success;
   const conditions = {
     day: Day.safeParse(row).success && sql<boolean>`true`,
+    month: Month.safeParse(row).success && sql<boolean>`true`,
     store: isId && sql<boolean>`store_id = ${row}`,
     staff: isId && sql<boolean>`salesperson_id = ${row}`,
-    category: hasLine(sql`line.category = ${row}`),
-    brand: hasLine(sql`brand = ${row}`),
+    category: hasLine(sql`category = ${row}`),
+    brand: hasLine(
+      sql`product_id in (select id from products where company_id = current_company() and brand = ${row})`,
+    ),
     product: isId && hasLine(sql`product_id = ${row}`),
-    method: sql<boolean>`exists (select from payments where company_id = orders.company_id and method = ${row}
-      and subject_id = any(orders.id || array(select id from ${ownRefunds})) and (status = 'paid' or direction = 'out'))`,
+    method: row === 'collected' ? hasLine(sql`pass_through`) : hasPayment(row),
   };
   const condition = conditions[by];
   if (!condition) throw new Problem('invalid_input', { field: 'row' });
   return condition;
 }
 
+function daysOf(period: Period, by: Grouping | undefined, row: string): Period {
+  if (by === 'day') return { from: row, to: row };
+  return by === 'month' ? partIn(row, period) : period;
+}
+
 export async function listReportOrders(
   command: Command,
-  { by, row = '', ...input }: ParsedInputOf<Api['listReportOrders']>,
+  { by, row = '', only, ...input }: ParsedInputOf<Api['listReportOrders']>,
 ) {
   const { db, actor } = command;
   const { storeIds, salespersonId, ...period } = scopeOf(command, input);
-  const days = by === 'day' ? { from: row, to: row } : period;
   let query = db
     .from('orders')
     .selectAll()
@@ -41,16 +61,21 @@ export async function listReportOrders(
     .where('paidAt', 'is not', null);
   if (by) query = query.where(belongsTo(by, row));
   if (salespersonId) query = query.where('salespersonId', '=', salespersonId);
+  if (only === 'discounted') query = query.where('discount', '>', 0);
 
-  const refunded = await db
-    .from('refunds')
-    .select('orderId')
-    .where(onDays('grantedAt', days, actor.timeZone))
-    .execute();
-  const refundedIds = refunded.flatMap(({ orderId }) => orderId ?? []);
-  query = query.where((eb) =>
-    eb.or([onDays('paidAt', days, actor.timeZone), eb('id', '=', anyOf(refundedIds))]),
-  );
+  const days = daysOf(period, by, row);
+  const isPaid = onDays('paidAt', days, actor.timeZone);
+  async function isRefunded() {
+    const refunds = await db
+      .from('refunds')
+      .select('orderId')
+      .where(onDays('grantedAt', days, actor.timeZone))
+      .execute();
+    return sql<boolean>`orders.id = any(${refunds.flatMap(({ orderId }) => orderId ?? [])})`;
+  }
+  if (only === 'refunded') query = query.where(await isRefunded());
+  else query = query.where(only ? isPaid : sql<boolean>`(${isPaid} or ${await isRefunded()})`);
+
   const page = await readPage(query, newestFirst('paidAt'), input);
   return { ...page, items: await withContents(command, page.items) };
 }

@@ -87,6 +87,40 @@ test("days are cut in China's time, by when a sale was paid", async () => {
   ]);
 });
 
+test('each figure opens the orders behind it, and no others', async () => {
+  at('2026-01-20T10:00:00');
+  const january = await sell(shop.charger);
+  at('2026-02-02T10:00:00');
+  const film = await sell(shop.film);
+  at('2026-02-03T10:00:00');
+  const cable = await shop.owner.call(api.createOrder, {
+    storeId: shop.storeA,
+    salespersonId: shop.assistant.id,
+    lines: [line(shop.cable, { lineDiscount: 100 })],
+    payments: [{ method: 'outside', amount: 3800, reference: '1' }],
+  });
+  await giveBack(january);
+
+  async function behind(figure) {
+    const february = { from: '2026-02-01', to: '2026-02-28' };
+    const { items } = await shop.owner.call(api.listReportOrders, { ...february, ...figure });
+    return items.map(({ id }) => id);
+  }
+  expect(await behind({})).toEqual([cable.id, film.id, january.id]);
+  expect(await behind({ only: 'paid' })).toEqual([cable.id, film.id]);
+  expect(await behind({ only: 'discounted' })).toEqual([cable.id]);
+  expect(await behind({ only: 'refunded' })).toEqual([january.id]);
+  expect(await behind({ by: 'staff', row: shop.assistant.id })).toEqual([cable.id]);
+  expect(await behind({ by: 'method', row: 'outside' })).toEqual([cable.id]);
+  expect(await behind({ by: 'product', row: shop.film.id })).toEqual([film.id]);
+  expect(await behind({ by: 'store', row: shop.storeB })).toEqual([]);
+  const cutShort = { from: '2026-01-01', to: '2026-02-02', by: 'month', row: '2026-02' };
+  expect(await behind(cutShort)).toEqual([film.id]);
+  await expect(behind({ by: 'month', row: '2026-13' })).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+});
+
 test('an assistant sees their own sales, a manager their stores, the owner all; and only the right shows profit', async () => {
   await shop.receive(shop.cable, 1, shop.storeB);
   await Promise.all([
@@ -166,7 +200,7 @@ test.each([2027, 6])(
       const period = {
         from,
         to: addDays(from, Math.floor(dice.next() * 80)),
-        storeId: dice.pick([undefined, ...stores]),
+        storeId: dice.chance(0.4) ? undefined : dice.pick(stores),
       };
       const within = (column) =>
         `(${column} at time zone 'Asia/Shanghai')::date between $2 and $3 and store_id = any($1)`;

@@ -1,7 +1,6 @@
 import {
-  addDays,
   dayOf,
-  daysFromTo,
+  periodBefore,
   toFigures,
   type Api,
   type Grouping,
@@ -21,15 +20,16 @@ const nameIn = (table: string) =>
 /** Which entries each grouping adds up, under what, and how a row is named. */
 const GROUPINGS: Record<
   Grouping,
-  { kind: FigureEntry['kind']; key: string; name?: RawBuilder<unknown> }
+  { kind: FigureEntry['kind']; key: RawBuilder<unknown>; name?: RawBuilder<unknown> }
 > = {
-  day: { kind: 'total', key: 'day' },
-  store: { kind: 'total', key: 'store_id', name: nameIn('stores') },
-  staff: { kind: 'total', key: 'salesperson_id', name: nameIn('users') },
-  category: { kind: 'product', key: 'category' },
-  brand: { kind: 'product', key: 'item' },
-  product: { kind: 'product', key: 'item', name: nameIn('products') },
-  method: { kind: 'method', key: 'item' },
+  day: { kind: 'total', key: sql`day` },
+  month: { kind: 'total', key: sql`to_char(day, 'YYYY-MM')` },
+  store: { kind: 'total', key: sql`store_id`, name: nameIn('stores') },
+  staff: { kind: 'total', key: sql`salesperson_id`, name: nameIn('users') },
+  category: { kind: 'product', key: sql`category` },
+  brand: { kind: 'product', key: sql`item` },
+  product: { kind: 'product', key: sql`item`, name: nameIn('products') },
+  method: { kind: 'method', key: sql`item` },
 };
 
 /** A brand is the product's as it is now, so products are added up first and named after. */
@@ -46,8 +46,9 @@ export async function listSales(command: Command, input: ParsedInputOf<Api['list
     kind,
     coarse: kind !== 'total',
   });
-  const grouped = sql`select ${sql.ref(key)}::text as id, ${SUMS} from ${figures} group by ${sql.ref(key)}`;
-  const order = by === 'day' ? sql`id desc` : sql`gross - discount - refunded desc, id`;
+  const grouped = sql`select ${key}::text as id, ${SUMS} from ${figures} group by ${key}`;
+  const order =
+    by === 'day' || by === 'month' ? sql`id desc` : sql`gross - discount - refunded desc, id`;
 
   const page = await pageByOffset(input, async (offset, limit) => {
     // A corrected sale leaves a row of zeros under whoever had it before.
@@ -60,6 +61,7 @@ export async function listSales(command: Command, input: ParsedInputOf<Api['list
     return rows;
   });
   const items = page.items.map((row) => ({
+    by,
     id: row.id,
     name: row.name,
     ...toFigures(row),
@@ -70,13 +72,9 @@ export async function listSales(command: Command, input: ParsedInputOf<Api['list
 
 export async function getSalesSummary(command: Command, input: ReportScope) {
   const scope = scopeOf(command, input);
-  const earlier = {
-    from: addDays(scope.from, -daysFromTo(scope.from, scope.to)),
-    to: addDays(scope.from, -1),
-  };
   const [totals, before] = await Promise.all([
     totalsOf(command, scope),
-    totalsOf(command, { ...scope, ...earlier }),
+    totalsOf(command, { ...scope, ...periodBefore(scope) }),
   ]);
   return { totals: toFigures(totals), before: toFigures(before) };
 }

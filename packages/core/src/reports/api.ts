@@ -5,11 +5,17 @@ import { restricted } from '../api/visibility';
 import { Order } from '../sales/order';
 import { Figures, Grouping, ReportRow } from './figures';
 
-export const MAX_REPORT_DAYS = 731;
-
 /** Without `sales.takings`, only the caller's own sales count. */
 export const ReportScope = z.object({ from: Day, to: Day, storeId: Id.optional() });
 export type ReportScope = z.output<typeof ReportScope>;
+
+/** A figure to look behind: of one row or of the whole report, and of some kind of order or all. */
+export const DrillDown = ReportScope.extend({
+  by: Grouping.optional(),
+  row: text(64).optional(),
+  only: z.enum(['paid', 'discounted', 'refunded']).optional(),
+});
+export type DrillDown = z.output<typeof DrillDown>;
 
 const Takings = z.object({ orders: z.int(), total: z.int(), refunded: z.int() });
 
@@ -41,6 +47,7 @@ export const StockReport = z.object({
 export type StockReport = z.output<typeof StockReport>;
 
 export const Target = z.object({
+  month: Month,
   storeId: Id,
   /** Null for the store as a whole. */
   userId: Id.nullable(),
@@ -49,6 +56,8 @@ export const Target = z.object({
   reached: z.int(),
 });
 export type Target = z.output<typeof Target>;
+
+export const TargetFields = z.object({ amount: Amount });
 
 export const reportRoutes = {
   getTakings: route({
@@ -64,7 +73,7 @@ export const reportRoutes = {
   getSalesSummary: route({
     method: 'GET',
     path: '/api/reports/summary',
-    summary: "A period's totals, and those of as many days before it",
+    summary: "A period's totals, and those of the period before it",
     access: 'sales.view',
     scope: 'own-stores',
     input: ReportScope,
@@ -74,7 +83,8 @@ export const reportRoutes = {
   listSales: route({
     method: 'GET',
     path: '/api/reports/sales',
-    summary: "A period's sales by day, or by another grouping with the highest net first",
+    summary:
+      "A period's sales by day or month, latest first, or by another grouping, highest net first",
     access: 'sales.view',
     scope: 'own-stores',
     input: PageQuery.extend({ ...ReportScope.shape, by: Grouping }),
@@ -87,11 +97,7 @@ export const reportRoutes = {
     summary: 'The orders paid or refunded in a period, of one row of a report or of all',
     access: 'sales.view',
     scope: 'own-stores',
-    input: PageQuery.extend({
-      ...ReportScope.shape,
-      by: Grouping.optional(),
-      row: text(64).optional(),
-    }),
+    input: PageQuery.extend(DrillDown.shape),
     reply: pageOf(Order),
     topics: ['orders'],
   }),
@@ -121,7 +127,7 @@ export const reportRoutes = {
     summary: "Set a store's or a person's target for a month; zero removes it",
     access: 'tasks.assign',
     scope: 'named-store',
-    input: z.object({ month: Month, storeId: Id, userId: Id.nullish(), amount: Amount }),
+    input: TargetFields.extend({ month: Month, storeId: Id, userId: Id.nullish() }),
     reply: Done,
   }),
 };

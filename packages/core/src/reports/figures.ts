@@ -62,11 +62,25 @@ export const accessoriesPerPhone = ({ accessories, phones }: Figures): number =>
 export const percentChange = (before: number, now: number): number | null =>
   before > 0 ? Math.round(((now - before) / before) * 100) : null;
 
-export const Grouping = z.enum(['day', 'store', 'staff', 'category', 'brand', 'product', 'method']);
+export const Grouping = z.enum([
+  'day',
+  'month',
+  'store',
+  'staff',
+  'category',
+  'brand',
+  'product',
+  'method',
+]);
 export type Grouping = z.output<typeof Grouping>;
 
+/** An order lies in one row of these groupings, and may lie in several rows of the others. */
+export const countsOrders = (by: Grouping): boolean =>
+  by === 'day' || by === 'month' || by === 'store' || by === 'staff';
+
 export const ReportRow = Figures.extend({
-  /** The day, id, name or method that the row is about. */
+  by: Grouping,
+  /** The day, month, id, name or method that the row is about. */
   id: z.string(),
   name: z.string(),
 });

@@ -1,2 +1,4 @@
 export * from './api';
 export * from './figures';
+export * from './page';
+export * from './periods';
