@@ -44,9 +44,10 @@ async function choosePort({ host, port }: Settings): Promise<number> {
 async function runUntilStopped(settings: Settings, storage: Storage, launch: Launch) {
   const { databaseUrl, masterKey, ended } = storage;
   const [lanUrl] = lanUrls(settings);
+  const databaseDir = settings.databaseUrl ? undefined : settings.dataDir;
   const stop = stopRequested();
   const server = await Promise.race([
-    launch({ ...settings, databaseUrl, masterKey, lanUrl, webRoot: WEB_ROOT }),
+    launch({ ...settings, databaseUrl, databaseDir, masterKey, lanUrl, webRoot: WEB_ROOT }),
     stop,
   ]);
   if (!server) return;
