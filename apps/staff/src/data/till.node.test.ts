@@ -1,5 +1,6 @@
 import { api, DAY, HOUR } from '@phone-retail/core';
 import { I1, I2, openShop, startTestServer } from '@phone-retail/server/testing';
+import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { deskOf, sellForCash, signIn, TestDevice } from '../testing/device';
 
@@ -144,6 +145,24 @@ test('after a restore the cache is reloaded, and sales since the backup are sent
   });
   await eventually(totals).toEqual([4900]);
   await eventually(() => deskOf(till).cache.of('products').all()).toHaveLength(4);
+});
+
+test('counts are sent again after a restore, and those of a lost stocktake hold nothing up', async () => {
+  const { id, number } = await shop.assistant.call(api.openStocktake, { storeId: shop.storeA });
+  const counted = async () =>
+    (await shop.assistant.call(api.listStocktakeLines, { stocktakeId: id })).items[0]?.counted;
+  for (const stocktakeId of [id, randomUUID()]) {
+    const entry = { id: randomUUID(), kind: 'add', productId: shop.film.id, qty: 9 };
+    const about = { stocktakeId, number, storeId: shop.storeA, authorId: shop.assistant.id };
+    const entries = [{ ...entry, countedAt: till.now() }];
+    const payload = { format: 1, id: randomUUID(), ...about, deviceTime: till.now(), entries };
+    await till.outbox.queue(shop.company.code, { kind: 'count', payload });
+  }
+  await eventually(unsent).toEqual([]);
+  await server.sql('delete from stocktake_counts; delete from stocktake_lines');
+  await till.outbox.noteEpoch(shop.company.code, 'restored');
+  await eventually(counted).toBe(9);
+  await eventually(unsent).toEqual([]);
 });
 
 test('after the owner signs out, no cost is left on the device', async () => {

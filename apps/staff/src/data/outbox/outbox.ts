@@ -27,7 +27,8 @@ import {
 
 const HOLD_FOR = 15 * SECOND;
 const RETRY_EVERY = 15 * SECOND;
-const SENT_KEPT_FOR = 30 * DAY;
+/** What is kept once the server has it, to be sent again after a restore. Counts are many. */
+const SENT_KEPT_FOR: Partial<Record<Item['kind'], number>> = { sale: 30 * DAY, count: 3 * DAY };
 
 const keyOf = (entry: Entry) => QUEUE_PREFIX + nameOf(entry);
 
@@ -161,7 +162,7 @@ export class Outbox {
   async forgetOldSales(companyCode: string, now: number): Promise<void> {
     const sent = await this.host.storage.list<Entry>(sentPrefix(companyCode));
     const old = sent.filter(
-      ([, { payload }]) => now - Date.parse(payload.deviceTime) > SENT_KEPT_FOR,
+      ([, { kind, payload }]) => now - Date.parse(payload.deviceTime) > (SENT_KEPT_FOR[kind] ?? 0),
     );
     await this.host.storage.write(old.map(([key]) => ({ remove: key })));
   }
@@ -193,9 +194,8 @@ export class Outbox {
     return order;
   }
 
-  /** Only a sale is kept once the server has it. */
   private delivered(entry: Entry): Entry | null {
-    return entry.kind === 'sale'
+    return entry.kind in SENT_KEPT_FOR
       ? { ...entry, refusal: undefined, deliveredAt: this.host.now() }
       : null;
   }
@@ -246,8 +246,12 @@ export class Outbox {
         { serverUrl: device.serverUrl },
       );
     } catch (error) {
-      if (isProblem(error))
-        await this.change(entry, (stored) => ({ ...stored, refusal: error.code }));
+      if (!isProblem(error)) return;
+      // A restore has taken its stocktake, and no retry can bring that back.
+      const isOrphan = entry.kind === 'count' && error.code === 'not_found';
+      await this.change(entry, (stored) =>
+        isOrphan ? this.delivered(stored) : { ...stored, refusal: error.code },
+      );
       return;
     }
     await this.change(entry, () => this.delivered(entry));
