@@ -9,6 +9,7 @@ import {
   type DiscountRequest,
 } from '@phone-retail/core';
 import { useState } from 'react';
+import { deadlineFor } from './deadline';
 import { command, describeProblem, useApi, useDateTime, useNames, useWorkplace } from '@/data';
 import {
   Badge,
@@ -139,7 +140,11 @@ export function DecisionKeys({
 
   const decide = (status: Decision['status']) => () =>
     run(async () => {
-      await command(api.decideApproval, { approvalId: approval.id, status, note });
+      await command(
+        api.decideApproval,
+        { approvalId: approval.id, status, note },
+        deadlineFor(detail.type),
+      );
       toast.success(status === 'approved' ? t`Approved` : t`Rejected`);
       onDecided();
     });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { PinSheet } from '@/areas/accounts';
 import { command } from '@/data';
 import { Button } from '@/ui';
+import { deadlineFor } from './deadline';
 
 /** The key for a manager who is standing at the till. */
 export function ApproveByPin({ approvalId, type }: { approvalId: string; type: ApprovalType }) {
@@ -24,7 +25,11 @@ export function ApproveByPin({ approvalId, type }: { approvalId: string; type: A
         onClose={() => setOpen(false)}
         eligible={(person) => person.approves.includes(type)}
         onPin={(approver) =>
-          command(api.decideApprovalByPin, { approvalId, status: 'approved', approver })
+          command(
+            api.decideApprovalByPin,
+            { approvalId, status: 'approved', approver },
+            deadlineFor(type),
+          )
         }
       />
     </>

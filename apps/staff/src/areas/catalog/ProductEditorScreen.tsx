@@ -3,6 +3,7 @@ import { api, ProductFields, type Product } from '@phone-retail/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import * as z from 'zod';
+import { PrintLabelsButton } from '@/areas/labels';
 import { ScanField } from '@/areas/scanning';
 import { besideFields, command, useApi, useCan, useRecord } from '@/data';
 import {
@@ -183,6 +184,7 @@ function ProductForm({ product: live }: { product: Product | undefined }) {
           )}
         </Section>
       )}
+      {live && <PrintLabelsButton products={[live]} />}
     </Screen>
   );
 }

@@ -10,7 +10,8 @@ export interface Place {
   label: MessageDescriptor;
   icon: IconName;
   href: string;
-  permission?: Permission;
+  /** Of several, any one will do. */
+  permission?: Permission | Permission[];
   /** It shows only while this is switched on. */
   deal?: Deal;
   group?: MessageDescriptor;
@@ -91,7 +92,7 @@ const PLACES: Place[] = [
     label: msg`Suppliers`,
     icon: 'truck',
     href: '/suppliers',
-    permission: 'purchasing.manage',
+    permission: ['purchasing.manage', 'purchasing.pay'],
     group: GOODS,
   },
   {
@@ -154,7 +155,7 @@ export function usePlaces(places: readonly Place[]) {
   const { role } = useWorkplace();
   const deals = useDeals();
   return places
-    .filter(({ permission }) => !permission || can(role, permission))
+    .filter(({ permission }) => !permission || [permission].flat().some((each) => can(role, each)))
     .filter(({ deal }) => !deal || deals.includes(deal))
     .map((place) => ({ ...place, label: t(place.label), group: place.group && t(place.group) }));
 }
