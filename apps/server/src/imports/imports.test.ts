@@ -260,6 +260,18 @@ test('suppliers come with what is owed, once, and a reversal takes the debt back
   expect(await payables()).toEqual([0, 0, 0]);
 });
 
+test('a debt that a later import has set anew is taken back with that one first', async () => {
+  const payable = async () => (await shop.owner.call(api.listSuppliers, {})).items[0].payable;
+  const first = await importFile(shop, 'suppliers', '供应商,期初应付\n天音,1000');
+  const second = await importFile(shop, 'suppliers', '供应商,期初应付\n天音,600');
+  await expectRefusal(reverse(first), 'opening_set_again');
+  await reverse(second);
+  expect(await payable()).toBe(100000);
+  await reverse(first);
+  expect(await payable()).toBe(0);
+  await expectRefusal(reverse(first), 'already_reversed');
+});
+
 test('customers come with their points, once, and their file is never kept in the clear', async () => {
   const file = '会员姓名,手机,积分\n王芳,138 1234 5678,"1,200"\n老李,,30';
   const stored = () =>

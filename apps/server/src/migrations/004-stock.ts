@@ -39,7 +39,7 @@ call protect('units');
 -- One key space for IMEI1, IMEI2 and serial numbers, so that no code can name two units.
 create table unit_codes (
   company_id uuid,
-  code text,
+  code text collate "C",
   unit_id uuid not null,
   -- To find a unit by its last digits. Row-level security would bar an index on the expression.
   backwards text collate "C" generated always as (reverse(code)) stored,

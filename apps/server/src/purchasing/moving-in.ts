@@ -1,9 +1,9 @@
-import { normalizeCode, type Fen } from '@phone-retail/core';
+import { normalizeCode, Problem, type Fen } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { isReversed, postBalances, reversalOf } from '../balances';
 import { anyOf, type Work } from '../platform';
 import { owe, supplierEntries } from './payables';
-import { newSupplier, type SupplierInput } from './suppliers';
+import { newSupplier, readSupplier, type SupplierInput } from './suppliers';
 import type { SupplierRow } from './tables';
 
 export interface ListedSupplier extends SupplierInput {
@@ -104,7 +104,19 @@ export async function reverseOpeningBalances(
   { refId, userId }: Source,
   reason: string,
 ) {
-  const entries = await standingOpenings(work).where('refId', '=', refId).execute();
+  work.db.lockName('suppliers');
+  const imported = await standingOpenings(work)
+    .where('refId', 'is not', null)
+    .orderBy('id')
+    .execute();
+  const entries = imported.filter((entry) => entry.refId === refId);
+  // A later import posted only its difference from this one, which by itself is nobody's debt.
+  const latest = new Map(imported.map((entry) => [entry.partyId, entry.refId]));
+  const built = entries.find(({ partyId }) => latest.get(partyId) !== refId);
+  if (built) {
+    const { name } = await readSupplier(work, built.partyId);
+    throw new Problem('opening_set_again', { subject: name });
+  }
   postBalances(
     work,
     entries.map((entry) => reversalOf(entry, { recordedBy: userId, note: reason })),

@@ -135,7 +135,7 @@ describe('a return to the supplier', () => {
     await sell(shop.phone, { imei: I3 });
     await expectRefusal(sendBack(line(shop.phone, { imei: I1 })), 'unit_other_supplier');
     await expectRefusal(sendBack(line(shop.phone, { imei: I2 })), 'unit_elsewhere');
-    await expectRefusal(sendBack(line(shop.phone, { imei: I3 })), 'goods_have_moved');
+    await expectRefusal(sendBack(line(shop.phone, { imei: I3 })), 'unit_sold');
   });
 });
 

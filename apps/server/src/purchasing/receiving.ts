@@ -9,7 +9,7 @@ import {
 } from '@phone-retail/core';
 import { holdProducts, type ProductRow } from '../catalog';
 import { found, newId, type Command, type Work } from '../platform';
-import { bringIn, lockUnitsByCode, updateUnits, type UnitRow } from '../stock';
+import { bringIn, bulkInsert, lockUnitsByCode, updateUnits, type UnitRow } from '../stock';
 import { closeReceipt, openReceipt, totalsOf, type ReceiptHeading } from './receipts';
 import type { LineRow, ReceiptRow } from './tables';
 import { checkCodes, fileCodes } from './unit-codes';
@@ -41,6 +41,30 @@ type Arrival = Pick<LineRow, 'productId' | 'qty' | 'unitCost'> & { unit?: Arrivi
 
 // Bounds what waits in memory for the database.
 const BATCH = 2000;
+
+const insertUnits = bulkInsert('units', {
+  id: 'uuid',
+  productId: 'uuid',
+  storeId: 'uuid',
+  status: 'text',
+  imei: 'text',
+  imei2: 'text',
+  sn: 'text',
+  reservedBy: 'uuid',
+  cost: 'bigint',
+  receivedAt: 'timestamptz',
+});
+
+const insertLines = bulkInsert('stockReceiptLines', {
+  id: 'uuid',
+  receiptId: 'uuid',
+  productId: 'uuid',
+  unitId: 'uuid',
+  qty: 'bigint',
+  unitCost: 'bigint',
+  faulty: 'boolean',
+  unitBefore: 'jsonb',
+});
 
 function* inBatches<Item>(items: readonly Item[]) {
   for (let start = 0; start < items.length; start += BATCH) yield items.slice(start, start + BATCH);
@@ -90,28 +114,43 @@ async function bookLines(
     arrivals.flatMap(({ unit }) => (unit ? codesOf(unit) : [])),
   );
   const added: UnitRow[] = [];
-  const lines = arrivals.map(({ unit: codes, productId, qty, unitCost }): LineRow => {
-    const line = { id: newId(), receiptId, productId, qty, unitCost, faulty: false };
-    if (!codes) return { ...line, unitId: null, unitBefore: null };
 
-    const arrival = { storeId, cost: unitCost, status: 'in_stock' } as const;
+  function placeUnit(codes: ArrivingUnit, productId: string, cost: Fen) {
     const known = returningUnit(codes, productId, onFile);
+    const status = 'in_stock';
     if (known) {
       const unitBefore = { status: known.status, storeId: known.storeId, cost: known.cost };
-      updateUnits(work, [{ id: known.id, storeId }], arrival);
+      updateUnits(work, [{ id: known.id, storeId }], { storeId, cost, status });
       // So that its other code, later on this receipt, is refused.
-      known.status = 'in_stock';
-      return { ...line, unitId: known.id, unitBefore };
+      known.status = status;
+      return { unitId: known.id, unitBefore };
     }
     const { imei = null, imei2 = null, sn = null, receivedAt = work.now } = codes;
     const id = newId();
-    added.push({ ...arrival, id, productId, imei, imei2, sn, reservedBy: null, receivedAt });
+    added.push({
+      id,
+      productId,
+      storeId,
+      status,
+      imei,
+      imei2,
+      sn,
+      cost,
+      reservedBy: null,
+      receivedAt,
+    });
     work.changed('units', id, storeId);
-    return { ...line, unitId: id, unitBefore: null };
+    return { unitId: id, unitBefore: null };
+  }
+
+  // Spelt out, since spreading 100,000 of them takes over a second.
+  const lines = arrivals.map(({ unit, productId, qty, unitCost }): LineRow => {
+    const { unitId = null, unitBefore = null } = unit ? placeUnit(unit, productId, unitCost) : {};
+    return { id: newId(), receiptId, productId, unitId, qty, unitCost, faulty: false, unitBefore };
   });
-  work.db.insert('units', added);
+  insertUnits(work, added);
   fileCodes(work, added);
-  work.db.insert('stockReceiptLines', lines);
+  insertLines(work, lines);
   return lines;
 }
 

@@ -1,5 +1,6 @@
 import { codesOf, normalizeCode, Problem, faultIn, type UnitCodes } from '@phone-retail/core';
 import { anyOf, type Work } from '../platform';
+import { bulkInsert } from '../stock';
 
 export function checkCodes(units: readonly UnitCodes[]): void {
   const seen = new Set<string>();
@@ -13,9 +14,11 @@ export function checkCodes(units: readonly UnitCodes[]): void {
   }
 }
 
-export function fileCodes({ db }: Work, units: readonly (UnitCodes & { id: string })[]): void {
-  db.insert(
-    'unitCodes',
+const insertCodes = bulkInsert('unitCodes', { code: 'text', unitId: 'uuid' });
+
+export function fileCodes(work: Work, units: readonly (UnitCodes & { id: string })[]): void {
+  insertCodes(
+    work,
     units.flatMap((unit) => codesOf(unit).map((code) => ({ code, unitId: unit.id }))),
   );
 }

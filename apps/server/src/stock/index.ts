@@ -20,6 +20,7 @@ export {
   type Shelf,
   type StockItem,
 } from './shelf';
+export { bulkInsert } from './bulk';
 export { bringIn, incrementLevels, moveStock } from './ledger';
 export { pickGoods, unitsAmong } from './picking';
 export type { Movement, MovementCause, UnitRow } from './tables';

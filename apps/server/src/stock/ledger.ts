@@ -1,6 +1,7 @@
 import { revaluationAfter } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { anyOf, newId, statement, type Work } from '../platform';
+import { bulkInsert } from './bulk';
 import type { LevelRow, Movement, MovementCause } from './tables';
 
 type LevelChange = Pick<LevelRow, 'productId' | 'storeId'> & Partial<LevelRow>;
@@ -45,10 +46,24 @@ export function incrementLevels(work: Work, changes: readonly LevelChange[]): vo
   work.db.send(addToLevels(work.db, { json: JSON.stringify(sorted) }));
 }
 
+const insertMovements = bulkInsert('stockMovements', {
+  id: 'uuid',
+  storeId: 'uuid',
+  productId: 'uuid',
+  unitId: 'uuid',
+  qty: 'bigint',
+  value: 'bigint',
+  faulty: 'boolean',
+  reason: 'text',
+  refId: 'uuid',
+  happenedAt: 'timestamptz',
+  recordedAt: 'timestamptz',
+});
+
 /** The only way in which a quantity changes: a ledger entry, and the same increment on its level. */
 export function moveStock(work: Work, cause: MovementCause, movements: readonly Movement[]): void {
-  work.db.insert(
-    'stockMovements',
+  insertMovements(
+    work,
     movements.map((movement) => ({
       id: newId(),
       faulty: false,

@@ -25,7 +25,10 @@ interface ProductInBooks extends CountSpan {
 // Each look-up is a lateral subquery, so that it goes by index whatever the statistics say of a
 // stocktake that has grown from nothing within the hour.
 
-/** One statement reads the level and the movements since, so no sale can fall between the two. */
+/**
+ * One statement reads the level and the movements since, so no sale can fall between the two. The
+ * correction of an earlier receipt moved nothing on the shelf: it changes what was to be expected.
+ */
 export async function productsInBooks(
   { db, companyId }: Work,
   storeId: string,
@@ -51,6 +54,9 @@ export async function productsInBooks(
       from stock_movements
       where company_id = ${companyId} and product_id = span."productId" and store_id = ${storeId}
         and happened_at > span."countedAt" and qty <> 0 and not faulty
+        and not (reason = 'receipt_correction' and exists (
+          select from stock_receipts
+          where company_id = ${companyId} and id = ref_id and created_at <= span."countedAt"))
     ) since`.execute(db);
   return rows;
 }

@@ -95,6 +95,20 @@ test('stock that moves between counting and posting is kept', async () => {
   expect(await logged()).toEqual([{ qty: -1, value: -800 }]);
 });
 
+test('a mistyped receipt that the count brings to light is corrected once, not twice', async () => {
+  const { id: receiptId } = await shop.owner.call(api.receiveStock, {
+    storeId: shop.storeA,
+    lines: [{ productId: shop.film.id, qty: 50 }],
+  });
+  await count([add(shop.film, 14)]);
+  const submitted = await submit();
+  const [{ id: lineId }] = (await shop.owner.call(api.listStockReceiptLines, { receiptId })).items;
+  await shop.owner.call(api.correctReceiptLine, { receiptId, lineId, qty: 5, reason: '多输了 0' });
+  await decide(submitted);
+  expect(await shop.qty(shop.film)).toBe(14);
+  expect(await logged()).toEqual([{ qty: -1, value: -800 }]);
+});
+
 test('what is sold before its shelf is counted is no loss, even if the count arrives much later', async () => {
   await sell(shop.film, { qty: 2 });
   const counted = add(shop.film, 7);

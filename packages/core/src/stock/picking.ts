@@ -31,10 +31,21 @@ export const asPickedLine = ({ productId, qty, codes }: PickedItem): PickedLine 
   imei: codes[0],
 });
 
+export const isSameGoods = (a: PickedItem, b: PickedItem) =>
+  a.productId === b.productId && a.unitId === b.unitId;
+
 export const piecesIn = (items: readonly { qty: number }[]) => sum(items.map(({ qty }) => qty));
 
 export const piecesOf = (productId: string, items: readonly PickedLine[]) =>
   piecesIn(items.filter((item) => item.productId === productId));
+
+/** What is left of `items` once `taken` are set aside. */
+export function itemsBeyond(items: readonly PickedItem[], taken: readonly PickedItem[]) {
+  return items.flatMap((item) => {
+    const qty = item.qty - piecesIn(taken.filter((other) => isSameGoods(item, other)));
+    return qty > 0 ? { ...item, qty } : [];
+  });
+}
 
 /** One entry for each product, in order of first appearance. */
 export function groupByProduct<Item extends PickedItem>(items: readonly Item[]) {

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { AdjustmentKind, api, type Adjustment, type AdjustmentStatus } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { describeGoods } from '@/areas/picking';
 import { ADJUSTMENT_NAMES, useApiPages, useDateTime, useNames, useWorkplace } from '@/data';
 import { Button, Chips, EmptyState, ListRow, PagedList, Screen, Sheet, type Column } from '@/ui';
@@ -37,6 +38,7 @@ export function AdjustmentsScreen() {
       title={t`Adjustments`}
       subtitle={store.name}
       scroll={false}
+      actions={<ExportButton list="listAdjustments" input={{ storeId, status }} />}
       header={<Chips label={t`Status`} options={filters} value={status} onChange={setStatus} />}
       footer={
         <Button

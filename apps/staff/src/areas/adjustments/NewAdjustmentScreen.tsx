@@ -18,10 +18,11 @@ export function NewAdjustmentScreen() {
   const count = piecesIn(goods.items);
 
   async function submit() {
-    const { id } = await goods.submit((draft) =>
-      command(api.createAdjustment, { ...draft, storeId, kind }),
+    const { reply } = await goods.submit(
+      (draft) => command(api.createAdjustment, { ...draft, storeId, kind }),
+      ({ lines }) => lines,
     );
-    router.replace(`/adjustments/${id}`);
+    router.replace(`/adjustments/${reply.id}`);
   }
 
   return (

@@ -1,7 +1,14 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { api, can, PERMISSIONS, type ExportedList, type Permission } from '@phone-retail/core';
+import {
+  api,
+  can,
+  PERMISSIONS,
+  type ExportedList,
+  type Permission,
+  type Route,
+} from '@phone-retail/core';
 import { useState } from 'react';
 import { useWorkplace } from '@/data';
 import { Icon, ListRow, Screen, Section, Segmented, Text, toast, useAction } from '@/ui';
@@ -109,9 +116,9 @@ function OfferRow({
   const { t } = useLingui();
   const { store } = useWorkplace();
   const { busy, run } = useAction();
-  const route = api[list];
+  const route: Route = api[list];
   const isOfOneStore =
-    route.scope === 'named-store' || (!isEveryStore && 'storeId' in route.input.shape);
+    route.scope === 'named-store' || (!isEveryStore && 'storeId' in (route.input?.shape ?? {}));
 
   const exportList = () =>
     saveList(list, isOfOneStore ? { storeId: store.id } : {}).then(() =>

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, type Import, type PreviewedImport } from '@phone-retail/core';
+import { api, isProblem, type Import, type PreviewedImport } from '@phone-retail/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -103,7 +103,12 @@ function ReversalSheet({ record, onClose }: { record: Import; onClose: () => voi
     schema: api.reverseImport.input,
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
-      await command(api.reverseImport, { importId: record.id, reason }, PATIENTLY);
+      await command(api.reverseImport, { importId: record.id, reason }, PATIENTLY).catch(
+        (error: unknown) => {
+          // By a colleague, or by this user before a reply that was lost.
+          if (!isProblem(error, 'already_reversed')) throw error;
+        },
+      );
       onClose();
     },
   });

@@ -4,6 +4,8 @@ import {
   codeSpellings,
   codesOf,
   imeisIn,
+  isSameGoods,
+  itemsBeyond,
   LIMITS,
   piecesOf,
   type PickedItem,
@@ -15,6 +17,7 @@ import {
 import { refuseScan, useCodeLookup } from '@/areas/catalog';
 import { describeProblem, newId, useSavedWork, type SavedWork } from '@/data';
 import { playFeedback } from '@/device/feedback';
+import { toast } from '@/ui';
 
 export interface PickingRules {
   /** Why these items hold too much of a product, if they do. */
@@ -23,8 +26,8 @@ export interface PickingRules {
   unitFault?: (unit: Unit) => ProblemCode | null;
   /** Units that are taken as they are, with no look-up. */
   awaited?: readonly PickedItem[];
-  /** Ids that the server has. A draft under one of them was booked, though its reply was lost. */
-  booked?: readonly string[];
+  /** What the server has. A draft under one of these ids was booked, though its reply was lost. */
+  booked?: readonly { id: string; items: readonly PickedItem[] }[];
 }
 
 interface Draft {
@@ -46,24 +49,32 @@ const piecesItem = ({ id, name, serialTracked }: Product): PickedItem => ({
   qty: 1,
 });
 
+/** What was added to a draft after it had been booked is a draft of its own. */
+const restOf = (draft: Draft, booked: readonly PickedItem[]): Draft => ({
+  ...draft,
+  id: newId(),
+  items: itemsBeyond(draft.items, booked),
+});
+
 /** Goods being scanned for the document that `key` names. They survive a reload. */
 export function usePickedGoods(key: string, rules: PickingRules) {
   const { t } = useLingui();
   const lookUp = useCodeLookup();
   const { value, read, update } = useSavedWork(DRAFTS);
 
-  const unlessBooked = (draft: Draft | undefined) =>
-    draft && !rules.booked?.includes(draft.id) ? draft : undefined;
+  function unlessBooked(draft: Draft | undefined) {
+    const booked = rules.booked?.find(({ id }) => id === draft?.id);
+    return draft && booked ? restOf(draft, booked.items) : draft;
+  }
   const shown = unlessBooked(value?.[key]);
   const current = (): Draft => unlessBooked(read()[key]) ?? { id: newId(), items: [], note: '' };
-  const clear = () =>
-    update((drafts) => Object.fromEntries(Object.entries(drafts).filter(([name]) => name !== key)));
-  function change(changes: Partial<Draft>) {
-    const draft = { ...current(), ...changes };
-    void (draft.items.length > 0 ? update((drafts) => ({ ...drafts, [key]: draft })) : clear());
-  }
-  const isSame = (a: PickedItem, b: PickedItem) =>
-    a.productId === b.productId && a.unitId === b.unitId;
+  const save = (draft: Draft) =>
+    update((drafts) =>
+      draft.items.length > 0
+        ? { ...drafts, [key]: draft }
+        : Object.fromEntries(Object.entries(drafts).filter(([name]) => name !== key)),
+    );
+  const change = (changes: Partial<Draft>) => void save({ ...current(), ...changes });
 
   /** False if the rules refuse it, and the user has been told why. */
   function propose(item: PickedItem, items: PickedItem[]): boolean {
@@ -75,7 +86,7 @@ export function usePickedGoods(key: string, rules: PickingRules) {
 
   function add(item: PickedItem) {
     const { items } = current();
-    const earlier = items.find((other) => isSame(other, item));
+    const earlier = items.find((other) => isSameGoods(other, item));
     if (earlier?.unitId) return refuseScan(describeProblem('unit_repeated', item.codes[0]));
     const added = { ...item, qty: Math.min((earlier?.qty ?? 0) + 1, LIMITS.qty) };
     if (propose(item, [added, ...items.filter((other) => other !== earlier)]))
@@ -85,9 +96,9 @@ export function usePickedGoods(key: string, rules: PickingRules) {
   /** Zero takes the item off the list. */
   function setQty(item: PickedItem, qty: number) {
     const { items } = current();
-    const listed = items.some((other) => isSame(other, item)) ? items : [item, ...items];
+    const listed = items.some((other) => isSameGoods(other, item)) ? items : [item, ...items];
     const changed = listed
-      .map((other) => (isSame(other, item) ? { ...other, qty } : other))
+      .map((other) => (isSameGoods(other, item) ? { ...other, qty } : other))
       .filter((other) => other.qty > 0);
     const isMore = piecesOf(item.productId, changed) > piecesOf(item.productId, items);
     if (isMore) propose(item, changed);
@@ -121,14 +132,27 @@ export function usePickedGoods(key: string, rules: PickingRules) {
     }
   }
 
-  /** The draft is kept if `send` fails. */
+  /**
+   * The draft is kept if `send` fails. After a lost reply the server answers with what it booked the
+   * first time, so `goodsIn` reads that from the reply. `isWhole` is false if the list has changed since.
+   */
   async function submit<Reply>(
     send: (draft: { id: string; lines: PickedLine[]; note: string }) => Promise<Reply>,
+    goodsIn: (reply: Reply, id: string) => readonly PickedItem[],
   ) {
-    const { id, items, note } = current();
+    const draft = current();
+    const { id, items, note } = draft;
+    await save(draft);
     const reply = await send({ id, lines: items.map(asPickedLine).reverse(), note });
-    await clear();
-    return reply;
+    const booked = goodsIn(reply, id);
+    const isWhole = itemsBeyond(items, booked).length + itemsBeyond(booked, items).length === 0;
+    const latest = read()[key];
+    if (latest?.id === id) await save(restOf(latest, booked));
+    if (!isWhole)
+      toast.error(
+        t`This was booked before your last changes. What you added is still on the list.`,
+      );
+    return { reply, isWhole };
   }
 
   return {

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, type StockMovement } from '@phone-retail/core';
 import { useLocalSearchParams } from 'expo-router';
+import { ExportButton } from '@/areas/imports';
 import { useApiPages, useCan, useDateTime, useNames, useRecord, useWorkplace } from '@/data';
 import { EmptyState, Money, PagedList, Screen, Text, type Column } from '@/ui';
 import { useEventWording } from './useEventWording';
@@ -53,6 +54,7 @@ export function MovementsScreen() {
       title={t`Stock movements`}
       subtitle={[storeName(storeId), product?.name].filter(Boolean).join(' · ')}
       scroll={false}
+      actions={<ExportButton list="listMovements" input={{ productId, storeId }} />}
     >
       <PagedList
         label={t`Stock movements`}

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { codesOf, formatMoney, type Product } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { OtherVariants, ProductHeading } from '@/areas/catalog';
-import { PrintLabelsButton } from '@/areas/purchasing';
+import { PrintLabelsButton } from '@/areas/labels';
 import { useCollection, useStock, useWorkplace, type Match } from '@/data';
 import { ListRow, Row, Section, space, Text } from '@/ui';
 import { Quantity } from './Quantity';

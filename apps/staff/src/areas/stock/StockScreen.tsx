@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { isRunningLow, type Product } from '@phone-retail/core';
 import { useMemo, useState } from 'react';
 import { ProductLookup } from '@/areas/catalog';
-import { useStock } from '@/data';
+import { ExportButton } from '@/areas/imports';
+import { useStock, useWorkplace } from '@/data';
 import { EmptyState, Segmented } from '@/ui';
 import { Quantity } from './Quantity';
 import { StockDetail } from './StockDetail';
@@ -12,6 +13,7 @@ type Shown = 'all' | 'held' | 'low';
 
 export function StockScreen() {
   const { t } = useLingui();
+  const { storeId } = useWorkplace();
   const stock = useStock();
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<Shown>('all');
@@ -56,6 +58,7 @@ export function StockScreen() {
   return (
     <ProductLookup
       title={t`Stock`}
+      actions={<ExportButton list="listStock" input={{ storeId }} />}
       placeholder={t`Name, barcode or an IMEI's last digits`}
       query={query}
       onQuery={setQuery}

@@ -3,6 +3,7 @@ import { api, isImei, isInCount, type Stocktake, type StocktakeTotals } from '@p
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { NoProducts } from '@/areas/catalog';
+import { ExportButton } from '@/areas/imports';
 import { ScanField, useGoodsSamples } from '@/areas/scanning';
 import {
   useApi,
@@ -73,7 +74,12 @@ function Count({ stocktake, totals }: { stocktake: Stocktake; totals?: Stocktake
       title={t`Stocktake: ${scope}`}
       subtitle={`${stocktake.number} · ${storeName}`}
       scroll={false}
-      actions={<CancelKey stocktake={stocktake} />}
+      actions={
+        <>
+          <ExportButton list="listStocktakeLines" input={{ stocktakeId: stocktake.id }} />
+          <CancelKey stocktake={stocktake} />
+        </>
+      }
       header={
         <>
           {counter && (

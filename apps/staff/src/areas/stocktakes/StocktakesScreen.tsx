@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api, type Stocktake } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { useApiPages, useDateTime, useNames, useWorkplace } from '@/data';
 import { Button, EmptyState, PagedList, Row, Screen, type Column } from '@/ui';
 import { StocktakeBadge, useScopeName } from './labels';
@@ -39,6 +40,7 @@ export function StocktakesScreen() {
       title={t`Stocktake`}
       subtitle={store.name}
       scroll={false}
+      actions={<ExportButton list="listStocktakes" input={{ storeId: store.id }} />}
       footer={
         <Button
           variant="primary"

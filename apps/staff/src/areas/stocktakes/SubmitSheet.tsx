@@ -3,6 +3,7 @@ import { api, MINUTE, type Stocktake, type StocktakeTotals } from '@phone-retail
 import { useState } from 'react';
 import { command, till } from '@/data';
 import { Banner, Button, RadioRow, Section, Sheet, Text, TextField, useAction } from '@/ui';
+import { waitingCounts } from './useCountQueue';
 import { Totals } from './Display';
 
 interface SubmitSheetProps {
@@ -22,11 +23,8 @@ export function SubmitSheet({ stocktake: { id: stocktakeId }, totals, onClose }:
   async function submit() {
     await till.outbox.send();
     await till.outbox.load();
-    const isWaiting = till.outbox.entries.some(
-      ({ kind, payload, refusal }) =>
-        kind === 'count' && payload.stocktakeId === stocktakeId && !refusal,
-    );
-    if (isWaiting) return setRefusal(t`This device's counts have not all been sent. Try again.`);
+    if (waitingCounts(stocktakeId).length > 0)
+      return setRefusal(t`This device's counts have not all been sent. Try again.`);
     // Setting a whole store to zero is worked out product by product.
     await command(
       api.submitStocktake,

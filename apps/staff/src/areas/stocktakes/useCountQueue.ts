@@ -4,6 +4,13 @@ import { newId, till, useWorkplace } from '@/data';
 
 const BATCH_SIZE = 200;
 
+/** The batches that the server has neither taken nor refused. */
+export const waitingCounts = (stocktakeId: string) =>
+  till.outbox.entries.filter(
+    ({ kind, payload, refusal, deliveredAt }) =>
+      kind === 'count' && payload.stocktakeId === stocktakeId && !refusal && !deliveredAt,
+  );
+
 /**
  * Puts counts in the device's queue. They join the batch that is still waiting, so that an hour's
  * offline scanning does not leave thousands of items ahead of the next sale.
@@ -14,9 +21,8 @@ export function useCountQueue({ id: stocktakeId, number, storeId }: Stocktake) {
 
   return async function queue(entries: CountEntry[]): Promise<void> {
     const last = batch.current;
-    const isWaiting = till.outbox.entries.some(
-      ({ payload, refusal }) =>
-        payload.id === last?.id && payload.authorId === authorId && !refusal,
+    const isWaiting = waitingCounts(stocktakeId).some(
+      ({ payload }) => payload.id === last?.id && payload.authorId === authorId,
     );
     batch.current =
       last && isWaiting && last.entries.length < BATCH_SIZE

@@ -98,10 +98,11 @@ function TransferForm({
 
   async function submit() {
     const trip = { fromStoreId: from.id, toStoreId: to.id, dispatch: leavesNow };
-    const { id } = await goods.submit((draft) =>
-      command(api.createTransfer, { ...draft, ...trip }),
+    const { reply } = await goods.submit(
+      (draft) => command(api.createTransfer, { ...draft, ...trip }),
+      ({ lines }) => lines,
     );
-    router.replace(`/transfers/${id}`);
+    router.replace(`/transfers/${reply.id}`);
     // So that the next transfer cannot go to this store by oversight.
     await onChoose(undefined);
   }

@@ -91,7 +91,7 @@ function Scanning({ title, transfer, step, expected }: ScanningProps) {
     excess: (productId, items) => transferExcess(productId, items, expected),
     unitFault: isDispatch ? shelf.rules.unitFault : () => 'transfer_lacks_goods',
     awaited: isDispatch ? [] : expected,
-    booked: transfer.steps.map(({ id }) => id),
+    booked: transfer.steps,
   });
   const samples = useNextCodeSample(expected, goods);
   const count = piecesIn(goods.items);
@@ -119,9 +119,11 @@ function Scanning({ title, transfer, step, expected }: ScanningProps) {
   async function submit() {
     setRefusal(count === 0 ? t`Scan the goods first.` : null);
     if (count === 0 || (count < total && !(await confirmShort()))) return;
-    await goods.submit(({ id, lines }) =>
-      command(ROUTES[step], { transferId: transfer.id, id, lines }),
+    const { isWhole } = await goods.submit(
+      ({ id, lines }) => command(ROUTES[step], { transferId: transfer.id, id, lines }),
+      ({ steps }, id) => steps.find((each) => each.id === id)?.items ?? [],
     );
+    if (!isWhole) return;
     toast.success(isDispatch ? t`Dispatched ${count}` : t`Received ${count} into stock`);
     goBack();
   }

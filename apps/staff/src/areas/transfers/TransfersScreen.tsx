@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api, type TransferSummary } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { describeGoods } from '@/areas/picking';
 import { useApiPages, useDateTime, useWorkplace } from '@/data';
 import { Button, Chips, EmptyState, PagedList, Row, Screen, type Column } from '@/ui';
@@ -35,6 +36,7 @@ export function TransfersScreen() {
       title={t`Transfers`}
       subtitle={store.name}
       scroll={false}
+      actions={<ExportButton list="listTransfers" input={{ storeId, only }} />}
       header={<Chips label={t`Status`} options={filters} value={only} onChange={setOnly} />}
       footer={
         <Row>

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api, type CorrectedReceipt } from '@phone-retail/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { useApi } from '@/data';
 import { Loaded, Pane, Screen, Segmented, SplitView, useLayout } from '@/ui';
 import { ReceiptFacts } from './ReceiptFacts';
@@ -13,7 +14,12 @@ export function ReceiptScreen() {
   const query = useApi(api.getStockReceipt, { receiptId });
   const title = query.data?.kind === 'return' ? t`Return to supplier` : t`Stock receipt`;
   return (
-    <Screen title={title} subtitle={query.data?.number} scroll={false}>
+    <Screen
+      title={title}
+      subtitle={query.data?.number}
+      scroll={false}
+      actions={<ExportButton list="listStockReceiptLines" input={{ receiptId }} />}
+    >
       <Loaded query={query}>{(receipt) => <ReceiptDetail receipt={receipt} />}</Loaded>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api, type ReceiptKind, type StockReceipt } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { ScanField } from '@/areas/scanning';
 import { useApiPages, useCan, useDateTime, useNames, useWorkplace } from '@/data';
 import { Button, Chips, EmptyState, Money, PagedList, Row, Screen, type Column } from '@/ui';
@@ -14,11 +15,8 @@ export function ReceiptsScreen() {
   const [kind, setKind] = useState<ReceiptKind | undefined>(undefined);
   const code = useDeferredValue(query).trim().slice(0, 64) || undefined;
   // A phone may have come in at another of the user's stores.
-  const pages = useApiPages(api.listStockReceipts, {
-    storeId: code ? undefined : store.id,
-    kind,
-    code,
-  });
+  const asked = { storeId: code ? undefined : store.id, kind, code };
+  const pages = useApiPages(api.listStockReceipts, asked);
   const seesCost = useCan('cost.view');
   const mayReturn = useCan('purchasing.manage');
   const dateTime = useDateTime();
@@ -49,6 +47,7 @@ export function ReceiptsScreen() {
       title={t`Past receipts`}
       subtitle={store.name}
       scroll={false}
+      actions={<ExportButton list="listStockReceipts" input={asked} />}
       header={
         <>
           <ScanField

@@ -15,11 +15,12 @@ import {
   useAction,
   useLayout,
 } from '@/ui';
+import type { Booked } from '../book-once';
 import { SupplierChoice } from '../suppliers/SupplierChoice';
 import { DraftLineCard } from './DraftLineCard';
 import { PasteSheet } from './PasteSheet';
 import type { DeliveryScans } from './useDeliveryScans';
-import type { Booked, ReceiptDraft } from './useReceiptDraft';
+import type { ReceiptDraft } from './useReceiptDraft';
 
 interface DraftPaneProps {
   draft: ReceiptDraft;

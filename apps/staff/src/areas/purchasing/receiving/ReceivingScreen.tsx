@@ -5,11 +5,12 @@ import { useState } from 'react';
 import { ScanField, useNewImeiSamples } from '@/areas/scanning';
 import { useProductSearch, useWorkplace } from '@/data';
 import { Banner, Button, Screen, SplitView, useLayout } from '@/ui';
+import type { Booked } from '../book-once';
 import { GoodsList } from '../GoodsList';
 import { DraftPane } from './DraftPane';
 import { PairingQuestion, RefusedCodes } from './ScanNotices';
 import { useDeliveryScans } from './useDeliveryScans';
-import { useReceiptDraft, type Booked } from './useReceiptDraft';
+import { useReceiptDraft } from './useReceiptDraft';
 
 export function ReceivingScreen() {
   const { t } = useLingui();
@@ -96,7 +97,7 @@ function BookedNotice({ receipt, isWhole }: Booked) {
       message={
         isWhole
           ? t`Received ${count} into stock`
-          : t`${count} of these were received earlier. Take them off this list before receiving the rest.`
+          : t`${count} were received before your last changes. Take them off this list, and correct their receipt if need be.`
       }
       action={{ label: t`Open the receipt`, onPress: () => router.push(`/receipts/${receipt.id}`) }}
     />

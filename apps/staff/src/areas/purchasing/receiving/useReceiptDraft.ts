@@ -1,13 +1,14 @@
 import {
   api,
-  isProblem,
+  costOfLine,
   LIMITS,
+  piecesIn,
   sum,
   type DraftLine,
   type Product,
-  type StockReceipt,
 } from '@phone-retail/core';
-import { command, newId, till, useSavedWork, useWorkplace, type SavedWork } from '@/data';
+import { command, newId, useSavedWork, useWorkplace, type SavedWork } from '@/data';
+import { bookOnce, type Booked } from '../book-once';
 import type { ChosenSupplier } from '../suppliers/SupplierChoice';
 
 interface Draft {
@@ -24,12 +25,6 @@ const RECEIPT: SavedWork<Draft> = {
   initial: { id: null, supplier: null, note: '', lines: [] },
   private: true,
 };
-
-/** `isWhole` is false if the receipt was booked earlier, before its last changes here. */
-export interface Booked {
-  receipt: StockReceipt;
-  isWhole: boolean;
-}
 
 /** The receipt being scanned, which survives a reload. */
 export function useReceiptDraft() {
@@ -57,10 +52,14 @@ export function useReceiptDraft() {
     setLines([{ ...line, qty }, ...without(productId)]);
   }
 
-  async function book({ id, supplier, note, lines }: Draft): Promise<Booked> {
-    try {
-      const receipt = await command(api.receiveStock, {
-        id: id ?? undefined,
+  function book({ id: savedId, supplier, note, lines }: Draft): Promise<Booked> {
+    const id = savedId ?? newId();
+    const isPriced = lines.every(({ unitCost }) => unitCost !== null);
+    const totalCost = isPriced ? sum(lines.map(costOfLine)) : undefined;
+    return bookOnce(
+      { id, supplierId: supplier?.id ?? null, qty: piecesIn(lines), totalCost },
+      command(api.receiveStock, {
+        id,
         storeId,
         supplierId: supplier?.id,
         note,
@@ -70,13 +69,8 @@ export function useReceiptDraft() {
           unitCost: unitCost ?? undefined,
           units,
         })),
-      });
-      return { receipt, isWhole: true };
-    } catch (error) {
-      if (!id || !isProblem(error, 'already_exists')) throw error;
-      const receipt = await till.account.call(api.getStockReceipt, { receiptId: id });
-      return { receipt, isWhole: receipt.qty === sum(lines.map(({ qty }) => qty)) };
-    }
+      }),
+    );
   }
 
   async function submit(): Promise<Booked> {

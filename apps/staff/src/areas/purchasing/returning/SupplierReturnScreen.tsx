@@ -30,7 +30,7 @@ import {
 } from '@/ui';
 import { GoodsList } from '../GoodsList';
 import { SupplierChoice } from '../suppliers/SupplierChoice';
-import { useReturnDraft, type ReturnDraft, type ReturnLine } from './useReturnDraft';
+import { creditFor, useReturnDraft, type ReturnDraft, type ReturnLine } from './useReturnDraft';
 
 export function SupplierReturnScreen() {
   const { t } = useLingui();
@@ -90,16 +90,22 @@ function ReturnPane({ draft }: { draft: ReturnDraft }) {
   const { busy, run } = useAction(setRefusal);
   const { lines, supplier } = draft;
   const count = sum(lines.map(({ qty }) => qty));
-  const credit = sum(lines.map(({ qty, unitCost }) => qty * (unitCost ?? 0)));
+  const credit = creditFor(lines);
 
   async function submit() {
     const unpriced = lines.find((line) => line.unitCost === null)?.name;
     if (!supplier) return setRefusal(t`Choose the supplier that the goods go back to.`);
     if (unpriced) return setRefusal(t`Enter the cost of ${unpriced}.`);
     setRefusal(null);
-    const receiptId = await draft.submit(supplier.id);
+    const { receipt, isWhole } = await draft.submit(supplier.id);
+    if (!isWhole) {
+      const { qty, number } = receipt;
+      return setRefusal(
+        t`${qty} went back on ${number} before your last changes. Take them off this list, or reverse that return.`,
+      );
+    }
     toast.success(t`The goods have left stock`);
-    router.replace(`/receipts/${receiptId}`);
+    router.replace(`/receipts/${receipt.id}`);
   }
   const footer = (
     <>

@@ -1,5 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, codesOf, hasLeft, isProblem, LIMITS, type Fen, type Unit } from '@phone-retail/core';
+import {
+  api,
+  codesOf,
+  LIMITS,
+  pickingFault,
+  piecesIn,
+  sum,
+  type Fen,
+  type Unit,
+} from '@phone-retail/core';
 import { refuseScan } from '@/areas/catalog';
 import {
   command,
@@ -12,6 +21,7 @@ import {
   type SavedWork,
 } from '@/data';
 import { playFeedback } from '@/device/feedback';
+import { bookOnce, type Booked } from '../book-once';
 import type { ChosenSupplier } from '../suppliers/SupplierChoice';
 
 export interface ReturnLine {
@@ -39,6 +49,9 @@ const RETURN: SavedWork<Draft> = {
   private: true,
 };
 
+export const creditFor = (lines: readonly ReturnLine[]): Fen =>
+  sum(lines.map(({ qty, unitCost }) => qty * (unitCost ?? 0)));
+
 /** The goods being picked to go back, which survive a reload. */
 export function useReturnDraft() {
   const { t } = useLingui();
@@ -53,9 +66,7 @@ export function useReturnDraft() {
 
   function objectionTo(unit: Unit) {
     if (read().lines.some(({ key }) => key === unit.id)) return 'unit_repeated';
-    if (hasLeft(unit)) return 'goods_have_moved';
-    if (unit.status === 'transit') return 'unit_in_transit';
-    return unit.storeId === storeId ? null : 'unit_elsewhere';
+    return pickingFault(unit, storeId, unit.status === 'faulty' ? 'faulty' : 'in_stock');
   }
 
   function lineFor({ product: { id: productId, name }, unit }: Match): ReturnLine {
@@ -99,11 +110,10 @@ export function useReturnDraft() {
     playFeedback('accepted');
   }
 
-  /** Gives the return's id. */
-  async function submit(supplierId: string): Promise<string> {
+  async function submit(supplierId: string): Promise<Booked> {
     const { note, lines } = read();
     const id = read().id ?? newId();
-    await command(api.returnToSupplier, {
+    const sending = command(api.returnToSupplier, {
       id,
       storeId,
       supplierId,
@@ -115,11 +125,11 @@ export function useReturnDraft() {
         faulty,
         unitCost: unitCost ?? undefined,
       })),
-    }).catch((error: unknown) => {
-      if (!isProblem(error, 'already_exists')) throw error;
     });
-    await update(() => RETURN.initial);
-    return id;
+    const sent = { id, supplierId, qty: piecesIn(lines), totalCost: creditFor(lines) };
+    const booked = await bookOnce(sent, sending);
+    await update((draft) => (booked.isWhole ? RETURN.initial : { ...draft, id: newId() }));
+    return booked;
   }
 
   return {

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api, isSettlement, type StatementEntry, type Supplier } from '@phone-retail/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { command, useApi, useApiPages, useCan, useDateTime, useNames } from '@/data';
 import {
   Badge,
@@ -29,11 +30,21 @@ export function SupplierScreen() {
   const { supplierId } = useLocalSearchParams<{ supplierId: string }>();
   const query = useApi(api.getSupplier, { supplierId });
   const [isEditing, setEditing] = useState(false);
+  const seesCost = useCan('cost.view');
   const edit = useCan('purchasing.manage') && (
     <IconButton icon="pencil" label={t`Edit the supplier`} onPress={() => setEditing(true)} />
   );
   return (
-    <Screen title={query.data?.name ?? t`Supplier`} scroll={false} actions={edit}>
+    <Screen
+      title={query.data?.name ?? t`Supplier`}
+      scroll={false}
+      actions={
+        <>
+          {seesCost && <ExportButton list="getStatement" input={{ supplierId }} />}
+          {edit}
+        </>
+      }
+    >
       <Loaded query={query}>{(supplier) => <Account supplier={supplier} />}</Loaded>
       {isEditing && query.data && (
         <SupplierSheet supplier={query.data} onClose={() => setEditing(false)} />

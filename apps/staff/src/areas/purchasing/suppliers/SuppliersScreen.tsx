@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api, type Supplier } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { useApiPages, useCan } from '@/data';
 import {
   Badge,
@@ -50,6 +51,7 @@ export function SuppliersScreen() {
     <Screen
       title={t`Suppliers`}
       scroll={false}
+      actions={<ExportButton list="listSuppliers" input={{ q: query, only }} />}
       header={
         <>
           <SearchField
