@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { StorePickerScreen } from '@/areas/accounts';
+import { ApprovalNews } from '@/areas/approvals';
 import { useInvoicing } from '@/areas/invoices';
 import { useMenu } from '@/areas/home';
 import { SyncBadge } from '@/areas/sync';
@@ -33,6 +34,7 @@ export function MainLayout() {
   return (
     <WorkplaceContext value={workplace}>
       <Frame />
+      <ApprovalNews />
     </WorkplaceContext>
   );
 }

@@ -15,6 +15,7 @@ export { MoneyField, NumberField } from './fields/NumberField';
 export { SearchField } from './fields/SearchField';
 export { MultiSelect, Select } from './fields/Select';
 export { TextField, type TextFieldProps } from './fields/TextField';
+export { useSettled } from './fields/useSettled';
 export { useBinding } from './forms/bound-fields';
 export { ErrorWording } from './forms/ErrorWording';
 export { submitForm } from './forms/submitForm';

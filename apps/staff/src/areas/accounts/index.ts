@@ -8,6 +8,7 @@ export { AccountScreen } from './AccountScreen';
 export { guarded } from './guarded';
 export { LoopbackNotice, PageCode, useOutsideAddress } from './OutsideAddress';
 export { PinSheet, useColleaguesHere } from './PinSheet';
+export { PERMISSION_NAMES } from './settings/permission-names';
 export { PhoneLinkScreen } from './settings/PhoneLinkScreen';
 export { CreateCompanyScreen } from './sign-in/CreateCompanyScreen';
 export { RecoverScreen } from './sign-in/RecoverScreen';

@@ -1,22 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, codeEndingIn, codesOf, MAX_UNIT_MATCHES } from '@phone-retail/core';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
 import type { OtherMatch } from '@/areas/catalog';
 import { useApi, useCollection, useNames, useOnline, useWorkplace } from '@/data';
+import { useSettled } from '@/ui';
 import { UnitBadge } from './UnitBadge';
 
 /** Longer than a scanner gun takes between keys, so that no part of a payment code is ever sent. */
 const PAUSE_MS = 150;
-
-function useSettled<Value>(value: Value): Value {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
-}
 
 /** Units whose code ends in what was typed: this store's at once and offline, then the company's. */
 export function useUnitMatches(typed: string): { matches?: OtherMatch[]; searching: boolean } {
@@ -26,7 +17,7 @@ export function useUnitMatches(typed: string): { matches?: OtherMatch[]; searchi
   const storeName = useNames('stores');
   const unitsHere = useCollection('units');
   const ending = codeEndingIn(typed);
-  const hasPaused = useSettled(ending) === ending;
+  const hasPaused = useSettled(ending, PAUSE_MS) === ending;
   const { data: found, error } = useApi(api.findUnits, ending && hasPaused ? { ending } : null);
   if (!ending) return { searching: false };
 

@@ -1,7 +1,7 @@
 import { api, type InputOf, type Page, type ReplyOf, type Route } from '@phone-retail/core';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { Call } from '../api/client';
+import type { Call, CallOptions } from '../api/client';
 import { till } from '../instance';
 
 const keyOf = (route: Route, input: unknown) => [route.path, input];
@@ -29,14 +29,19 @@ export function useApi<R extends Route>(
 type ItemOf<R extends Route> = ReplyOf<R> extends Page<infer Item> ? Item : never;
 
 /** A list, page by page. */
-export function useApiPages<R extends Route>(route: R, input: InputOf<R>) {
+export function useApiPages<R extends Route>(
+  route: R,
+  input: InputOf<R>,
+  { fresh = false, ...options }: CallOptions & { fresh?: boolean } = {},
+) {
   const query = useInfiniteQuery(
     {
       queryKey: [...keyOf(route, input), 'pages'],
       queryFn: ({ pageParam: cursor }) =>
-        till.account.call(route, { ...input, cursor }) as Promise<Page<ItemOf<R>>>,
+        till.account.call(route, { ...input, cursor }, options) as Promise<Page<ItemOf<R>>>,
       initialPageParam: undefined as string | undefined,
       getNextPageParam: (page) => page.nextCursor ?? undefined,
+      ...(fresh && { staleTime: 0 }),
       meta: { route },
     },
     till.queries,
