@@ -39,6 +39,7 @@ export function postBalances(work: Work, postings: readonly Posting[]): void {
   if (entries.length === 0) return;
   work.db.insert('balanceEntries', entries);
   work.db.send(addToBalances(work.db, { json: JSON.stringify(entries) }));
+  work.changed('balances', work.companyId);
 }
 
 /** The posting that undoes an entry. The ledger refuses a second one. */

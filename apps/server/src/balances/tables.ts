@@ -1,8 +1,8 @@
-import type { Fen } from '@phone-retail/core';
+import type { Fen, PartyKind } from '@phone-retail/core';
 import type { CompanyRow } from '../platform';
 
 export interface Party {
-  partyKind: 'supplier' | 'customer' | 'subsidy_office' | 'carrier' | 'deposit' | 'trade_in';
+  partyKind: PartyKind;
   partyId: string;
 }
 

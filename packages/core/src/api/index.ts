@@ -12,6 +12,7 @@ import { commissionRoutes } from '../commission/api';
 import { taskRoutes } from '../tasks/api';
 import { auditRoutes } from '../audit/api';
 import { dealRoutes } from '../deals/api';
+import { balanceRoutes } from '../balances/api';
 import { robotRoutes } from '../approvals/robots';
 import { paymentRoutes } from '../payments/api';
 import { printingRoutes } from '../printing/api';
@@ -65,6 +66,7 @@ export const api = {
   ...auditRoutes,
   ...robotRoutes,
   ...dealRoutes,
+  ...balanceRoutes,
   ...subsidyRoutes,
   ...depositRoutes,
   ...tradeInRoutes,

@@ -1,4 +1,4 @@
-import type { Fen } from '../money';
+import { sum, type Fen } from '../money';
 import { daysFromTo } from '../time';
 
 /** The last day of each age but the oldest. */
@@ -29,3 +29,6 @@ export function ageBalance(
   }
   return byAge;
 }
+
+export const addUpByAge = (debts: readonly { byAge: readonly Fen[] }[]): Fen[] =>
+  [...AGE_LIMITS, Infinity].map((_, age) => sum(debts.map(({ byAge }) => byAge[age] ?? 0)));

@@ -1,1 +1,2 @@
 export * from './ageing';
+export * from './api';

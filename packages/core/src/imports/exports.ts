@@ -21,6 +21,7 @@ export const ExportedList = z.enum([
   'listStockReceiptLines',
   'listSuppliers',
   'getStatement',
+  'listDebts',
   'listTransfers',
   'listAdjustments',
   'listStocktakes',

@@ -11,6 +11,7 @@ import {
 } from '@phone-retail/core';
 import { runWork, type Reader } from '../../platform';
 import { writeXlsx } from '../files';
+import { balanceSheets } from './balances';
 import type { ListSheet, ListSheets } from './columns';
 import { goodsSheets } from './goods';
 import { managementSheets } from './management';
@@ -24,6 +25,7 @@ const SHEETS: ListSheets = {
   ...tradeSheets,
   ...reportSheets,
   ...goodsSheets,
+  ...balanceSheets,
   ...stockWorkSheets,
   ...peopleSheets,
   ...managementSheets,

@@ -145,6 +145,13 @@ const PLACES: Place[] = [
     permission: 'payments.reconcile',
     group: MANAGE,
   },
+  {
+    label: msg`Balances`,
+    icon: 'wallet',
+    href: '/balances',
+    permission: 'balances.manage',
+    group: MANAGE,
+  },
   { label: msg`Settings`, icon: 'settings', href: '/settings', group: MANAGE },
   { label: msg`More`, icon: 'menu', href: '/more', tab: true, phoneOnly: true },
 ];

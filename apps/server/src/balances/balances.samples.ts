@@ -1,0 +1,6 @@
+import type { Samples } from '../testing/samples';
+
+export default {
+  listDebts: () => ({ side: 'payable' as const }),
+  getDebtTotals: () => ({}),
+} satisfies Samples;
