@@ -39,6 +39,21 @@ const PAGES: Place[] = [
     group: COMPANY,
   },
   {
+    label: msg`Group robots`,
+    icon: 'message-square',
+    href: '/settings/robots',
+    permission: 'stores.manage',
+    group: COMPANY,
+  },
+  { label: msg`Audit log`, icon: 'eye', href: '/audit', permission: 'audit.view', group: COMPANY },
+  {
+    label: msg`Download all data`,
+    icon: 'database',
+    href: '/settings/download',
+    permission: 'audit.view',
+    group: COMPANY,
+  },
+  {
     label: msg`Import from Excel`,
     icon: 'upload',
     href: '/imports',

@@ -130,6 +130,14 @@ const PLACES: Place[] = [
     permission: 'customers.view',
     group: MARKETING,
   },
+  { label: msg`Tasks`, icon: 'clipboard-list', href: '/tasks', group: MANAGE },
+  {
+    label: msg`Commission`,
+    icon: 'percent',
+    href: '/commission',
+    permission: 'sales.view',
+    group: MANAGE,
+  },
   { label: msg`Approvals`, icon: 'stamp', href: '/approvals', group: MANAGE },
   {
     label: msg`Flagged sales`,
