@@ -1,9 +1,11 @@
 import {
+  ExportedList,
   formatDateTime,
   formatMoney,
   RATE_PER_PERCENT,
   type AuditDetail,
 } from '@phone-retail/core';
+import { exportTitleOf } from '../imports';
 import { CHOICES, LABELS, MONEY_LABELS } from './labels';
 
 const MOST_DETAILS = 120;
@@ -101,6 +103,8 @@ function wordValue(value: unknown, field: Field, reading: Reading): string {
   if (typeof value === 'number') return wordNumber(value, field, reading);
   if (typeof value !== 'string') return field.name.endsWith('Id') ? '' : '无';
   if (ID.test(value)) return reading.names.get(value) ?? '';
+  const list = field.name === 'list' && ExportedList.safeParse(value).data;
+  if (list) return exportTitleOf(list);
   if (INSTANT.test(value) && Date.parse(value)) return formatDateTime(value, reading.timeZone);
   return (CHOSEN.includes(field.name) && Object.hasOwn(CHOICES, value) && CHOICES[value]) || value;
 }

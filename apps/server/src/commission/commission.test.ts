@@ -119,3 +119,18 @@ test('staff keep sight of what they earned in a store that they have left', asyn
   await shop.owner.call(api.updateUser, { userId: shop.assistant.id, storeIds: [shop.storeB] });
   expect(await statement('2026-03', shop.assistant)).toEqual({ 张小芳: 1000 });
 });
+
+test('money collected for a carrier earns nothing', async () => {
+  const topUp = await shop.owner.call(api.createProduct, {
+    name: '话费',
+    sku: 'TOP-UP',
+    category: '手机',
+    serialTracked: false,
+    service: true,
+    passThrough: true,
+    retailPrice: 10000,
+  });
+  await addRule('category', '手机', 'sales', 100);
+  await Promise.all([sell(topUp, {}), sell(shop.phone, { imei: I1 })]);
+  expect(await statement('2026-03')).toEqual({ 张小芳: 2999 });
+});

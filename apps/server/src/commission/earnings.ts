@@ -32,7 +32,10 @@ interface LineOfMonth extends SoldLine {
   backByEnd: number;
 }
 
-/** The lines of the orders that were paid or refunded in a month, or that `alsoWhere` names. */
+/**
+ * The lines of the orders that were paid or refunded in a month, or that `alsoWhere` names.
+ * Money collected for a carrier is not the shop's, so its lines are left out.
+ */
 async function linesOf(
   { db, companyId, actor: { timeZone } }: Command,
   month: string,
@@ -62,7 +65,7 @@ async function linesOf(
       from refunds join refund_lines on refund_lines.company_id = refunds.company_id and refund_id = refunds.id
       where refunds.company_id = ${companyId} and granted_at < ${end} group by 1
     ) back on order_line_id = line.id
-    where paid_at < ${end} and ${inStores} and ${ofPerson}
+    where paid_at < ${end} and not line.pass_through and ${inStores} and ${ofPerson}
     order by paid_at desc, position`.execute(db);
   return rows;
 }

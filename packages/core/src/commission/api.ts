@@ -33,6 +33,7 @@ export const commissionRoutes = {
     summary: 'Every rule, the latest first',
     access: 'commission.manage',
     scope: 'company',
+    input: z.object({}),
     reply: pageOf(CommissionRule),
     topics: ['commission'],
   }),

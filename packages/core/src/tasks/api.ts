@@ -58,12 +58,12 @@ export const TaskComment = z.object({
 export type TaskComment = z.output<typeof TaskComment>;
 
 /** A picture of 12 MB, in base64. */
-const MAX_PHOTO_LENGTH = 16 * 1024 * 1024;
+export const MAX_TASK_PHOTO_LENGTH = 16 * 1024 * 1024;
 
 export const TaskUpdate = z.object({
   progress: Progress.optional(),
   text: text(500).optional(),
-  photo: secret(z.string().max(MAX_PHOTO_LENGTH).optional()),
+  photo: secret(z.string().max(MAX_TASK_PHOTO_LENGTH).optional()),
 });
 export type TaskUpdate = z.output<typeof TaskUpdate>;
 
@@ -131,7 +131,7 @@ export const taskRoutes = {
     access: 'signed-in',
     scope: 'own-stores',
     input: TaskUpdate.extend({ id: Id.optional() }),
-    bodyBytes: MAX_PHOTO_LENGTH + 4096,
+    bodyBytes: MAX_TASK_PHOTO_LENGTH + 4096,
     reply: Task,
   }),
   uploadTaskUpdate: route({
@@ -141,7 +141,7 @@ export const taskRoutes = {
     access: 'device',
     scope: 'own-stores',
     input: QueuedTaskUpdate,
-    bodyBytes: MAX_PHOTO_LENGTH + 4096,
+    bodyBytes: MAX_TASK_PHOTO_LENGTH + 4096,
     reply: Done,
   }),
   deleteTask: route({

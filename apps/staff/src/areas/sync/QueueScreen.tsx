@@ -1,33 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
-import { sum } from '@phone-retail/core';
-import { router } from 'expo-router';
 import {
   describeProblem,
-  moneyOf,
   till,
   useDateTime,
-  useNames,
   useOnline,
   useOutage,
   useSyncedAt,
   useUnsent,
-  useWorkplace,
-  type Entry,
 } from '@/data';
-import {
-  Badge,
-  Banner,
-  Button,
-  EmptyState,
-  KeyValue,
-  ListRow,
-  Money,
-  Screen,
-  Section,
-  Text,
-  useAction,
-} from '@/ui';
+import { Badge, Banner, Button, EmptyState, KeyValue, Screen, Section, useAction } from '@/ui';
 import { OfflineStartNotice } from './Notices';
+import { QueueRow } from './QueueRow';
 
 export function QueueScreen() {
   const { t } = useLingui();
@@ -84,61 +67,5 @@ export function QueueScreen() {
       )}
       <OfflineStartNotice />
     </Screen>
-  );
-}
-
-function placeOf({ kind, payload }: Entry): string {
-  switch (kind) {
-    case 'sale':
-      return `/receipt/${payload.id}`;
-    case 'payment':
-      return `/orders/${payload.id}`;
-    case 'draft':
-      return `/sell?orderId=${payload.id}`;
-    case 'customer':
-      return '/customers';
-    case 'count':
-      return `/stocktakes/${payload.stocktakeId}`;
-  }
-}
-
-function QueueRow({ entry }: { entry: Entry }) {
-  const { t } = useLingui();
-  const { storeId } = useWorkplace();
-  const nameOf = useNames('colleagues');
-  const dateTime = useDateTime();
-  const { authorId, deviceTime } = entry.payload;
-  const title = entry.kind === 'customer' ? entry.payload.name : entry.payload.number;
-  const kinds: Partial<Record<Entry['kind'], string>> = {
-    draft: t`Parked`,
-    count: t`Stocktake`,
-    customer: t`New customer`,
-  };
-
-  // Another store's sales on a shared device are counted here, but not shown.
-  if (entry.payload.storeId !== storeId)
-    return <ListRow title={kinds[entry.kind] ?? title} subtitle={t`From another store`} />;
-  return (
-    <ListRow
-      title={title}
-      subtitle={
-        <>
-          <Text variant="secondary" muted>{`${dateTime(deviceTime)} · ${nameOf(authorId)}`}</Text>
-          {entry.refusal && (
-            <Text variant="secondary" color="danger">
-              {describeProblem(entry.refusal)}
-            </Text>
-          )}
-        </>
-      }
-      trailing={
-        moneyOf(entry).length > 0 ? (
-          <Money bold fen={sum(moneyOf(entry).map(({ amount }) => amount))} />
-        ) : (
-          <Badge label={kinds[entry.kind] ?? ''} />
-        )
-      }
-      onPress={() => router.navigate(placeOf(entry))}
-    />
   );
 }

@@ -7,6 +7,7 @@ import {
   type QueuedDraft,
   type QueuedPayment,
   type QueuedSale,
+  type QueuedTaskUpdate,
 } from '@phone-retail/core';
 
 export type Item =
@@ -14,7 +15,8 @@ export type Item =
   | { kind: 'payment'; payload: QueuedPayment }
   | { kind: 'draft'; payload: QueuedDraft }
   | { kind: 'customer'; payload: QueuedCustomer }
-  | { kind: 'count'; payload: QueuedCount };
+  | { kind: 'count'; payload: QueuedCount }
+  | { kind: 'task'; payload: QueuedTaskUpdate };
 
 /** An item as it is stored. Its payload carries the format version, the author and the ids. */
 export type Entry = Item & {
@@ -58,5 +60,7 @@ export function requestFor(item: Item) {
       return toRequest(api.uploadCustomer, item.payload);
     case 'count':
       return toRequest(api.uploadCount, item.payload);
+    case 'task':
+      return toRequest(api.uploadTaskUpdate, item.payload);
   }
 }

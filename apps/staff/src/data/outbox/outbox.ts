@@ -27,10 +27,20 @@ import {
 
 const HOLD_FOR = 15 * SECOND;
 const RETRY_EVERY = 15 * SECOND;
+const UPLOAD_DEADLINE = 10 * SECOND;
+/** Shop Wi-Fi at its worst, by which a long item such as a photo is given more time. */
+const SLOWEST_BYTES_PER_MS = 20;
 /** What is kept once the server has it, to be sent again after a restore. Counts are many. */
-const SENT_KEPT_FOR: Partial<Record<Item['kind'], number>> = { sale: 30 * DAY, count: 3 * DAY };
+const SENT_KEPT_FOR: Partial<Record<Item['kind'], number>> = {
+  sale: 30 * DAY,
+  count: 3 * DAY,
+  task: 3 * DAY,
+};
 
 const keyOf = (entry: Entry) => QUEUE_PREFIX + nameOf(entry);
+
+/** A task's photo can take long, so money never waits behind it. */
+const turnOf = ({ kind }: Entry) => (kind === 'task' ? 1 : 0);
 
 export const isUnsent = (entry: Entry) => entry.deliveredAt === undefined;
 
@@ -116,6 +126,11 @@ export class Outbox {
     await this.announce();
   }
 
+  /** For a task update that the server keeps refusing, at the user's word. */
+  discard(entry: Entry & { kind: 'task' }): Promise<void> {
+    return this.change(entry, () => null);
+  }
+
   /** A sale made on this device, sent or not, so that its receipt needs no server. */
   async findSale(companyCode: string, orderId: string): Promise<QueuedSale | null> {
     const sent = await this.host.storage.list<Entry>(`${sentPrefix(companyCode)}sale/${orderId}/`);
@@ -124,7 +139,7 @@ export class Outbox {
     return found?.kind === 'sale' ? found.payload : null;
   }
 
-  /** Sets aside delivered sales that the cache now shows. They are kept in case of a restore. */
+  /** Sets aside what was delivered and the cache now shows. It is kept in case of a restore. */
   async archive(entries: readonly Entry[]): Promise<void> {
     if (entries.length === 0) return;
     for (const entry of entries) {
@@ -230,8 +245,8 @@ export class Outbox {
     await this.load();
     const now = this.host.now();
     const isHeld = ({ heldUntil = 0 }: Entry) => now < heldUntil && heldUntil - now <= HOLD_FOR;
-    for (const entry of this.entries.filter((each) => isUnsent(each) && !isHeld(each)))
-      await this.upload(entry);
+    const due = this.entries.filter((each) => isUnsent(each) && !isHeld(each));
+    for (const entry of due.sort((a, b) => turnOf(a) - turnOf(b))) await this.upload(entry);
     return this.entries.some(isUnsent) ? RETRY_EVERY : null;
   }
 
@@ -241,8 +256,10 @@ export class Outbox {
       const device = await readRegistration(this.host, entry.companyCode);
       if (!device) throw new Problem('device_revoked');
       const headers = { authorization: `Bearer ${device.credential}` };
+      const request = requestFor(entry);
+      const deadlineMs = UPLOAD_DEADLINE + (request.body?.length ?? 0) / SLOWEST_BYTES_PER_MS;
       await this.connection.send(
-        { ...requestFor(entry), headers, deadlineMs: 10 * SECOND },
+        { ...request, headers, deadlineMs },
         { serverUrl: device.serverUrl },
       );
     } catch (error) {

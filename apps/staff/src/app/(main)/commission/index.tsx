@@ -1,0 +1,1 @@
+export { Commission as default } from '@/areas/commission';

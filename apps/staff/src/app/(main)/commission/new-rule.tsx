@@ -1,0 +1,1 @@
+export { NewCommissionRule as default } from '@/areas/commission';

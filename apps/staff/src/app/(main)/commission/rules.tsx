@@ -1,0 +1,1 @@
+export { CommissionRules as default } from '@/areas/commission';

@@ -1,0 +1,1 @@
+export { CompanyDownload as default } from '@/areas/audit';
