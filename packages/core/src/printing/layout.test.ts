@@ -109,6 +109,12 @@ describe('text', () => {
 });
 
 describe('a receipt', () => {
+  test('names the parts of the discount that a coupon and points gave', () => {
+    expect(linesOf({ couponDiscount: 15000, pointsDiscount: 5000 }).join('\n')).toMatch(
+      /优惠合计 +-249.00\n +其中优惠券 +-150.00\n +其中积分抵扣 +-50.00\n/,
+    );
+  });
+
   test('shows the store, number, time, staff, lines, discounts, payments and change', () => {
     expect(linesOf({}).join('\n')).toMatchInlineSnapshot(`
       " 星河通讯旗舰店

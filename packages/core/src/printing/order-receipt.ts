@@ -14,10 +14,13 @@ export interface ReceiptContext {
   invoiceLink: string | null;
 }
 
-interface Sale extends Pick<
-  Order,
-  'id' | 'number' | 'staffId' | 'salespersonId' | 'note' | 'subtotal' | 'discount' | 'total'
-> {
+interface Sale
+  extends
+    Pick<
+      Order,
+      'id' | 'number' | 'staffId' | 'salespersonId' | 'note' | 'subtotal' | 'discount' | 'total'
+    >,
+    Pick<Receipt, 'couponDiscount' | 'pointsDiscount'> {
   paidAt: string;
   lines: (LinePrice & Pick<ReceiptLine, 'name' | 'imei' | 'qty' | 'gift'>)[];
   payments: (ReceiptPayment & { tendered: number | null })[];

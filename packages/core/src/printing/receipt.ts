@@ -34,6 +34,9 @@ export interface Receipt {
   lines: readonly ReceiptLine[];
   subtotal: Fen;
   discount: Fen;
+  /** Parts of the discount. */
+  couponDiscount?: Fen;
+  pointsDiscount?: Fen;
   total: Fen;
   payments: readonly ReceiptPayment[];
   change: Fen;
@@ -88,6 +91,8 @@ function totals(set: Typesetter, receipt: Receipt): SlipRow[] {
   return [
     ...set.between(`小计（${count}件）`, toYuan(receipt.subtotal)),
     ...ifAny(receipt.discount, (fen) => set.between('优惠合计', toYuan(-fen))),
+    ...ifAny(receipt.couponDiscount, (fen) => set.between('  其中优惠券', toYuan(-fen))),
+    ...ifAny(receipt.pointsDiscount, (fen) => set.between('  其中积分抵扣', toYuan(-fen))),
     ...set.between('合计', total, set.prominent('合计', total)),
   ];
 }
