@@ -324,6 +324,7 @@ describe('export', () => {
     listMessages: 'one conversation, which is read in its thread',
     listReportOrders: 'the orders behind one figure, which the list of orders exports',
     listTags: 'a setting',
+    listCustomers: 'exportCustomers gives it, under a right of its own',
     listCorrections: 'a few notes on one order',
     loadCollection: 'the feed, whose records all have lists of their own',
   };

@@ -27,7 +27,6 @@ export const ExportedList = z.enum([
   'listStocktakes',
   'listStocktakeLines',
   'listCounts',
-  'listCustomers',
   'exportCustomers',
   'listPoints',
   'listCampaigns',

@@ -1,4 +1,4 @@
-import { formatMoney, type Customer } from '@phone-retail/core';
+import { formatMoney } from '@phone-retail/core';
 import { KINDS } from '../kinds';
 import {
   money,
@@ -35,14 +35,6 @@ const APPROVAL_STATUSES = {
 };
 const IMPORT_STATUSES = { draft: '未导入', running: '导入中', done: '已导入', reversed: '已撤销' };
 
-const customerColumns: Column<Customer>[] = [
-  yesOrNo('会员', (customer) => customer.member),
-  number('积分', (customer) => customer.points),
-  text('来源', (customer) => SOURCES[customer.source], 10),
-  text('接收营销信息', (customer) => CONSENTS[customer.consent], 14),
-  time('建档时间', (customer) => customer.createdAt),
-];
-
 type Terms = Pick<
   ItemOf<'listCoupons'>,
   'name' | 'type' | 'value' | 'minSpend' | 'validFrom' | 'validTo'
@@ -57,18 +49,15 @@ const termColumns: Column<Terms>[] = [
 ];
 
 export const peopleSheets = {
-  listCustomers: [
-    sheet('客户', [
-      text('姓名', (customer) => customer.name),
-      text('手机号', (customer) => customer.maskedPhone),
-      ...customerColumns,
-    ]),
-  ],
   exportCustomers: [
     sheet('客户通讯录', [
       text('姓名', (customer) => customer.name),
       text('手机号', (customer) => customer.phone),
-      ...customerColumns,
+      yesOrNo('会员', (customer) => customer.member),
+      number('积分', (customer) => customer.points),
+      text('来源', (customer) => SOURCES[customer.source], 10),
+      text('接收营销信息', (customer) => CONSENTS[customer.consent], 14),
+      time('建档时间', (customer) => customer.createdAt),
       text('备注', (customer) => customer.note, WIDE),
     ]),
   ],

@@ -50,7 +50,6 @@ const GROUPS: { title: MessageDescriptor; offers: Offer[] }[] = [
   {
     title: msg`Marketing and customers`,
     offers: [
-      { list: 'listCustomers', label: msg`Customers` },
       { list: 'exportCustomers', label: msg`Customers with whole phone numbers` },
       { list: 'listCampaigns', label: msg`Coupons` },
       { list: 'listThreads', label: msg`Conversations with customers` },
