@@ -1,4 +1,4 @@
-import { api, dayOf } from '@phone-retail/core';
+import { api, dayOf, sum } from '@phone-retail/core';
 import { samplePaymentCode } from '@phone-retail/stand-ins';
 import { expect, test } from 'vitest';
 import { I1, I2 } from '../testing';
@@ -49,7 +49,8 @@ test('a coupon is spread over the lines, stays spent on a partial return, and co
 
   const amounts = [];
   for (const { id } of order.lines) {
-    expect(await results(coupon.campaignId)).toMatchObject({ redeemedQty: 1, broughtIn: 304700 });
+    const broughtIn = 304700 - sum(amounts);
+    expect(await results(coupon.campaignId)).toMatchObject({ redeemedQty: 1, broughtIn });
     const refund = await shop.manager.call(api.createRefund, {
       orderId: order.id,
       lines: [{ orderLineId: id, qty: 1 }],
@@ -155,4 +156,37 @@ test('a tag group gets one each, once, less those who refuse marketing, and only
     [0, 2],
     2,
   ]);
+});
+
+test('a price typed higher and discounted again does not reach the minimum', async () => {
+  const coupon = await couponOf({ value: 4000, minSpend: 10000 });
+  const dearer = (lineDiscount) => [line(shop.film, { unitPrice: 10000, lineDiscount })];
+  await expectRefusal(open(coupon, dearer(5100)), 'coupon_below_minimum');
+  expect((await open(coupon, dearer(0))).total).toBe(6000);
+});
+
+test('an exchange stays among the sales that a campaign brought, less what was paid back', async () => {
+  const coupon = await couponOf({ value: 900 });
+  const order = await open(coupon, [line(shop.charger)], { payments: [cash(19000)] });
+  await shop.manager.call(api.createRefund, {
+    orderId: order.id,
+    lines: [{ orderLineId: order.lines[0].id, qty: 1 }],
+    exchangeFor: [line(shop.film)],
+  });
+  expect((await results(coupon.campaignId)).broughtIn).toBe(4900);
+});
+
+test("merging duplicates gives nobody more than a campaign's limit", async () => {
+  const [once, twice, used] = [await start(), await start({ perCustomer: 2 }), await start()];
+  const duplicateId = await addCustomer();
+  for (const campaignId of [once, twice, used]) await issue(campaignId);
+  for (const campaignId of [once, twice]) await issue(campaignId, duplicateId);
+  const sale = { customerId: duplicateId, payments: [cash(279900)] };
+  await open(await issue(used, duplicateId), thePhone(), sale);
+
+  await shop.manager.call(api.mergeCustomer, { customerId, duplicateId });
+  const { items } = await shop.assistant.call(api.listCoupons, { customerId });
+  const heldOf = (id) =>
+    items.filter(({ campaignId }) => campaignId === id).map(({ status }) => status);
+  expect([once, twice, used].map(heldOf)).toEqual([['issued'], ['issued', 'issued'], ['redeemed']]);
 });

@@ -1,4 +1,5 @@
 import type { Api, Coupon, ParsedInputOf } from '@phone-retail/core';
+import { sql } from 'kysely';
 import { companyDay } from '../accounts';
 import type { CustomerBelongings } from '../customers';
 import { anyOf, found, newestFirst, readPage, type Tables, type Work } from '../platform';
@@ -53,10 +54,26 @@ export function markRedeemed(work: Work, couponId: string, redeemedOrderId: stri
   work.changed('coupons', couponId);
 }
 
+/** Signing up twice earns nothing: unused coupons past a campaign's limit stay with the duplicate. */
 export const couponBelongings: CustomerBelongings = {
   moveTo(work, duplicateId, customerId) {
-    work.db.send(
-      work.db.update('coupons').set({ customerId }).where('customerId', '=', duplicateId),
+    const { db } = work;
+    const place = sql<number>`row_number() over (
+      partition by campaign_id order by redeemed_order_id is null, created_at, id)`;
+    const ranked = db
+      .from('coupons')
+      .select(['id as couponId', place.as('place')])
+      .where('customerId', '=', anyOf([duplicateId, customerId]));
+    const isKept = sql`redeemed_order_id is not null or place <= (
+      select per_customer from campaigns where company_id = coupons.company_id and id = campaign_id)`;
+    db.send(
+      db
+        .update('coupons')
+        .from(ranked.as('ranked'))
+        .set({
+          customerId: sql`case when ${isKept} then ${customerId}::uuid else ${duplicateId}::uuid end`,
+        })
+        .whereRef('id', '=', 'ranked.couponId'),
     );
     work.changed('coupons', customerId);
   },

@@ -1,4 +1,5 @@
 import {
+  campaignFault,
   Problem,
   type Api,
   type Campaign,
@@ -12,8 +13,10 @@ import { found, newId, type Work } from '../platform';
 import { lockCampaign, writeCampaign } from './campaigns';
 import { findCoupon } from './coupons';
 
-async function assertRunning(work: Work, { stopped, validTo }: Campaign): Promise<void> {
-  if (stopped || validTo < (await companyDay(work))) throw new Problem('campaign_over');
+async function assertRunning(work: Work, campaign: Campaign): Promise<void> {
+  const fault = campaignFault(campaign, await companyDay(work));
+  // Whether there are enough depends on how many are asked for, which `countIssued` knows.
+  if (fault === 'campaign_over') throw new Problem(fault);
 }
 
 function countIssued(work: Work, campaign: Campaign, count: number): void {
@@ -30,8 +33,8 @@ async function assertRoomForStrangers({ db }: Work, { id, totalQty }: Campaign):
     .select(sql<number>`count(*)`.as('held'))
     .where('campaignId', '=', id)
     .where(
-      sql<boolean>`claimed and redeemed_order_id is null and not (
-      select phone_verified from customers where company_id = coupons.company_id and id = customer_id)`,
+      sql<boolean>`claimed and redeemed_order_id is null and (
+      select listed and not phone_verified from customers where company_id = coupons.company_id and id = customer_id)`,
     )
     .executeTakeFirstOrThrow();
   if (held >= totalQty / 2) throw new Problem('claims_paused');

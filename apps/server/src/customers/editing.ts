@@ -24,7 +24,7 @@ import type { CustomerRow } from './tables';
 
 /** What a higher area keeps under a customer's id. `areas.ts` lists them all. */
 export interface CustomerBelongings {
-  moveTo(work: Work, duplicateId: string, survivorId: string): void | Promise<void>;
+  moveTo?(work: Work, duplicateId: string, survivorId: string): void | Promise<void>;
   /** Removes whatever is personal. The books stay. */
   erase?(work: Work, customerId: string): void | Promise<void>;
 }
@@ -119,7 +119,7 @@ export async function mergeInto(
     consentAt: withConsent.consentAt,
     storeIds: [...new Set([...kept.storeIds, ...other.storeIds])],
   });
-  for (const belonging of belongings) await belonging.moveTo(work, other.id, kept.id);
+  for (const belonging of belongings) await belonging.moveTo?.(work, other.id, kept.id);
 }
 
 export async function mergeCustomer(

@@ -15,6 +15,8 @@ import {
   testAccount,
 } from './settings';
 
+export { invoiceBelongings } from './erasing';
+
 export const invoicesArea: Area = {
   handlers: [
     handle(api.getInvoicing, getInvoicing),

@@ -2,7 +2,7 @@ import { api, buyerLink, DAY } from '@phone-retail/core';
 import { describe, expect, test } from 'vitest';
 import { newId } from '../platform';
 import { I1 } from '../testing';
-import { cash, eventually, expectRefusal, line, useShop } from '../testing/fixtures';
+import { campaign, cash, eventually, expectRefusal, line, useShop } from '../testing/fixtures';
 
 const PERSON = { kind: 'person', name: '陈晓' };
 const COMPANY = { kind: 'company', name: '示例科技有限公司', taxNumber: '91330106MA2AYNWD8M' };
@@ -79,6 +79,25 @@ async function failed() {
 }
 
 describe('issuing', () => {
+  async function sellToMember() {
+    const { storeA: storeId, manager } = shop;
+    const { id: customerId } = await manager.call(api.createCustomer, { storeId, name: '陈晓' });
+    await manager.call(api.adjustPoints, { customerId, points: 700, note: '补录' });
+    const { id: campaignId } = await manager.call(api.createCampaign, campaign({ value: 2000 }));
+    const { id: couponId } = await manager.call(api.issueCoupon, { campaignId, customerId });
+    const lines = [line(shop.film, { qty: 3 })];
+    const sale = { storeId, customerId, couponId, points: 700, lines, payments: [cash(12000)] };
+    order = await manager.call(api.createOrder, sale);
+  }
+
+  test('what a coupon and points took off is not invoiced, before or after a return', async () => {
+    await sellToMember();
+    await issue();
+    await reaches('issued 12000');
+    await refund(0, 1);
+    await reaches('reversed 12000', 'issued -12000', 'issued 8000');
+  });
+
   test("each line has its category's tax and its share of the discount", async () => {
     await setUp({ taxRate: 6 });
     await shop.owner.call(api.saveCategoryTax, {
@@ -323,7 +342,7 @@ describe("the buyer's page", () => {
   test('keeps what was typed, as text, and issues once', async () => {
     const name = '<b>"甲"</b>';
     const refusal = await open({ ...COMPANY, name, taxNumber: '123', email: '' });
-    expect(refusal).toMatch(/^422[^]*&#60;b&#62;&#34;甲[^]*税号有误/);
+    expect(refusal).toMatch(/^422[^]*&lt;b&gt;&quot;甲[^]*税号有误/);
 
     await open({ ...COMPANY, name, special: 'true', phone: '13912345678' });
     await reaches('issued 310000');

@@ -99,6 +99,17 @@ test("a poster's sign-up arrives tagged with its source, with the welcome coupon
   expect(await growth()).toMatchObject([{ ...poster, source: 'poster', joined: 1 }]);
 });
 
+test('a campaign that is over is neither promised on sign-up nor offered to claim', async () => {
+  const campaignId = await start({ name: '新人礼', claimable: true });
+  await shop.owner.call(api.saveMallSettings, { ...OPEN_MALL, welcomeCampaignId: campaignId });
+  const go = browser();
+  expect(await go(`${mall}/join`)).toContain('新人礼');
+
+  await shop.manager.call(api.updateCampaign, { campaignId, stopped: true });
+  expect(await go(`${mall}/join`)).not.toContain('新人礼');
+  expect(await go(claimPath(shop.company.code, campaignId))).toContain('已经结束');
+});
+
 test("typing someone else's number reveals and takes over nothing, even once the two are merged", async () => {
   const { id: customerId } = await shop.assistant.call(api.createCustomer, {
     storeId: shop.storeA,
@@ -260,6 +271,14 @@ test("a push under other keys is refused, and WeChat's try-out is echoed", async
       await fetch(`${server.url}${wechatPushPath(shop.company.id)}?${query}&echostr=123`)
     ).text(),
   ).toBe('123');
+});
+
+test('a long message from WeChat is kept whole', async () => {
+  const text = '屏幕有一条绿线。'.repeat(80);
+  await push(randomUUID(), { MsgType: 'text', Content: text });
+  expect((await shop.assistant.call(api.listThreads, {})).items).toMatchObject([
+    { lastText: text },
+  ]);
 });
 
 test('five replies reach WeChat within the window, and the rest are marked as not delivered', async () => {

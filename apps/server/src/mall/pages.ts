@@ -1,6 +1,7 @@
 import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
 import {
+  campaignFault,
   CustomerFields,
   HOUR,
   Id,
@@ -25,7 +26,7 @@ import {
 } from '@phone-retail/mall';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
-import { companyTimeZone } from '../accounts';
+import { companyDay, companyTimeZone } from '../accounts';
 import { findCampaign, issueCoupon, listCoupons } from '../coupons';
 import { changeCustomer, lockListedCustomer, type CustomerRow } from '../customers';
 import { newId, RateLimit, type Services } from '../platform';
@@ -97,8 +98,10 @@ async function join(visit: Visit, signUps: RateLimit): Promise<Answer> {
   return { goTo: mall.path + next, asCustomer: customer };
 }
 
-const welcomeGift = async ({ work, mall }: Visit) =>
-  mall.welcomeCampaignId ? findCampaign(work, mall.welcomeCampaignId) : undefined;
+async function welcomeGift({ work, mall: { welcomeCampaignId: id } }: Visit) {
+  const campaign = id ? await findCampaign(work, id) : undefined;
+  return campaign && !campaignFault(campaign, await companyDay(work)) ? campaign : undefined;
+}
 
 async function claimable(visit: Visit) {
   const campaign = await findCampaign(visit.work, idIn(visit, 'campaignId'));
@@ -211,9 +214,12 @@ export async function serveMall(app: FastifyInstance, services: Services) {
     }),
   );
 
-  get('/coupons/:campaignId', async (visit) => ({
-    page: claimPage(visit.frame, await claimable(visit), newId()),
-  }));
+  get('/coupons/:campaignId', async (visit) => {
+    const campaign = await claimable(visit);
+    const fault = campaignFault(campaign, await companyDay(visit.work));
+    if (fault) throw new Problem(fault);
+    return { page: claimPage(visit.frame, campaign, newId()) };
+  });
   post(
     '/coupons/:campaignId',
     own(

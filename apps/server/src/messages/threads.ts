@@ -1,10 +1,4 @@
-import {
-  DONE,
-  MESSAGE_LENGTH,
-  type Api,
-  type Message,
-  type ParsedInputOf,
-} from '@phone-retail/core';
+import { DONE, type Api, type Message, type ParsedInputOf } from '@phone-retail/core';
 import { sql } from 'kysely';
 import type { CustomerBelongings } from '../customers';
 import { anyOf, newestFirst, newId, readPage, type Command, type Work } from '../platform';
@@ -25,10 +19,7 @@ export function addMessage(
   const { db, services, companyId, now: at } = work;
   const { couponId = null, authorId = null, delivery = null } = more;
   const fields = { id, customerId, storeId, direction, couponId, authorId, delivery, at };
-  const sealedText = services.vault.seal(
-    companyId,
-    Array.from(text).slice(0, MESSAGE_LENGTH).join(''),
-  );
+  const sealedText = services.vault.seal(companyId, text);
 
   db.send(
     db

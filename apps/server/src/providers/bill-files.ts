@@ -2,13 +2,14 @@ import { BILL_LIMITS, parseYuan, Problem, type Fen } from '@phone-retail/core';
 import { parse } from 'csv-parse/sync';
 import { Unzip, UnzipInflate } from 'fflate';
 import { isUtf8 } from 'node:buffer';
+import { setImmediate } from 'node:timers/promises';
 import type { BillLine, ProviderBill } from './bills';
 
 /** How one provider writes its bill. */
 export interface BillFormat {
   /** A column that only this provider's list of trades has. */
   telltale: string;
-  read(table: BillTable): ProviderBill;
+  read(table: BillTable): Promise<ProviderBill>;
 }
 
 /** A file's rows, cut at its header. */
@@ -24,7 +25,21 @@ const ZIP_SLICE_BYTES = 8192;
 const MAX_ZIP_FILES = 200;
 const HEADER_WITHIN_ROWS = 20;
 const MAX_ROWS = BILL_LIMITS.lines + 2 * HEADER_WITHIN_ROWS;
-const OVERLONG_ROW = /^.{10000}/m;
+const MAX_ROW_LENGTH = 10_000;
+const ROWS_PER_SLICE = 200;
+
+/** Works through a long bill bit by bit, and lets waiting requests run in between. */
+export async function mapSlices<Row, Result>(
+  rows: readonly Row[],
+  read: (slice: Row[]) => Result[],
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < rows.length; start += ROWS_PER_SLICE) {
+    if (start > 0) await setImmediate();
+    results.push(...read(rows.slice(start, start + ROWS_PER_SLICE)));
+  }
+  return results;
+}
 
 /** Counts what really comes out, since an archive can understate its sizes. */
 function unzipCsvFiles(archive: Buffer): Buffer[] {
@@ -56,44 +71,45 @@ function unzipCsvFiles(archive: Buffer): Buffer[] {
   return files.map((chunks) => Buffer.concat(chunks));
 }
 
-/** WeChat writes UTF-8 and Alipay GBK, and Excel saves either as either. */
-function rowsOf(file: Buffer, format: BillFormat): string[][] {
-  const text = new TextDecoder(isUtf8(file) ? 'utf-8' : 'gb18030').decode(file);
-  if (!text.includes(format.telltale)) return [];
-  if (OVERLONG_ROW.test(text)) throw new Problem('bill_incomplete');
-  let rows: string[][];
+/** Each slice is parsed alone: the parser is ten times slower on rows not as wide as its first. */
+function parseLines(lines: string[]): string[][] {
   try {
-    rows = parse(text, {
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      skip_empty_lines: true,
-      to: MAX_ROWS,
-    });
+    const rows = parse(lines.join('\n'), { relax_column_count: true, relax_quotes: true });
+    return rows.filter((cells) => cells.some((cell) => cell.trim() !== ''));
   } catch {
     throw new Problem('bill_incomplete');
   }
-  if (rows.length === MAX_ROWS) throw new Problem('bill_too_large');
-  return rows.filter((cells) => cells.some((cell) => cell.trim() !== ''));
+}
+
+/** WeChat writes UTF-8 and Alipay GBK, and Excel saves either as either. */
+async function rowsOf(file: Buffer, format: BillFormat): Promise<string[][]> {
+  const text = new TextDecoder(isUtf8(file) ? 'utf-8' : 'gb18030').decode(file);
+  if (!text.includes(format.telltale)) return [];
+  const lines = text.split(/[\r\n]+/, MAX_ROWS);
+  if (lines.length === MAX_ROWS) throw new Problem('bill_too_large');
+  if (lines.some(({ length }) => length > MAX_ROW_LENGTH)) throw new Problem('bill_incomplete');
+  return mapSlices(lines, parseLines);
 }
 
 /** Both providers pad cells, with a backtick or a tab, to keep Excel from rounding long numbers. */
 export const unpad = (cell = ''): string => cell.trim().replace(/^`/, '').trim();
 
 /** Reads a CSV file, or those in a zip. Null if none of them is in this format. */
-export function readBillAs(format: BillFormat, bytes: Buffer): ProviderBill | null {
+export async function readBillAs(format: BillFormat, bytes: Buffer): Promise<ProviderBill | null> {
   const files = bytes.subarray(0, 4).equals(ZIP_SIGNATURE) ? unzipCsvFiles(bytes) : [bytes];
-  const parts = files.flatMap((file) => {
-    const rows = rowsOf(file, format);
+  const parts: ProviderBill[] = [];
+  for (const file of files) {
+    const rows = await rowsOf(file, format);
     const heads = rows
       .slice(0, HEADER_WITHIN_ROWS)
       .map((cells) => cells.map((cell) => unpad(cell).normalize('NFKC')));
     const at = heads.findIndex((cells) => cells.includes(format.telltale));
     const header = heads[at];
-    return header
-      ? [format.read({ above: rows.slice(0, at), header, below: rows.slice(at + 1) })]
-      : [];
-  });
+    if (header)
+      parts.push(
+        await format.read({ above: rows.slice(0, at), header, below: rows.slice(at + 1) }),
+      );
+  }
   if (parts.length === 0) return null;
 
   const holders = new Set(parts.flatMap(({ holder }) => holder ?? []));

@@ -7,9 +7,11 @@ import { WECHAT_BILL } from './wechat/bills';
 const FORMATS = { wechat: WECHAT_BILL, alipay: ALIPAY_BILL };
 
 /** Reads a file from either provider, or throws the problem that says what is wrong with it. */
-export function readBillFile(bytes: Buffer): ProviderBill & { provider: BillProvider } {
+export async function readBillFile(
+  bytes: Buffer,
+): Promise<ProviderBill & { provider: BillProvider }> {
   for (const provider of BillProvider.options) {
-    const bill = readBillAs(FORMATS[provider], bytes);
+    const bill = await readBillAs(FORMATS[provider], bytes);
     if (bill) return { ...bill, provider };
   }
   throw new Problem('bill_unrecognised');

@@ -68,12 +68,12 @@ const ENCODINGS = [
 ];
 const LAYOUTS = [(list) => wechatText(list, 24), (list) => wechatText(list, 27), alipayText];
 
-test('a bill reads the same in every layout and encoding, also after Excel has saved it', () => {
+test('a bill reads the same in every layout and encoding, also after Excel has saved it', async () => {
   const files = [fc.constantFrom(...LAYOUTS), fc.constantFrom(...ENCODINGS), fc.boolean()] as const;
-  fc.assert(
-    fc.property(trades, ...files, (list, write, encode, isResaved) => {
+  await fc.assert(
+    fc.asyncProperty(trades, ...files, async (list, write, encode, isResaved) => {
       const text = isResaved ? savedByExcel(write(list)) : write(list);
-      expect(readBillFile(encode(text)).lines).toEqual(
+      expect((await readBillFile(encode(text))).lines).toEqual(
         list.map(({ isRefund, number, fen, at }) => {
           const signed = (amount) => (isRefund ? 0 - amount : amount);
           return {
@@ -93,17 +93,15 @@ test('a bill reads the same in every layout and encoding, also after Excel has s
   );
 });
 
-test('a file cut short anywhere is refused with a reason, or has lost no line', () => {
+test('a file cut short anywhere is refused with a reason, or has lost no line', async () => {
   const files = [fc.constantFrom(...LAYOUTS), fc.constantFrom(...ENCODINGS), fc.nat()] as const;
-  fc.assert(
-    fc.property(trades, ...files, (list, write, encode, cut) => {
+  await fc.assert(
+    fc.asyncProperty(trades, ...files, async (list, write, encode, cut) => {
       const file = encode(write(list));
-      let outcome;
-      try {
-        outcome = readBillFile(file.subarray(0, cut % file.length)).lines.length;
-      } catch (error) {
-        outcome = error.code;
-      }
+      const outcome = await readBillFile(file.subarray(0, cut % file.length)).then(
+        ({ lines }) => lines.length,
+        ({ code }) => code,
+      );
       expect(outcome).toSatisfy((got) => got === list.length || /^bill_/.test(got));
     }),
     { seed: 20270106, numRuns: 300 },
@@ -112,9 +110,26 @@ test('a file cut short anywhere is refused with a reason, or has lost no line', 
 
 const ONE = [{ isRefund: false, number: 'T1', fen: 10000, at: new Date(MIDNIGHT), name: '膜' }];
 
-test("the merchant's own voucher lowers what is settled, not what was charged", () => {
+test.each(LAYOUTS)(
+  'a long bill loses no line, and lets other work run meanwhile',
+  async (write) => {
+    const list = Array.from({ length: 1001 }, (_, index) => ({ ...ONE[0], number: `T${index}` }));
+    let hasRun = false;
+    const file = Buffer.from(write(list));
+    setImmediate(() => (hasRun = true));
+    const { lines } = await readBillFile(file);
+    expect([hasRun, lines.map(({ tradeNo }) => tradeNo)]).toEqual([
+      true,
+      list.map(({ number }) => number),
+    ]);
+  },
+);
+
+test("the merchant's own voucher lowers what is settled, not what was charged", async () => {
   const text = wechatText(ONE).replace('CNY,`100.00', 'CNY,`90.00');
-  expect(readBillFile(Buffer.from(text)).lines).toMatchObject([{ amount: 10000, discount: 1000 }]);
+  expect((await readBillFile(Buffer.from(text))).lines).toMatchObject([
+    { amount: 10000, discount: 1000 },
+  ]);
 });
 
 test.each([
@@ -132,8 +147,8 @@ test.each([
   ['bill_unrecognised', zipSync({ 'xl/workbook.xml': toGbk('<workbook/>') })],
   ['bill_too_large', zipSync({ 'a.csv': new Uint8Array(BILL_LIMITS.textBytes + 1) })],
   ['bill_too_large', `微信订单号\n${'1\n'.repeat(BILL_LIMITS.lines + 100)}`],
-])('a bad file is refused as %s', (code, content) => {
-  expect(() => readBillFile(Buffer.from(content))).toThrow(code);
+])('a bad file is refused as %s', async (code, content) => {
+  await expect(readBillFile(Buffer.from(content))).rejects.toThrow(code);
 });
 
 test.each([

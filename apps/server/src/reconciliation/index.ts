@@ -27,7 +27,7 @@ export const reconciliationArea: Area = {
     handle(api.getBill, getBill),
     handlePrepared(
       api.uploadBill,
-      (_caller, { file }) => Promise.resolve(readBillFile(Buffer.from(file, 'base64'))),
+      (_caller, { file }) => readBillFile(Buffer.from(file, 'base64')),
       (command, _input, file) => storeUpload(command, file),
     ),
     handle(api.collectBills, (command) => {

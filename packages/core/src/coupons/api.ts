@@ -10,7 +10,7 @@ export const CampaignResults = Campaign.extend({
   claimedQty: z.int(),
   redeemedQty: z.int(),
   expiredQty: z.int(),
-  /** What the orders that used its coupons paid, in the caller's stores. */
+  /** What the orders that used its coupons paid, less what was paid back, in the caller's stores. */
   broughtIn: restricted('sales.takings', z.int()),
 });
 export type CampaignResults = z.output<typeof CampaignResults>;
@@ -27,7 +27,7 @@ export const couponRoutes = {
       show: z.enum(['all', 'running']).default('all'),
     }),
     reply: pageOf(CampaignResults),
-    topics: ['coupons'],
+    topics: ['coupons', 'refunds'],
   }),
   getCampaign: route({
     method: 'GET',
@@ -36,7 +36,7 @@ export const couponRoutes = {
     access: 'coupons.send',
     scope: 'company',
     reply: CampaignResults,
-    topics: ['coupons'],
+    topics: ['coupons', 'refunds'],
   }),
   createCampaign: route({
     method: 'POST',

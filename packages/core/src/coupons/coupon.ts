@@ -32,6 +32,15 @@ export const Campaign = CouponTerms.extend({
 });
 export type Campaign = z.output<typeof Campaign>;
 
+/** Why a campaign has no coupon to give on this day. */
+export function campaignFault(
+  { stopped, validTo, issuedQty, totalQty }: Campaign,
+  today: string,
+): 'campaign_over' | 'campaign_run_out' | null {
+  if (stopped || validTo < today) return 'campaign_over';
+  return issuedQty < totalQty ? null : 'campaign_run_out';
+}
+
 export const CampaignFields = z.object({
   name: requiredText(40),
   type: CouponTerms.shape.type,
@@ -63,7 +72,7 @@ export type Coupon = z.output<typeof Coupon>;
 export interface CouponLine {
   product: { category: string };
   qty: number;
-  unitPrice: Fen;
+  listPrice: Fen;
   /** After the discounts given by hand. */
   total: Fen;
   passThrough?: boolean | undefined;
@@ -89,13 +98,14 @@ export function faultOnDay(
   return today < coupon.validFrom ? 'coupon_not_yet_valid' : null;
 }
 
-/** Why a coupon does not fit these lines. The minimum is held against the subtotal, before discounts. */
+/** Before discounts. A price typed above the list counts only as far as it is charged. */
+const spendOn = ({ listPrice, qty, total }: CouponLine): Fen => Math.max(listPrice * qty, total);
+
+/** Why a coupon does not fit these lines. */
 export function faultOnLines(terms: CouponTerms, lines: readonly CouponLine[]): CouponFault | null {
   const covered = lines.filter((line) => covers(terms, line) && line.total > 0);
   if (covered.length === 0) return 'coupon_other_goods';
-  return sum(covered.map((line) => line.unitPrice * line.qty)) < terms.minSpend
-    ? 'coupon_below_minimum'
-    : null;
+  return sum(covered.map(spendOn)) < terms.minSpend ? 'coupon_below_minimum' : null;
 }
 
 /** What the coupon takes off each line, and never more than is left to pay. */

@@ -16,6 +16,8 @@ export const CustomerCard = z.object({
   name: z.string(),
   /** "138****5678". */
   maskedPhone: z.string().nullable(),
+  /** Staff or WeChat have vouched that the number is theirs. Only then is it theirs alone. */
+  phoneVerified: z.boolean(),
   /** Members get the member price. */
   member: z.boolean(),
   points: z.int(),
@@ -26,8 +28,6 @@ export type CustomerCard = z.output<typeof CustomerCard>;
 export const Customer = CustomerCard.extend({
   tagIds: z.array(Id),
   source: CustomerSource,
-  /** Staff or WeChat have vouched that the number is theirs. Only then is it theirs alone. */
-  phoneVerified: z.boolean(),
   /** To marketing. */
   consent: Consent,
   consentAt: Instant.nullable(),

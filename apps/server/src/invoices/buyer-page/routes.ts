@@ -1,24 +1,14 @@
 import formBody from '@fastify/formbody';
 import { buyerLink, Code, Id, MINUTE } from '@phone-retail/core';
+import { invoiceNoticePage } from '@phone-retail/mall';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { companyIdOf } from '../../accounts';
-import { RateLimit, runWork, type Services } from '../../platform';
-import { noticePage } from './pages';
+import { PAGE_HEADERS, RateLimit, runWork, type Services } from '../../platform';
 import { UNKNOWN_SALE, visit, type Answer } from './visit';
 
 // A page that waits for its invoice asks 20 times a minute, and a shop's Wi-Fi is one address.
 const VISITS_PER_MINUTE = 120;
-
-const HEADERS = {
-  'content-type': 'text/html; charset=utf-8',
-  'content-security-policy':
-    "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
-  'cache-control': 'no-store',
-  'referrer-policy': 'no-referrer',
-  'x-content-type-options': 'nosniff',
-  'x-robots-tag': 'noindex',
-};
 
 const Link = z.object({ companyCode: Code, orderId: Id });
 
@@ -35,7 +25,7 @@ export async function serveBuyerPage(app: FastifyInstance, services: Services) {
   const visits = new RateLimit(services, 'invoice page', VISITS_PER_MINUTE, MINUTE);
 
   async function answer({ ip, params, method, body }: FastifyRequest): Promise<Answer> {
-    if (!(await visits.allows(ip))) return { status: 429, page: noticePage('busy') };
+    if (!(await visits.allows(ip))) return { status: 429, page: invoiceNoticePage('busy') };
 
     const link = Link.safeParse(params).data;
     if (!link) return UNKNOWN_SALE;
@@ -53,7 +43,10 @@ export async function serveBuyerPage(app: FastifyInstance, services: Services) {
     async handler(request, reply) {
       const shown = await answer(request);
       if (!shown) return reply.redirect(request.url, 303);
-      return reply.status(shown.status).headers(HEADERS).send(shown.page.markup);
+      return reply
+        .status(shown.status)
+        .headers(PAGE_HEADERS)
+        .send(String(await shown.page));
     },
   });
 }

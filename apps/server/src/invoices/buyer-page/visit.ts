@@ -1,4 +1,11 @@
 import { Buyer, BUYER_LINK_DAYS, currentInvoice, DAY } from '@phone-retail/core';
+import {
+  buyerFormPage,
+  invoiceNoticePage,
+  invoicePage,
+  type BuyerEntry,
+  type Markup,
+} from '@phone-retail/mall';
 import { newId, type Work } from '../../platform';
 import { findOrder, lockOrder } from '../../sales';
 import { amountToInvoice } from '../content';
@@ -6,17 +13,15 @@ import { requestInvoice } from '../issuing';
 import { buyerOf, invoicesOf, toInvoice } from '../records';
 import { accountOf, findAccount } from '../settings';
 import type { InvoiceRow } from '../tables';
-import type { Html } from './html';
-import { formPage, invoicePage, noticePage, type Entry } from './pages';
 
 const MAX_TRIES = 3;
 
 /** Null sends the buyer back to the page, which then shows their invoice. */
-export type Answer = { status: number; page: Html } | null;
+export type Answer = { status: number; page: Markup } | null;
 
-const shown = (page: Html, status = 200): Answer => ({ status, page });
+const shown = (page: Markup, status = 200): Answer => ({ status, page });
 
-export const UNKNOWN_SALE = shown(noticePage('unknown'), 404);
+export const UNKNOWN_SALE = shown(invoiceNoticePage('unknown'), 404);
 
 /** A buyer may mend a try of their own that failed. Anything else is for the shop to decide. */
 function isOpenToBuyer(invoices: readonly InvoiceRow[]): boolean {
@@ -27,11 +32,15 @@ function isOpenToBuyer(invoices: readonly InvoiceRow[]): boolean {
 }
 
 /** Shows the state of a sale's invoice or, given what the buyer typed, asks for it. */
-export async function visit(work: Work, orderId: string, typed?: Entry['values']): Promise<Answer> {
+export async function visit(
+  work: Work,
+  orderId: string,
+  typed?: BuyerEntry['values'],
+): Promise<Answer> {
   const order = await (typed ? lockOrder : findOrder)(work, orderId);
   if (!order?.paidAt) return UNKNOWN_SALE;
   const [account, invoices] = await Promise.all([findAccount(work), invoicesOf(work, orderId)]);
-  if (!account?.buyerLinks) return shown(noticePage('closed'));
+  if (!account?.buyerLinks) return shown(invoiceNoticePage('closed'));
 
   const current = currentInvoice(invoices);
   if (current && current.status !== 'failed') {
@@ -40,13 +49,14 @@ export async function visit(work: Work, orderId: string, typed?: Entry['values']
   }
 
   const amount = await amountToInvoice(work, order);
-  if (amount === 0) return shown(noticePage('nothing'));
-  if (!isOpenToBuyer(invoices)) return shown(noticePage('closed'));
+  if (amount === 0) return shown(invoiceNoticePage('nothing'));
+  if (!isOpenToBuyer(invoices)) return shown(invoiceNoticePage('closed'));
   if (Date.parse(work.now) - Date.parse(order.paidAt) > BUYER_LINK_DAYS * DAY)
-    return shown(noticePage('expired'));
+    return shown(invoiceNoticePage('expired'));
 
   const sale = { sellerName: account.sellerName, orderNumber: order.number, amount };
-  const form = (entry: Entry) => formPage(sale, entry, { hasFailed: current !== undefined });
+  const form = (entry: BuyerEntry) =>
+    buyerFormPage(sale, entry, { hasFailed: current !== undefined });
   if (!typed) {
     const { kind, name } = current ? buyerOf(work, current) : {};
     return shown(form({ values: { kind, name }, wrong: [] }));

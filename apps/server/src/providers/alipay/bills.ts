@@ -2,6 +2,7 @@ import { Problem, sum } from '@phone-retail/core';
 import {
   beijingInstant,
   columnOf,
+  mapSlices,
   readBillAs,
   signedAmounts,
   unpad,
@@ -35,7 +36,7 @@ function withNameRejoined(header: string[], cells: string[]): string[] {
   return time > next ? [...cells.slice(0, next), ...cells.slice(time)] : cells;
 }
 
-function readTable({ above, header, below }: BillTable) {
+async function readTable({ above, header, below }: BillTable) {
   const providerRef = columnOf(header, '支付宝交易号');
   const tradeNo = columnOf(header, '商户订单号');
   const type = columnOf(header, '业务类型');
@@ -50,7 +51,7 @@ function readTable({ above, header, below }: BillTable) {
   const counts = [...footer.matchAll(/#(?:交易|退款)合计[:：](\d+)笔/g)].map(([, n]) => Number(n));
   if (counts.length === 0 || sum(counts) !== rows.length) throw new Problem('bill_incomplete');
 
-  const lines = rows.map((row): BillLine => {
+  function readLine(row: string[]): BillLine {
     const cells = withNameRejoined(header, row);
     const kind = KINDS.get(type.text(cells)) ?? type.refuse(cells);
     return {
@@ -65,7 +66,8 @@ function readTable({ above, header, below }: BillTable) {
         fee: fee.fen(cells),
       }),
     };
-  });
+  }
+  const lines = await mapSlices(rows, (slice) => slice.map(readLine));
   return { holder: /#账号[:：]\[(\d{1,32})\]/.exec(above.join())?.[1] ?? null, lines };
 }
 
@@ -98,7 +100,7 @@ export async function fetchAlipayBill(client: AlipayClient, day: string): Promis
   try {
     const signal = AbortSignal.timeout(BILL_TIMEOUT_MS);
     const { body } = await fetch(url, { redirect: 'error', signal });
-    const bill = body && readBillAs(ALIPAY_BILL, await readDownload(body));
+    const bill = body && (await readBillAs(ALIPAY_BILL, await readDownload(body)));
     return bill ? { status: 'ready', bill } : unavailable('the download is not a bill');
   } catch (error) {
     return unavailable(error);

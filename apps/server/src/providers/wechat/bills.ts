@@ -1,6 +1,7 @@
 import { Problem } from '@phone-retail/core';
 import {
   columnOf,
+  mapSlices,
   readBillAs,
   signedAmounts,
   unpad,
@@ -25,7 +26,7 @@ const NO_BILL = 'No Bill Exist';
 const withoutSplinters = (cells: string[]) =>
   cells[0]?.startsWith('`') ? cells.filter((cell) => cell.startsWith('`')) : cells;
 
-function readTable({ header, below }: BillTable) {
+async function readTable({ header, below }: BillTable) {
   // A bill of payments alone, or of refunds alone, would pass for the whole day.
   if (!header.includes('商户退款单号') || header.includes('退款申请时间'))
     throw new Problem('bill_partial');
@@ -52,12 +53,12 @@ function readTable({ header, below }: BillTable) {
   const end = below.findIndex((cells) => unpad(cells[0]) === '总交易单数');
   const isWhole = end === below.length - 2 && unpad(below.at(-1)?.[0]) === String(end);
   if (!isWhole) throw new Problem('bill_incomplete');
-  const rows = below.slice(0, end).map(withoutSplinters);
+  const rows = await mapSlices(below.slice(0, end), (slice) => slice.map(withoutSplinters));
 
   const holders = new Set(rows.map((cells) => merchant.number(cells)));
   if (holders.size > 1) throw new Problem('bill_of_another_merchant');
 
-  const lines = rows.map((cells): BillLine => {
+  function readLine(cells: string[]): BillLine {
     const kind = KINDS.get(state.text(cells)) ?? state.refuse(cells);
     const settled = amounts[kind].settled.fen(cells);
     const amount = amounts[kind].asked.fen(cells) || settled;
@@ -69,7 +70,8 @@ function readTable({ header, below }: BillTable) {
       at: time.instant(cells),
       ...signedAmounts(kind, { amount, settled, fee: fee.fen(cells) }),
     };
-  });
+  }
+  const lines = await mapSlices(rows, (slice) => slice.map(readLine));
   return { holder: [...holders][0] ?? null, lines };
 }
 
@@ -82,7 +84,7 @@ export async function fetchWechatBill(call: WechatClient, day: string): Promise<
       bill_date: day.replaceAll('-', ''),
       bill_type: 'ALL',
     });
-    const bill = readBillAs(WECHAT_BILL, reply);
+    const bill = await readBillAs(WECHAT_BILL, reply);
     if (bill) return { status: 'ready', bill };
     const refusal = REFUSAL.exec(reply.toString())?.[1] ?? 'the download is not a bill';
     return refusal === NO_BILL ? { status: 'none' } : unavailable(refusal);

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, type Campaign, type CampaignResults } from '@phone-retail/core';
 import { router } from 'expo-router';
+import { ExportButton } from '@/areas/imports';
 import { useApiPages, useCan, useToday } from '@/data';
 import { Badge, Button, EmptyState, PagedList, Screen, Text, type Column } from '@/ui';
 import { useTermsText } from './wording';
@@ -52,6 +53,7 @@ export function CampaignsScreen() {
     <Screen
       title={t`Coupons`}
       scroll={false}
+      actions={<ExportButton list="listCampaigns" input={{}} />}
       footer={
         mayCreate && (
           <Button

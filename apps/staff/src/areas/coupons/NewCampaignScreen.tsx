@@ -6,6 +6,8 @@ import { useState } from 'react';
 import { besideFields, command, newId, useCollection, useToday } from '@/data';
 import { Row, Screen, Section, Segmented, Stack, useAppForm, useFormLeaveGuard } from '@/ui';
 
+const USUAL_TYPE: Campaign['type'] = 'fixed';
+
 export function NewCampaignScreen() {
   const { t } = useLingui();
   const today = useToday();
@@ -17,7 +19,7 @@ export function NewCampaignScreen() {
     schema: CampaignFields,
     defaultValues: {
       name: '',
-      type: 'fixed' as Campaign['type'],
+      type: USUAL_TYPE,
       value: null as number | null,
       cap: null as number | null,
       minSpend: null as number | null,

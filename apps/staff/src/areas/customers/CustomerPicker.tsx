@@ -15,12 +15,22 @@ import {
 import { CustomerSheet } from './CustomerSheet';
 import { useCustomerSearch } from './useCustomerSearch';
 
+/** Anyone can sign up under a customer's name and number, so staff must see which is which. */
+export function useNumberText() {
+  const { t } = useLingui();
+  return ({ maskedPhone, phoneVerified }: Pick<CustomerCard, 'maskedPhone' | 'phoneVerified'>) =>
+    maskedPhone && !phoneVerified ? t`${maskedPhone} (unchecked)` : maskedPhone;
+}
+
 export function useCustomerRow() {
   const { t } = useLingui();
-  return ({ name, maskedPhone, member, points }: CustomerCard): ListRowProps => ({
+  const numberOf = useNumberText();
+  return ({ name, maskedPhone, phoneVerified, member, points }: CustomerCard): ListRowProps => ({
     title: name,
     subtitle:
-      [maskedPhone, points !== 0 && t`${points} points`].filter(Boolean).join(' · ') || undefined,
+      [numberOf({ maskedPhone, phoneVerified }), points !== 0 && t`${points} points`]
+        .filter(Boolean)
+        .join(' · ') || undefined,
     trailing: member && <Badge tone="warning" label={t`Member`} />,
   });
 }

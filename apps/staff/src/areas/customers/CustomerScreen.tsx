@@ -125,7 +125,7 @@ function Particulars({ customer }: { customer: CustomerDetail }) {
       {phone && !phoneVerified && (
         <Banner
           tone="warning"
-          message={t`They typed this number themselves. Check it at the counter.`}
+          message={t`They typed this number themselves. Check it at the counter, then let them scan their code for the mall to sign in again.`}
           action={verify}
         />
       )}

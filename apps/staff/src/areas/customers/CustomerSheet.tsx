@@ -5,7 +5,6 @@ import {
   QUEUE_FORMAT,
   readCustomerQuery,
   SECOND,
-  type Consent,
   type CustomerCard,
   type CustomerDetail,
 } from '@phone-retail/core';
@@ -74,7 +73,7 @@ export function CustomerSheet({ customer, typed = '', onSaved, onClose }: Custom
       phone: phone ?? '',
       note: customer?.note ?? '',
       member: customer?.member ?? true,
-      consent: (customer?.consent ?? 'not_asked') as Consent,
+      consent: customer?.consent ?? 'not_asked',
     },
     async onSubmit(fields) {
       const saving = customer ? change(customer, fields) : add(fields);

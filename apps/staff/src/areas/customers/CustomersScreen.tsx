@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { api, LIMITS, type Audience, type Customer } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { CacheAgeNotice } from '@/areas/sync';
-import { useApiPages, useDateTime, useOnline } from '@/data';
+import { useApiPages, useCan, useDateTime, useOnline } from '@/data';
 import {
   Button,
   DataList,
@@ -15,7 +16,7 @@ import {
   Screen,
   type Column,
 } from '@/ui';
-import { CustomerSearchField, useCustomerRow } from './CustomerPicker';
+import { CustomerSearchField, useCustomerRow, useNumberText } from './CustomerPicker';
 import { CustomerSheet } from './CustomerSheet';
 import { useSourceNames } from './names';
 import { TaggingSheet } from './TaggingSheet';
@@ -31,11 +32,9 @@ export function CustomersScreen() {
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
   const [sheet, setSheet] = useState<'new' | 'tags' | null>(null);
   const q = typed.trim().slice(0, 40);
-  const pages = useApiPages(api.listCustomers, {
-    q,
-    tags: audience.tagIds.join(),
-    match: audience.match,
-  });
+  const filter = { q, tags: audience.tagIds.join(), match: audience.match };
+  const pages = useApiPages(api.listCustomers, filter);
+  const mayExport = useCan('customers.export');
   const columns = useColumns(chosenIds);
   const rowOf = useCustomerRow();
 
@@ -104,7 +103,10 @@ export function CustomersScreen() {
       header={header}
       footer={footer}
       actions={
-        <IconButton icon="tags" label={t`Manage tags`} onPress={() => router.push('/tags')} />
+        <>
+          {mayExport && <ExportButton list="exportCustomers" input={filter} />}
+          <IconButton icon="tags" label={t`Manage tags`} onPress={() => router.push('/tags')} />
+        </>
       }
     >
       {online ? (
@@ -147,6 +149,7 @@ function LocalCustomers({ typed, empty }: { typed: string; empty: ReactNode }) {
 function useColumns(chosenIds: readonly string[] | null): Column<Customer>[] {
   const { t } = useLingui();
   const sources = useSourceNames();
+  const numberOf = useNumberText();
   const dateTime = useDateTime();
   const tick: Column<Customer> = {
     title: t`Chosen`,
@@ -156,7 +159,7 @@ function useColumns(chosenIds: readonly string[] | null): Column<Customer>[] {
   return [
     ...(chosenIds ? [tick] : []),
     { title: t`Customer's name`, width: 150, cell: ({ name }) => name },
-    { title: t`Mobile number`, width: 150, cell: ({ maskedPhone }) => maskedPhone ?? '—' },
+    { title: t`Mobile number`, width: 210, cell: (customer) => numberOf(customer) ?? '—' },
     { title: t`Tags`, cell: ({ tagIds }) => <TagBadges tagIds={tagIds} /> },
     { title: t`Came by`, width: 110, cell: ({ source }) => sources[source] },
     {

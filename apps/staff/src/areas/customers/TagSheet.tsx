@@ -1,12 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import {
-  api,
-  TagFields,
-  TagRule,
-  type CustomerSource,
-  type Tag,
-  type TagColor,
-} from '@phone-retail/core';
+import { api, TagFields, TagRule, type Tag, type TagColor } from '@phone-retail/core';
 import { useSelector } from '@tanstack/react-form';
 import { useState } from 'react';
 import { besideFields, command, useCollection } from '@/data';
@@ -38,11 +31,11 @@ export function TagSheet({ tag, onClose }: { tag: Tag | undefined; onClose: () =
     schema: Fields,
     defaultValues: {
       name: tag?.name ?? '',
-      color: (tag?.color ?? 'grey') as TagColor,
+      color: tag?.color ?? 'grey',
       brand: rule?.brand ?? null,
       minSpent: rule?.minSpent ?? null,
       idleDays: rule?.idleDays ?? null,
-      source: (rule?.source ?? null) as CustomerSource | null,
+      source: rule?.source ?? null,
       phoneMonthsFrom: rule?.phoneMonthsFrom ?? null,
       phoneMonthsTo: rule?.phoneMonthsTo ?? null,
     },

@@ -14,6 +14,7 @@ export const cardOf = ({ id, name, phone, member = true }: QueuedCustomer): Cust
   id,
   name,
   maskedPhone: phone ? maskPhone(phone) : null,
+  phoneVerified: Boolean(phone),
   member,
   points: 0,
   searchText: foldForSearch(name),

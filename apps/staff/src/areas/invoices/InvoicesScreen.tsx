@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api, type Invoice } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { useApiPages, useDateTime } from '@/data';
 import {
   Button,
@@ -60,6 +61,7 @@ export function InvoicesScreen() {
     <Screen
       title={t`Invoices`}
       scroll={false}
+      actions={<ExportButton list="listInvoices" input={{ status, q }} />}
       header={
         <>
           <SearchField

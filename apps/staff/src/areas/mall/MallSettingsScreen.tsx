@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, mallPath, MallSettings, type MallLook } from '@phone-retail/core';
+import { api, campaignFault, mallPath, MallSettings, type MallLook } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { PageCode, useOutsideAddress } from '@/areas/accounts';
 import { QuickRepliesSheet } from '@/areas/messages';
-import { command, useApi, useWorkplace } from '@/data';
+import { command, useApi, useToday, useWorkplace } from '@/data';
 import {
   asOptions,
   FormSheet,
@@ -78,7 +78,10 @@ export function MallSettingsScreen() {
 
 function LookSheet({ settings, onClose }: { settings: MallSettings; onClose: () => void }) {
   const { t } = useLingui();
-  const campaigns = useApi(api.listCampaigns, { show: 'running', limit: 200 }).data?.items ?? [];
+  const today = useToday();
+  const campaigns = (useApi(api.listCampaigns, { limit: 200 }).data?.items ?? []).filter(
+    (campaign) => campaign.id === settings.welcomeCampaignId || !campaignFault(campaign, today),
+  );
   const looks: { value: MallLook; label: string }[] = [
     { value: 'ink', label: t`Ink black` },
     { value: 'red', label: t`Red` },

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import {
   api,
+  campaignFault,
   joinPath,
   posterToHtml,
   posterToSvg,
@@ -10,7 +11,7 @@ import {
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LoopbackNotice, useColleaguesHere, useOutsideAddress } from '@/areas/accounts';
-import { describeProblem, useApi, useCan, useWorkplace } from '@/data';
+import { describeProblem, useApi, useCan, useToday, useWorkplace } from '@/data';
 import { printPage, SvgPicture } from '@/device/printer';
 import {
   asOptions,
@@ -60,6 +61,7 @@ function PosterPane({
     api.getCampaign,
     useCan('coupons.send') && campaignId ? { campaignId } : null,
   ).data;
+  const today = useToday();
   const followCode = useApi(api.createFollowCode, leadsToFollow ? { storeId, userId } : null);
   const { run } = useAction();
 
@@ -73,7 +75,8 @@ function PosterPane({
         title,
         link,
         headline: leadsToFollow ? '关注公众号' : '扫码加入会员',
-        offer: gift ? `即送「${gift.name}」` : '会员价 · 积分 · 在线预订',
+        offer:
+          gift && !campaignFault(gift, today) ? `即送「${gift.name}」` : '会员价 · 积分 · 在线预订',
         footer: [store.name, colleagues.find(({ id }) => id === userId)?.name]
           .filter(Boolean)
           .join(' · '),

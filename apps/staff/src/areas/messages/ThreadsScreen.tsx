@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api, type Thread } from '@phone-retail/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCustomerName } from '@/areas/customers';
+import { ExportButton } from '@/areas/imports';
 import { useApiPages, useDateTime } from '@/data';
 import {
   CountBadge,
@@ -32,12 +33,14 @@ export function ThreadsScreen() {
       scroll={false}
       back={fillsScreen ? () => open() : undefined}
       actions={
-        customerId && (
+        customerId ? (
           <IconButton
             icon="user"
             label={t`Customer`}
             onPress={() => router.push(`/customers/${customerId}`)}
           />
+        ) : (
+          <ExportButton list="listThreads" input={{}} />
         )
       }
     >

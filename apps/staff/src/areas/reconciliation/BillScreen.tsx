@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, MINUTE, type Bill } from '@phone-retail/core';
 import { useLocalSearchParams } from 'expo-router';
+import { ExportButton } from '@/areas/imports';
 import { command, useApi, useDateTime } from '@/data';
 import { Banner, Button, KeyValue, Loaded, Money, Screen, Section, toast, useAction } from '@/ui';
 import { BillBadge } from './BillBadge';
@@ -25,6 +26,7 @@ export function BillScreen() {
     <Screen
       title={query.data?.day ?? t`Reconciliation`}
       subtitle={query.data && accountName(query.data)}
+      actions={<ExportButton list="listBillDifferences" input={{ billId }} />}
       footer={
         <Button
           variant={query.data?.status === 'awaited' ? 'primary' : 'secondary'}

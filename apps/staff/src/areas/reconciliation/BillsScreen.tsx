@@ -10,6 +10,7 @@ import {
 } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { useMethodNames } from '@/areas/payments';
 import { command, useApiPages } from '@/data';
 import { pickFile } from '@/device/files';
@@ -99,6 +100,7 @@ export function BillsScreen() {
     <Screen
       title={t`Reconciliation`}
       scroll={false}
+      actions={<ExportButton list="listBills" input={FILTERS[filter]} />}
       header={
         <Stack gap="sm">
           <Chips label={t`Status`} options={filters} value={filter} onChange={setFilter} />

@@ -1,7 +1,5 @@
-import { Html } from './html';
-
 /** The staff app's tokens (LOOK.md), for a page that loads nothing else. */
-export const STYLE = new Html(/* css */ `
+export const STYLE = /* css */ `
 :root {
   color-scheme: light dark;
   --page: #f2f2ef; --surface: #fff; --line: #dcdcd7; --strong: #84868a; --text: #17181a;
@@ -52,4 +50,4 @@ form:has([value='person']:checked) .company { display: none; }
   border: 0; border-bottom: 2px solid #c78a00; border-radius: 4px;
 }
 .key:active { border-bottom-width: 0; }
-`);
+`;

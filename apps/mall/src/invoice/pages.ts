@@ -1,15 +1,16 @@
 import { BUYER_LINK_DAYS, formatMoney, type Fen, type Invoice } from '@phone-retail/core';
-import { html, type Html } from './html';
+import { html, raw } from 'hono/html';
+import type { Markup } from '../frame';
 import { STYLE } from './style';
 
-export interface Sale {
+interface Sale {
   sellerName: string;
   orderNumber: string;
   amount: Fen;
 }
 
 /** What the buyer typed, and the names of the fields that are wrong. */
-export interface Entry {
+export interface BuyerEntry {
   values: Partial<Record<string, string>>;
   wrong: readonly string[];
 }
@@ -21,7 +22,7 @@ const NOTICES = {
   nothing: ['没有可开票的金额', '这笔订单已退款，或实付金额为零。'],
   busy: ['操作太频繁', '请过一分钟再试。'],
 } as const;
-export type Notice = keyof typeof NOTICES;
+type Notice = keyof typeof NOTICES;
 
 const FIELDS = {
   name: {
@@ -50,7 +51,7 @@ const FIELDS = {
   },
 };
 
-function page(sale: Sale | null, content: Html, { refresh = false } = {}): Html {
+function page(sale: Sale | null, content: Markup, { refresh = false } = {}): Markup {
   return html`<!doctype html>
     <html lang="zh-CN">
       <head>
@@ -58,9 +59,7 @@ function page(sale: Sale | null, content: Html, { refresh = false } = {}): Html 
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         ${refresh && html`<meta http-equiv="refresh" content="3" />`}
         <title>电子发票</title>
-        <style>
-          ${STYLE}
-        </style>
+        ${raw(`<style>${STYLE}</style>`)}
       </head>
       <body>
         <header>
@@ -76,7 +75,7 @@ function page(sale: Sale | null, content: Html, { refresh = false } = {}): Html 
     </html>`;
 }
 
-export function noticePage(notice: Notice): Html {
+export function invoiceNoticePage(notice: Notice): Markup {
   const [title, advice] = NOTICES[notice];
   return page(
     null,
@@ -87,7 +86,7 @@ export function noticePage(notice: Notice): Html {
   );
 }
 
-function field(name: keyof typeof FIELDS, { values, wrong }: Entry): Html {
+function field(name: keyof typeof FIELDS, { values, wrong }: BuyerEntry): Markup {
   const { label, hint, error, attributes } = FIELDS[name];
   const isWrong = wrong.includes(name);
   return html`<div class="field">
@@ -104,7 +103,11 @@ function field(name: keyof typeof FIELDS, { values, wrong }: Entry): Html {
   </div>`;
 }
 
-export function formPage(sale: Sale, entry: Entry, { hasFailed }: { hasFailed: boolean }): Html {
+export function buyerFormPage(
+  sale: Sale,
+  entry: BuyerEntry,
+  { hasFailed }: { hasFailed: boolean },
+): Markup {
   const chosen = entry.values.kind === 'company' ? 'company' : 'person';
   const choice = (kind: string, label: string) =>
     html`<label
@@ -134,7 +137,7 @@ export function formPage(sale: Sale, entry: Entry, { hasFailed }: { hasFailed: b
 }
 
 /** Anyone who finds the receipt sees this, so it shows no contact details. */
-export function invoicePage(sale: Sale, { status, buyer, number, pdfUrl }: Invoice): Html {
+export function invoicePage(sale: Sale, { status, buyer, number, pdfUrl }: Invoice): Markup {
   const isIssued = status === 'issued';
   return page(
     sale,
