@@ -30,7 +30,7 @@ import { transfersArea, transferApproval, transferLossApproval } from './transfe
 import { adjustmentsArea, adjustmentApproval } from './adjustments';
 import { stocktakesArea, stocktakeApproval } from './stocktakes';
 import { importsArea } from './imports';
-import { invoiceEffect, invoicesArea } from './invoices';
+import { invoiceBelongings, invoiceEffect, invoicesArea } from './invoices';
 import { shiftsArea } from './shifts';
 import { reconciliationArea } from './reconciliation';
 import { subsidiesArea } from './subsidies';
@@ -53,7 +53,7 @@ const payouts = new Payouts({
 });
 const checkout = { attempts, payouts, tenders, effects };
 /** What is kept under a customer's id, and so follows when they are merged or erased. */
-const belongings = [orderBelongings, couponBelongings, messageBelongings];
+const belongings = [orderBelongings, couponBelongings, messageBelongings, invoiceBelongings];
 
 /** From the bottom up. Here the lower ones are handed what they need from the higher. */
 const businessAreas: Area[] = [

@@ -98,6 +98,14 @@ describe('issuing', () => {
     await reaches('reversed 12000', 'issued -12000', 'issued 8000');
   });
 
+  test('erasing a customer removes where their invoice was sent, and keeps its title', async () => {
+    await sellToMember();
+    await issue({ ...PERSON, phone: '13912345678', email: 'chen@example.com' });
+    await reaches('issued 12000');
+    await shop.manager.call(api.eraseCustomer, { customerId: order.customerId });
+    expect(await ours()).toMatchObject([{ buyer: { ...PERSON, sentTo: [] } }]);
+  });
+
   test("each line has its category's tax and its share of the discount", async () => {
     await setUp({ taxRate: 6 });
     await shop.owner.call(api.saveCategoryTax, {
