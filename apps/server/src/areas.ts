@@ -33,8 +33,14 @@ import { importsArea } from './imports';
 import { invoiceBelongings, invoiceEffect, invoicesArea } from './invoices';
 import { shiftsArea } from './shifts';
 import { reconciliationArea } from './reconciliation';
-import { subsidiesArea } from './subsidies';
-import { depositsArea } from './deposits';
+import { subsidiesArea, subsidyTender } from './subsidies';
+import {
+  depositBelongings,
+  depositPayments,
+  depositRefundApproval,
+  depositsArea,
+  depositTender,
+} from './deposits';
 import { tradeInsArea } from './trade-ins';
 import { wholesaleArea } from './wholesale';
 import { carriersArea } from './carriers';
@@ -44,16 +50,27 @@ import { backupsArea } from './backups';
 /** What follows from a sale and is undone by its refunds. */
 const effects = [benefitsEffect, invoiceEffect, figuresEffect];
 /** The other side of each payment method that is no money. */
-const tenders: Tenders = {};
+const tenders: Tenders = {
+  subsidy: subsidyTender,
+  deposit: depositTender,
+};
 const attempts = new Attempts({
+  deposit: depositPayments,
   order: orderPayments(effects),
 });
 const payouts = new Payouts({
+  deposit: depositPayments,
   refund: refundPayouts(effects),
 });
 const checkout = { attempts, payouts, tenders, effects };
 /** What is kept under a customer's id, and so follows when they are merged or erased. */
-const belongings = [orderBelongings, couponBelongings, messageBelongings, invoiceBelongings];
+const belongings = [
+  orderBelongings,
+  couponBelongings,
+  depositBelongings,
+  messageBelongings,
+  invoiceBelongings,
+];
 
 /** From the bottom up. Here the lower ones are handed what they need from the higher. */
 const businessAreas: Area[] = [
@@ -62,6 +79,7 @@ const businessAreas: Area[] = [
   approvalsArea({
     discount: discountApproval,
     refund: refundApproval(checkout),
+    deposit_refund: depositRefundApproval(payouts),
     transfer: transferApproval,
     transfer_loss: transferLossApproval,
     adjustment: adjustmentApproval,
@@ -90,7 +108,7 @@ const businessAreas: Area[] = [
   commissionArea,
   auditArea,
   subsidiesArea,
-  depositsArea,
+  depositsArea(checkout),
   tradeInsArea,
   wholesaleArea,
   carriersArea,

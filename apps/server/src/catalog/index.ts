@@ -7,7 +7,7 @@ import { changePrices, listPriceChanges } from './prices';
 import { findProduct, listProducts, productCollection } from './products';
 
 export { createProduct } from './editing';
-export { getPhoto } from './photos';
+export { getPhoto, photoFromUpload, type Photo } from './photos';
 export { findProduct, findProductByCode, holdProducts } from './products';
 export type { ProductRow } from './tables';
 export { planProducts, upsertProducts, type ProductPlan, type ProductUpsert } from './upsert';

@@ -8,7 +8,7 @@ const UPLOAD_LIMITS = { bytes: CATALOG_LIMITS.photoBytes, pixels: 64_000_000 };
 /** The longer side of each size that is kept, in pixels. */
 const SIDES = { picture: 1200, thumbnail: 240 };
 
-type Photo = Record<keyof typeof SIDES, string>;
+export type Photo = Record<keyof typeof SIDES, string>;
 
 /** Encodes an upload afresh in both sizes, which also drops where and when it was taken. */
 export async function photoFromUpload(base64: string): Promise<Photo> {

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { PinProof } from '../accounts/sessions';
 import { Id, Instant, PageQuery, pageOf, text } from '../api/fields';
 import { route } from '../api/route';
+import { DepositRefundRequest } from '../deposits/request';
 import { RefundRequest } from '../returns/refund';
 import { DiscountRequest } from '../sales/discounts';
 import { StockRequest } from '../stock/request';
@@ -11,6 +12,7 @@ import { ApprovalType } from './types';
 export const ApprovalDetail = z.discriminatedUnion('type', [
   DiscountRequest,
   RefundRequest,
+  DepositRefundRequest,
   StockRequest,
 ]);
 export type ApprovalDetail = z.output<typeof ApprovalDetail>;

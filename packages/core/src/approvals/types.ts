@@ -2,12 +2,18 @@ import * as z from 'zod';
 import type { Permission } from '../accounts/permissions';
 import { StockRequestType } from '../stock/request';
 
-export const ApprovalType = z.enum(['discount', 'refund', ...StockRequestType.options]);
+export const ApprovalType = z.enum([
+  'discount',
+  'refund',
+  'deposit_refund',
+  ...StockRequestType.options,
+]);
 export type ApprovalType = z.output<typeof ApprovalType>;
 
 export const DECIDED_WITH: Record<ApprovalType, Permission> = {
   discount: 'discounts.approve',
   refund: 'refunds.approve',
+  deposit_refund: 'refunds.approve',
   transfer: 'stock.approve',
   transfer_loss: 'stock.approve',
   stocktake: 'stock.approve',

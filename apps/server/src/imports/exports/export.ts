@@ -13,17 +13,21 @@ import { runWork, type Reader } from '../../platform';
 import { writeXlsx } from '../files';
 import { balanceSheets } from './balances';
 import type { ListSheet, ListSheets } from './columns';
+import { depositSheets } from './deposits';
 import { goodsSheets } from './goods';
 import { managementSheets } from './management';
 import { loadNames, type Names } from './names';
 import { peopleSheets } from './people';
 import { reportSheets } from './reports';
 import { stockWorkSheets } from './stock-work';
+import { subsidySheets } from './subsidies';
 import { tradeSheets } from './trade';
 
 const SHEETS: ListSheets = {
   ...tradeSheets,
   ...reportSheets,
+  ...subsidySheets,
+  ...depositSheets,
   ...goodsSheets,
   ...balanceSheets,
   ...stockWorkSheets,

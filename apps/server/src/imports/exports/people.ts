@@ -22,6 +22,7 @@ const COUPON_STATUSES = { issued: '未使用', redeemed: '已使用', expired: '
 const APPROVAL_TYPES = {
   discount: '优惠',
   refund: '退款',
+  deposit_refund: '退订金',
   transfer: '调拨',
   transfer_loss: '在途报损',
   stocktake: '盘点',

@@ -20,6 +20,8 @@ export function useRequestTitle(): (approval: Approval) => string {
           ? t`${name} asks for an exchange`
           : t`${name} asks to refund ${amount}`;
       }
+      case 'deposit_refund':
+        return t`${name} asks to refund a deposit`;
       case 'transfer':
         return t`${name} asks for a transfer`;
       case 'transfer_loss':

@@ -7,6 +7,7 @@ import { VariantsScreen } from './VariantsScreen';
 
 export { NoProducts } from './NoProducts';
 export { OtherVariants } from './OtherVariants';
+export { Picture } from './photos/Photo';
 export { PriceHistoryScreen } from './PriceHistoryScreen';
 export { PriceScreen } from './PriceScreen';
 export { ProductHeading } from './ProductHeading';

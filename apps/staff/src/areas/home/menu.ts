@@ -3,6 +3,7 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { api, awaitsPickup, can, sum, type Deal, type Permission } from '@phone-retail/core';
 import { useDeals } from '@/areas/deals';
+import { useArrivals } from '@/areas/deposits';
 import { useApi, useCan, useWorkplace } from '@/data';
 import type { IconName } from '@/ui';
 
@@ -48,6 +49,22 @@ const PLACES: Place[] = [
     icon: 'file-text',
     href: '/invoices',
     permission: 'invoices.issue',
+    group: TRADE,
+  },
+  {
+    label: msg`Deposits`,
+    icon: 'wallet',
+    href: '/deposits',
+    permission: 'sales.view',
+    deal: 'deposit',
+    group: TRADE,
+  },
+  {
+    label: msg`Subsidy claims`,
+    icon: 'percent',
+    href: '/subsidies',
+    permission: 'sales.view',
+    deal: 'subsidy',
     group: TRADE,
   },
   { label: msg`Shifts`, icon: 'clock', href: '/shifts', permission: 'sales.sell', group: TRADE },
@@ -194,6 +211,7 @@ export function useMenu() {
   ).data;
   const waiting: Record<string, number> = {
     '/approvals': approvals?.items.length ?? 0,
+    '/deposits': useArrivals().length,
     '/flags': flags?.items.length ?? 0,
     '/messages': unread?.items.length ?? 0,
     '/refunds': owed?.items.length ?? 0,

@@ -15,18 +15,18 @@ import { pickFile, saveFile } from '@/device/files';
 /** For the calls that read or write a whole file. */
 export const PATIENTLY = { deadlineMs: 3 * MINUTE };
 
-const save = ({ fileName, base64 }: Download) =>
+export const saveDownload = ({ fileName, base64 }: Download) =>
   saveFile({ name: fileName, bytes: toByteArray(base64) });
 
 export const saveTemplate = (kind: ImportKind) =>
-  till.account.call(api.getImportTemplate, { kind }).then(save);
+  till.account.call(api.getImportTemplate, { kind }).then(saveDownload);
 
 /** `input` is what the list's own route takes. */
 export function saveList(list: ExportedList, input: object = {}): Promise<void> {
   const filters = Object.entries(input)
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => ({ name, value: String(value) }));
-  return till.account.call(api.exportList, { list, filters }, PATIENTLY).then(save);
+  return till.account.call(api.exportList, { list, filters }, PATIENTLY).then(saveDownload);
 }
 
 /** The draft made of the file that the user chooses, or null if they back out. */

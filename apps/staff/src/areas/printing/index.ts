@@ -10,4 +10,5 @@ export const TemplateEditor = guarded('templates.edit', TemplateEditorScreen);
 export const Templates = guarded('templates.edit', TemplatesScreen);
 
 export { SlipPreview } from './SlipPreview';
+export { SlipSheet } from './SlipSheet';
 export { usePrinting } from './usePrinting';

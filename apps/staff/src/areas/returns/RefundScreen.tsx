@@ -115,7 +115,7 @@ function RefundDetail({ refund }: { refund: Refund }) {
   );
 }
 
-function PayoutNotice({ payout }: { payout: Payment }) {
+export function PayoutNotice({ payout }: { payout: Payment }) {
   const { t } = useLingui();
   const method = useMethodNames()[payout.method];
   const advice = useFailureAdvice();

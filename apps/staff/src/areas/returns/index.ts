@@ -5,6 +5,7 @@ import { RefundsScreen } from './RefundsScreen';
 import { ReturnScreen } from './ReturnScreen';
 
 export { RefundBadge } from './RefundBadge';
+export { PayoutNotice } from './RefundScreen';
 
 export const EarlierSale = guarded('refunds.approve', EarlierSaleScreen);
 export const RefundDetail = guarded('sales.view', RefundScreen);

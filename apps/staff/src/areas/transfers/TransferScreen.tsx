@@ -8,6 +8,7 @@ import {
   type TransferStep,
 } from '@phone-retail/core';
 import { useLocalSearchParams } from 'expo-router';
+import { ArrivalNotice } from '@/areas/deposits';
 import { PickedList, RequestNotice } from '@/areas/picking';
 import { useApi, useCan, useDateTime, useNames } from '@/data';
 import { Banner, KeyValue, Loaded, Money, Screen, Section } from '@/ui';
@@ -25,6 +26,7 @@ export function TransferScreen() {
         {(transfer) => (
           <>
             <Notices transfer={transfer} />
+            {transfer.status === 'completed' && <ArrivalNotice />}
             <Goods transfer={transfer} />
             {otherKeys}
             <Particulars transfer={transfer} />

@@ -17,6 +17,15 @@ interface PhotoProps {
 /** Fetched with the user's token, since a photo has no address that others could open. */
 export function Photo({ photoId, size, label }: PhotoProps) {
   const jpeg = useApi(api.getProductPhoto, { photoId, size }).data?.jpeg;
+  return <Picture jpeg={jpeg} size={size} label={label} />;
+}
+
+/** A JPEG in base64, or its place while it loads. */
+export function Picture({
+  jpeg,
+  size,
+  label,
+}: Omit<PhotoProps, 'photoId'> & { jpeg: string | undefined }) {
   const shape = { ...SHAPES[size], borderRadius: sizes.radius };
   if (!jpeg) {
     return (

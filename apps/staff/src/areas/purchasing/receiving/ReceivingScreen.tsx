@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { isImei, sum } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ArrivalNotice } from '@/areas/deposits';
 import { ScanField, useNewImeiSamples } from '@/areas/scanning';
 import { useProductSearch, useWorkplace } from '@/data';
 import { Banner, Button, Screen, SplitView, useLayout } from '@/ui';
@@ -55,6 +56,7 @@ export function ReceivingScreen() {
       <PairingQuestion scans={scans} />
       <RefusedCodes scans={scans} />
       {booked && (lines.length === 0 || !booked.isWhole) && <BookedNotice {...booked} />}
+      {booked && lines.length === 0 && <ArrivalNotice />}
     </>
   );
   const catalogue = (

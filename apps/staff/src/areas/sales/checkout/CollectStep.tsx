@@ -35,6 +35,14 @@ export function CollectStep() {
       action={{ label: t`Take it all`, onPress: () => setPart(null) }}
     />
   );
+  const reminders = tenders.map(
+    (tender) =>
+      tender.Reminder &&
+      order &&
+      online && (
+        <tender.Reminder key={tender.method} order={order} onOpen={() => setSheet(tender)} />
+      ),
+  );
   const moreKeys = (
     <>
       <Button
@@ -64,7 +72,12 @@ export function CollectStep() {
         lastFailure={order?.payments.at(-1)?.failure}
         onInHand={(money) => counter.takeInHand(money)}
         onCharge={(money) => counter.charge(money)}
-        notice={notice}
+        notice={
+          <>
+            {reminders}
+            {notice}
+          </>
+        }
         moreKeys={moreKeys}
         covered={sheet !== null}
         frame={(ways, cashKeys) => <Pane footer={cashKeys}>{ways}</Pane>}

@@ -3,6 +3,7 @@ import { walletOf } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { InvoiceButton } from '@/areas/invoices';
+import { EvidenceReminder } from '@/areas/subsidies';
 import { useUnsent } from '@/data';
 import { playFeedback } from '@/device/feedback';
 import { useScannerGun } from '@/device/scanner';
@@ -39,6 +40,7 @@ export function PaidStep({ onGoodsScanned }: { onGoodsScanned: (code: string) =>
   );
   return (
     <Pane footer={keys}>
+      {ticket.order && <EvidenceReminder order={ticket.order} />}
       <EmptyState
         icon="circle-check"
         tone="success"

@@ -1,13 +1,20 @@
-import { DEAL_OF_TENDER, type TenderMethod } from '@phone-retail/core';
+import { DEAL_OF_TENDER, type Order, type TenderMethod } from '@phone-retail/core';
 import type { ComponentType } from 'react';
 import { useDeals, type TenderProps } from '@/areas/deals';
+import { DepositReminder, DepositTender } from '@/areas/deposits';
+import { SubsidyTender } from '@/areas/subsidies';
 
 export interface OfferedTender {
   method: TenderMethod;
   Sheet: ComponentType<TenderProps>;
+  /** Stands above the ways to pay, for what the cashier must not overlook. */
+  Reminder?: ComponentType<{ order: Order; onOpen: () => void }>;
 }
 
-const TENDERS: OfferedTender[] = [];
+const TENDERS: OfferedTender[] = [
+  { method: 'subsidy', Sheet: SubsidyTender },
+  { method: 'deposit', Sheet: DepositTender, Reminder: DepositReminder },
+];
 
 export function useTenders(): OfferedTender[] {
   const deals = useDeals();

@@ -5,6 +5,7 @@ import { CustomerLink } from '@/areas/customers';
 import { OrderInvoices } from '@/areas/invoices';
 import { useMethodNames } from '@/areas/payments';
 import { RefundBadge } from '@/areas/returns';
+import { OrderSubsidies } from '@/areas/subsidies';
 import { useApi, useDateTime, useNames } from '@/data';
 import { Badge, KeyValue, ListRow, Loaded, Money, Screen, Section } from '@/ui';
 import { Bill } from './Bill';
@@ -32,6 +33,7 @@ export function OrderScreen() {
           <>
             <Bill bill={order} />
             {order.payments.length > 0 && <Payments payments={order.payments} />}
+            <OrderSubsidies order={order} />
             <Refunds orderId={order.id} />
             {order.paidAt && <OrderInvoices order={order} />}
             <Particulars order={order} />
