@@ -1,2 +1,4 @@
 export * from './api';
 export * from './problems';
+export * from './request';
+export * from './slip';

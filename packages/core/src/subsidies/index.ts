@@ -1,2 +1,5 @@
 export * from './api';
+export * from './buyer';
+export * from './claim';
 export * from './problems';
+export * from './scheme';

@@ -1,0 +1,1 @@
+export { DepositDetail as default } from '@/areas/deposits';

@@ -1,0 +1,1 @@
+export { NewDeposit as default } from '@/areas/deposits';

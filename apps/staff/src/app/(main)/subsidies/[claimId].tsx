@@ -1,0 +1,1 @@
+export { SubsidyClaimDetail as default } from '@/areas/subsidies';

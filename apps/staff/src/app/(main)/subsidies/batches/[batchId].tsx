@@ -1,0 +1,1 @@
+export { SubsidyBatchDetail as default } from '@/areas/subsidies';

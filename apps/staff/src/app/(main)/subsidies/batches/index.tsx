@@ -1,0 +1,1 @@
+export { SubsidyBatches as default } from '@/areas/subsidies';

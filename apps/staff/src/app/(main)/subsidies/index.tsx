@@ -1,0 +1,1 @@
+export { SubsidyClaims as default } from '@/areas/subsidies';

@@ -1,0 +1,1 @@
+export { SubsidySchemes as default } from '@/areas/subsidies';
