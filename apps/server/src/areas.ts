@@ -42,21 +42,31 @@ import {
   depositTender,
 } from './deposits';
 import { tradeInsArea } from './trade-ins';
-import { wholesaleArea } from './wholesale';
-import { carriersArea } from './carriers';
+import {
+  accountBelongings,
+  accountPayments,
+  accountTender,
+  creditApproval,
+  creditEffect,
+  wholesaleArea,
+} from './wholesale';
+import { carrierEffect, carriersArea, carrierTender, subscriberBelongings } from './carriers';
 import { priceProtectionArea } from './price-protection';
 import { backupsArea } from './backups';
 
 /** What follows from a sale and is undone by its refunds. */
-const effects = [benefitsEffect, invoiceEffect, figuresEffect];
+const effects = [benefitsEffect, creditEffect, carrierEffect, invoiceEffect, figuresEffect];
 /** The other side of each payment method that is no money. */
 const tenders: Tenders = {
+  account: accountTender,
+  carrier: carrierTender,
   subsidy: subsidyTender,
   deposit: depositTender,
 };
 const attempts = new Attempts({
   deposit: depositPayments,
   order: orderPayments(effects),
+  account: accountPayments,
 });
 const payouts = new Payouts({
   deposit: depositPayments,
@@ -67,6 +77,8 @@ const checkout = { attempts, payouts, tenders, effects };
 const belongings = [
   orderBelongings,
   couponBelongings,
+  accountBelongings,
+  subscriberBelongings,
   depositBelongings,
   messageBelongings,
   invoiceBelongings,
@@ -78,6 +90,7 @@ const businessAreas: Area[] = [
   catalogArea,
   approvalsArea({
     discount: discountApproval,
+    credit: creditApproval,
     refund: refundApproval(checkout),
     deposit_refund: depositRefundApproval(payouts),
     transfer: transferApproval,
@@ -110,7 +123,7 @@ const businessAreas: Area[] = [
   subsidiesArea,
   depositsArea(checkout),
   tradeInsArea,
-  wholesaleArea,
+  wholesaleArea(attempts),
   carriersArea,
   priceProtectionArea,
   backupsArea,

@@ -10,6 +10,7 @@ const NAMED = {
   products: 'name',
   customers: 'name',
   suppliers: 'name',
+  carriers: 'name',
   campaigns: 'name',
   subsidy_schemes: 'name',
   tags: 'name',

@@ -6,7 +6,7 @@ import { addPhoto, getPhoto, photoFromUpload, removePhoto } from './photos';
 import { changePrices, listPriceChanges } from './prices';
 import { findProduct, listProducts, productCollection } from './products';
 
-export { createProduct } from './editing';
+export { createProduct, updateProduct } from './editing';
 export { getPhoto, photoFromUpload, type Photo } from './photos';
 export { findProduct, findProductByCode, holdProducts } from './products';
 export type { ProductRow } from './tables';

@@ -20,7 +20,7 @@ export const fieldsOpenTo = (rights: { permissions: readonly Permission[] }, kin
 
 /** The same for the same rows, however the file was saved. */
 async function fingerprintOf(work: Work, run: Run, kind: Kind, entries: Entry<Fields>[]) {
-  const hash = createHash('sha256').update(kind.title);
+  const hash = createHash('sha256').update(kind.title + (run.partyId ?? ''));
   if (entries.some((entry) => kind.dependsOnStore?.(entry))) hash.update(run.storeId);
   for await (const slice of inSlices(entries)) {
     hash.update(JSON.stringify(slice).replace(/\{"row":\d+/g, '{'));

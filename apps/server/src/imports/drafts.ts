@@ -50,8 +50,8 @@ export function readUpload(preparation: Preparation, { kind, base64 }: Upload): 
 }
 
 export async function createImport(command: Command, upload: Upload, sheets: Sheet[]) {
-  const { kind, storeId, fileName } = upload;
-  const heading = { id: newId(), kind, storeId, fileName };
+  const { kind, storeId, fileName, partyId = null } = upload;
+  const heading = { id: newId(), kind, storeId, partyId, fileName };
   const sheet = chooseSheet(fieldsOpenTo(command.actor, KINDS[kind]), sheets);
   const run = runOf(command, heading);
   const { preview, counts, fingerprint } = await check(command, run, kind, found(sheets[sheet]), {
@@ -117,7 +117,7 @@ export function listImports(
   const visible = db
     .from('imports')
     .select(['id', 'kind', 'storeId', 'fileName', 'status', 'failure', 'percent', 'counts'])
-    .select(['createdBy', 'createdAt'])
+    .select(['partyId', 'createdBy', 'createdAt'])
     .where('storeId', '=', anyOf(stores.covering()))
     .where((eb) => eb('status', '<>', 'draft').or('createdBy', '=', actor.userId));
   return readPage(visible, newestFirst('createdAt'), page);

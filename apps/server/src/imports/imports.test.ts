@@ -325,6 +325,8 @@ describe('export', () => {
     listReportOrders: 'the orders behind one figure, which the list of orders exports',
     listTags: 'a setting',
     listCustomers: 'exportCustomers gives it, under a right of its own',
+    listCarriers: 'a setting, whose entries have a list of their own',
+    listCarrierServices: 'a setting',
     listCorrections: 'a few notes on one order',
     loadCollection: 'the feed, whose records all have lists of their own',
   };

@@ -29,6 +29,8 @@ export interface Run {
   fileName: string;
   /** For the rows that name no store. */
   storeId: string;
+  /** Whose statement it is. */
+  partyId: string | null;
   storeIds: readonly string[];
   timeZone: string;
   permissions: readonly Permission[];

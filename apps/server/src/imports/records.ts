@@ -46,11 +46,11 @@ export function updateImport(
 
 export function runOf(
   { actor }: Command,
-  record: Pick<ImportRow, 'id' | 'fileName' | 'storeId'>,
+  record: Pick<ImportRow, 'id' | 'fileName' | 'storeId' | 'partyId'>,
 ): Run {
   const { userId, storeIds, timeZone, permissions } = actor;
-  const { id: importId, fileName, storeId } = record;
-  return { importId, fileName, storeId, userId, storeIds, timeZone, permissions };
+  const { id: importId, fileName, storeId, partyId } = record;
+  return { importId, fileName, storeId, partyId, userId, storeIds, timeZone, permissions };
 }
 
 export async function storeSheets(work: Work, importId: string, sheets: readonly Sheet[]) {

@@ -4,6 +4,7 @@ create table imports (
   id uuid,
   kind text not null,
   store_id uuid not null,
+  party_id uuid,
   file_name text not null,
   status text not null,
   failure text,

@@ -62,6 +62,8 @@ export async function saveOrder(command: Command, input: OrderSubmission & { ord
   if (earlier) {
     if (earlier.storeId !== input.storeId) throw new Problem('forbidden');
     assertEditable(earlier);
+    // A till would price it anew, at retail.
+    if (earlier.channel === 'wholesale') throw new Problem('order_closed');
   }
   const { order } = await submitOrder(command, { ...input, id: input.orderId }, earlier);
   storeOrder(command, order);

@@ -16,7 +16,7 @@ export { composeOrder } from './compose';
 export { refuseViolations } from './goods';
 export { discountApproval } from './discount-approval';
 export type { Checkout, Reversal, SaleEffect } from './effects';
-export { voidPartPaid } from './editing';
+export { submitOrder, voidPartPaid } from './editing';
 export { holdGoods } from './holds';
 export { closeFlagsOf } from './flags';
 export {

@@ -1,12 +1,19 @@
-import { codesOf, Id, readCustomerQuery, type Api, type ParsedInputOf } from '@phone-retail/core';
+import {
+  can,
+  codesOf,
+  Id,
+  readCustomerQuery,
+  type Api,
+  type ParsedInputOf,
+} from '@phone-retail/core';
 import { matching } from '../customers';
 import { anyOf, found, newestFirst, readPage, type Command, type Work } from '../platform';
 import { findUnit } from '../stock';
-import { findOrder, withContents } from './orders';
+import { findOrder, requireOrderReader, withContents } from './orders';
 
 export async function getOrder(command: Command, { orderId }: { orderId: string }) {
   const order = found(await findOrder(command, orderId));
-  command.stores.require(order.storeId);
+  requireOrderReader(command, order);
   return order;
 }
 
@@ -44,6 +51,7 @@ export async function listOrders(command: Command, input: ParsedInputOf<Api['lis
   else if (status) query = query.where('status', '=', status);
   if (input.customerId) query = query.where('customerId', '=', input.customerId);
   if (input.channel) query = query.where('channel', '=', input.channel);
+  if (!can(command.actor, 'wholesale.view')) query = query.where('channel', '<>', 'wholesale');
   if (q) query = query.where('id', '=', anyOf(await idsMatching(command, q)));
 
   const page = await readPage(query, newestFirst('createdAt'), input);

@@ -1,3 +1,4 @@
+import { can, Problem } from '@phone-retail/core';
 import { paymentsFor, type PaymentRow } from '../payments';
 import { anyOf, found, type Command, type Work } from '../platform';
 import type { LineRow, OrderRow } from './tables';
@@ -45,9 +46,16 @@ export function lockOrder(work: Work, id: string): Promise<OpenedOrder | undefin
   return findOrder(work, id);
 }
 
+/** Every line of a wholesale order tells a wholesale price. */
+export function requireOrderReader({ actor, stores }: Command, order: OrderRow): void {
+  stores.require(order.storeId);
+  if (order.channel === 'wholesale' && !can(actor, 'wholesale.view'))
+    throw new Problem('forbidden');
+}
+
 export async function lockOwnOrder(command: Command, id: string): Promise<OpenedOrder> {
   const order = found(await lockOrder(command, id));
-  command.stores.require(order.storeId);
+  requireOrderReader(command, order);
   return order;
 }
 

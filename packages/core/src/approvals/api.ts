@@ -6,11 +6,13 @@ import { DepositRefundRequest } from '../deposits/request';
 import { RefundRequest } from '../returns/refund';
 import { DiscountRequest } from '../sales/discounts';
 import { StockRequest } from '../stock/request';
+import { CreditRequest } from '../wholesale/credit';
 import { ApprovalType } from './types';
 
 /** What is asked for, as it stood when it was asked. Each type of approval adds its shape here. */
 export const ApprovalDetail = z.discriminatedUnion('type', [
   DiscountRequest,
+  CreditRequest,
   RefundRequest,
   DepositRefundRequest,
   StockRequest,

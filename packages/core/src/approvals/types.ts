@@ -4,6 +4,7 @@ import { StockRequestType } from '../stock/request';
 
 export const ApprovalType = z.enum([
   'discount',
+  'credit',
   'refund',
   'deposit_refund',
   ...StockRequestType.options,
@@ -12,6 +13,7 @@ export type ApprovalType = z.output<typeof ApprovalType>;
 
 export const DECIDED_WITH: Record<ApprovalType, Permission> = {
   discount: 'discounts.approve',
+  credit: 'credit.approve',
   refund: 'refunds.approve',
   deposit_refund: 'refunds.approve',
   transfer: 'stock.approve',

@@ -1,2 +1,5 @@
 export * from './api';
+export * from './carrier';
+export * from './claims';
+export * from './matching';
 export * from './problems';

@@ -1,1 +1,4 @@
-export const CARRIER_PROBLEMS = {} as const;
+export const CARRIER_PROBLEMS = {
+  carrier_subsidy_exceeded: 409,
+  carrier_claim_changed: 409,
+} as const;

@@ -15,7 +15,13 @@ export const IMPORT_LIMITS = {
   cells: 4_000_000,
 } as const;
 
-export const ImportKind = z.enum(['products', 'stock', 'suppliers', 'customers']);
+export const ImportKind = z.enum([
+  'products',
+  'stock',
+  'suppliers',
+  'customers',
+  'carrier_statement',
+]);
 export type ImportKind = z.output<typeof ImportKind>;
 
 /** Why a row stops the import. */
@@ -49,11 +55,17 @@ export const RowFault = z.enum([
   'not_serial_tracked',
   'unit_count_mismatch',
   'unit_conflict',
+  'clawback_sign',
 ]);
 export type RowFault = z.output<typeof RowFault>;
 
 /** Why a row's stock or points are left out, while the import goes on. */
-export const RowNote = z.enum(['already_stocked', 'stock_by_unit', 'has_points']);
+export const RowNote = z.enum([
+  'already_stocked',
+  'stock_by_unit',
+  'has_points',
+  'no_such_business',
+]);
 export type RowNote = z.output<typeof RowNote>;
 
 const RowRemark = z.object({
@@ -118,6 +130,8 @@ export const Import = z.object({
   kind: ImportKind,
   /** For the rows that name no store. */
   storeId: Id,
+  /** Whose statement it is. */
+  partyId: Id.nullable(),
   fileName: z.string(),
   /** A run that fails changes nothing, and leaves a draft with a `failure`. */
   status: z.enum(['draft', 'running', 'done', 'reversed']),
@@ -159,6 +173,7 @@ export const importRoutes = {
     input: z.object({
       kind: ImportKind,
       storeId: Id,
+      partyId: Id.nullish(),
       fileName: requiredText(255),
       base64: secret(z.string()),
     }),

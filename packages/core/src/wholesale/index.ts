@@ -1,2 +1,5 @@
+export * from './account';
 export * from './api';
+export * from './credit';
+export * from './papers';
 export * from './problems';

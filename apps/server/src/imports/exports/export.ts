@@ -12,6 +12,7 @@ import {
 import { runWork, type Reader } from '../../platform';
 import { writeXlsx } from '../files';
 import { balanceSheets } from './balances';
+import { accountSheets } from './accounts';
 import type { ListSheet, ListSheets } from './columns';
 import { depositSheets } from './deposits';
 import { goodsSheets } from './goods';
@@ -25,6 +26,7 @@ import { tradeSheets } from './trade';
 
 const SHEETS: ListSheets = {
   ...tradeSheets,
+  ...accountSheets,
   ...reportSheets,
   ...subsidySheets,
   ...depositSheets,

@@ -21,6 +21,7 @@ const POINT_KINDS = { earned: '消费获得', spent: '抵扣', adjusted: '调整
 const COUPON_STATUSES = { issued: '未使用', redeemed: '已使用', expired: '已过期' };
 const APPROVAL_TYPES = {
   discount: '优惠',
+  credit: '超额挂账',
   refund: '退款',
   deposit_refund: '退订金',
   transfer: '调拨',

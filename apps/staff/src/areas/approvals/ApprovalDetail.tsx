@@ -30,6 +30,7 @@ import {
 } from '@/ui';
 import { ApprovalBadge } from './ApprovalBadge';
 import { DepositSummary } from './DepositSummary';
+import { CreditSummary } from './CreditSummary';
 import { PricedLines } from './PricedLines';
 import { RefundSummary } from './RefundSummary';
 import { StockSummary } from './StockSummary';
@@ -63,6 +64,7 @@ export function ApprovalDetail({ approvalId, onDecided }: ApprovalDetailProps) {
 
 function Summary({ approval: { detail, refId } }: { approval: Approval }) {
   if (detail.type === 'discount') return <Discount request={detail} />;
+  if (detail.type === 'credit') return <CreditSummary request={detail} />;
   if (detail.type === 'refund') return <RefundSummary request={detail} />;
   if (detail.type === 'deposit_refund') return <DepositSummary request={detail} />;
   return <StockSummary request={detail} refId={refId} />;

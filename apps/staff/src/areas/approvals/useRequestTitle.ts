@@ -14,6 +14,10 @@ export function useRequestTitle(): (approval: Approval) => string {
         const amount = formatMoney(detail.discount);
         return t`${name} asks for ${amount} off`;
       }
+      case 'credit': {
+        const amount = formatMoney(detail.amount);
+        return t`${name} asks for ${amount} on account`;
+      }
       case 'refund': {
         const amount = formatMoney(detail.amount);
         return detail.replacement

@@ -46,7 +46,7 @@ export function DraftScreen({
   const start = () => command(api.startImport, { importId }).then(refresh);
   const discard = () => command(api.discardImport, { importId }).then(() => goBack());
   async function replaceFile() {
-    const next = await uploadChosenFile(draft.kind, draft.storeId);
+    const next = await uploadChosenFile(draft.kind, draft.storeId, draft.partyId);
     if (!next) return;
     router.replace(`/imports/${next.id}`);
     await command(api.discardImport, { importId });

@@ -23,8 +23,8 @@ export function ImportsScreen() {
     const draft = await uploadChosenFile(kind, store.id);
     if (draft) router.push(`/imports/${draft.id}`);
   }
-  const kinds = (Object.keys(KINDS) as ImportKind[]).filter((each) =>
-    can(role, KINDS[each].permission),
+  const kinds = (Object.keys(KINDS) as ImportKind[]).filter(
+    (each) => can(role, KINDS[each].permission) && !KINDS[each].ofParty,
   );
 
   return (

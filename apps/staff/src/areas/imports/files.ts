@@ -30,11 +30,15 @@ export function saveList(list: ExportedList, input: object = {}): Promise<void> 
 }
 
 /** The draft made of the file that the user chooses, or null if they back out. */
-export async function uploadChosenFile(kind: ImportKind, storeId: string) {
+export async function uploadChosenFile(
+  kind: ImportKind,
+  storeId: string,
+  partyId: string | null = null,
+) {
   const file = await pickFile({ maxBytes: IMPORT_LIMITS.fileBytes }).catch((error: unknown) => {
     throw isProblem(error, 'too_large') ? new Problem('import_too_large') : error;
   });
   if (!file) return null;
-  const upload = { kind, storeId, fileName: file.name, base64: fromByteArray(file.bytes) };
+  const upload = { kind, storeId, partyId, fileName: file.name, base64: fromByteArray(file.bytes) };
   return command(api.createImport, upload, PATIENTLY);
 }

@@ -10,6 +10,8 @@ interface KindLook {
   reversal: MessageDescriptor;
   icon: IconName;
   permission: Permission;
+  /** It is begun on the screen of whoever sent it. */
+  ofParty?: boolean;
 }
 
 /** In the order in which a shop moves in. */
@@ -41,5 +43,13 @@ export const KINDS: Record<ImportKind, KindLook> = {
     reversal: msg`The opening points are taken back. The customers stay.`,
     icon: 'users',
     permission: 'customers.manage',
+  },
+  carrier_statement: {
+    label: msg`Carrier's statement`,
+    hint: msg`Commission and subsidies by mobile number.`,
+    reversal: msg`Its amounts no longer count as stated. Differences that you have accepted stay booked.`,
+    icon: 'file-text',
+    permission: 'balances.manage',
+    ofParty: true,
   },
 };

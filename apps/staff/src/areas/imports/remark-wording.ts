@@ -33,7 +33,9 @@ export const REMARKS: Record<RowFault | RowNote, MessageDescriptor> = {
   not_serial_tracked: msg`This product is not tracked by IMEI. Turn that on for the product first.`,
   unit_count_mismatch: msg`The quantity must equal the number of IMEIs on the row.`,
   unit_conflict: msg`This code is on file for another product or phone. Look it up in stock.`,
+  clawback_sign: msg`A clawback must be below zero. Put a minus before the amount.`,
   already_stocked: msg`The store has stocked this already, so its quantity stays. Change it by a stocktake.`,
   stock_by_unit: msg`The quantity is left out. Import these phones by IMEI, as opening stock.`,
+  no_such_business: msg`No sale has this number. The amount will show as a difference, to accept or query.`,
   has_points: msg`This customer has points already, and they stay as they are.`,
 };

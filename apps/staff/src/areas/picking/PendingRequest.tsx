@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, type Approval } from '@phone-retail/core';
+import { api, DECIDED_WITH, type Approval } from '@phone-retail/core';
 import { ApproveByPin, DecisionKeys } from '@/areas/approvals';
 import { useApi, useCan } from '@/data';
 import { Banner } from '@/ui';
 
 /** The keys that decide a request in its own store: an approver's own, or the one for their PIN. */
 export function PendingKeys({ id, type }: Pick<Approval, 'id' | 'type'>) {
-  const approves = useCan('stock.approve');
+  const approves = useCan(DECIDED_WITH[type]);
   const approval = useApi(api.getApproval, approves ? { approvalId: id } : null).data;
   if (!approves) return <ApproveByPin approvalId={id} type={type} />;
   return approval && <DecisionKeys approval={approval} onDecided={() => undefined} />;

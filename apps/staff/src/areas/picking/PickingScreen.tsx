@@ -27,6 +27,8 @@ interface PickingScreenProps {
   /** What the goods are picked for, above the scan field. */
   purpose: ReactNode;
   goods: PickedGoods;
+  /** In place of a row for each item. */
+  list?: ReactNode;
   available: (productId: string) => number;
   /** What a tap on a phone in the catalogue does. */
   phones: 'count' | 'choose' | 'scan';
@@ -40,6 +42,7 @@ export function PickingScreen({
   subtitle,
   purpose,
   goods,
+  list = <DraftList goods={goods} />,
   available,
   phones,
   submitLabel,
@@ -122,7 +125,7 @@ export function PickingScreen({
         />
       ) : (
         <>
-          <DraftList goods={goods} />
+          {list}
           {isPhone && (
             <Button icon="plus" label={t`Choose more goods`} onPress={() => setWantsMore(true)} />
           )}

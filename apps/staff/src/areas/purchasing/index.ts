@@ -6,6 +6,8 @@ import { SupplierReturnScreen } from './returning/SupplierReturnScreen';
 import { SupplierScreen } from './suppliers/SupplierScreen';
 import { SuppliersScreen } from './suppliers/SuppliersScreen';
 
+export { ReasonSheet } from './ReasonSheet';
+
 export const Receiving = guarded('stock.receive', ReceivingScreen);
 export const StockReceiptDetail = guarded('stock.receive', ReceiptScreen);
 export const StockReceipts = guarded('stock.receive', ReceiptsScreen);

@@ -1,0 +1,46 @@
+import type { AccountEntryKind } from '@phone-retail/core';
+import { sql } from 'kysely';
+import { isReversed, postBalances, type Posting } from '../balances';
+import type { Work } from '../platform';
+
+interface AccountPosting extends Omit<Posting, 'partyKind' | 'partyId'> {
+  kind: AccountEntryKind;
+}
+
+/** The caller has locked the customer. `refId` is the order, or the payment that moved money. */
+export function postToAccount(work: Work, customerId: string, postings: readonly AccountPosting[]) {
+  postBalances(
+    work,
+    postings.map((posting) => ({ ...posting, partyKind: 'customer', partyId: customerId })),
+  );
+  work.changed('tradeCustomers', customerId);
+}
+
+export const entriesOf = ({ db }: Work, customerId: string) =>
+  db.from('balanceEntries').where('partyKind', '=', 'customer').where('partyId', '=', customerId);
+
+/** Leaves out mistakes and their reversals, which cancel. */
+export const standingEntriesOf = (work: Work, customerId: string) =>
+  entriesOf(work, customerId)
+    .where('reverses', 'is', null)
+    .where(sql<boolean>`not ${isReversed}`);
+
+/** Gives an account's entries, or one order's, to another with their dates, so that debts keep their age. */
+export async function moveEntries(work: Work, fromId: string, toId: string, orderId?: string) {
+  const standing = standingEntriesOf(work, fromId)
+    .select(['amount', 'refId', 'method', 'note', 'recordedBy', 'happenedAt'])
+    .select(sql<AccountEntryKind>`kind`.as('kind'))
+    .orderBy('id');
+  const entries = await (orderId ? standing.where('refId', '=', orderId) : standing).execute();
+  postToAccount(
+    work,
+    fromId,
+    entries.map(({ amount, refId, recordedBy }) => ({
+      kind: 'moved',
+      amount: -amount,
+      refId,
+      recordedBy,
+    })),
+  );
+  postToAccount(work, toId, entries);
+}
