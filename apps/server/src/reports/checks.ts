@@ -38,7 +38,7 @@ export const reportChecks = [
     sql`
       select kind, month from (
         select kind, date_trunc('month', day) as month, level, sum(gross - discount - refunded) as net, sum(cost) as cost
-        from figures where kind <> 'total' group by 1, 2, 3
+        from figures group by 1, 2, 3
       ) levels
       group by 1, 2 having count(*) <> 4 or count(distinct (net, cost)) <> 1`,
   ),

@@ -1,5 +1,6 @@
 import {
   Day,
+  dayOf,
   Id,
   Month,
   partIn,
@@ -10,19 +11,20 @@ import {
   type Period,
 } from '@phone-retail/core';
 import { sql, type RawBuilder } from 'kysely';
-import { anyOf, newestFirst, onDays, readPage, type Command } from '../platform';
+import { anyOf, found, newestFirst, onDays, readPage, type Command } from '../platform';
 import { withContents } from '../sales';
 import { scopeOf } from './scope';
 
-// Plain semi-joins, so that the planner can start from whichever side is rare.
 const hasLine = (condition: RawBuilder<unknown>) => sql<boolean>`orders.id in (
   select order_id from order_lines where company_id = current_company() and ${condition})`;
 
-const hasPayment = (method: string) => sql<boolean>`orders.id in (
-  select subject_id from payments where company_id = current_company() and method = ${method} and status = 'paid'
-  union all
-  select order_id from refunds join payments on subject_id = refunds.id
-  where refunds.company_id = current_company() and method = ${method})`;
+const hasPayment = (method: string) => sql<boolean>`(
+  exists (
+    select from payments
+    where company_id = current_company() and subject_id = orders.id and method = ${method} and status = 'paid')
+  or exists (
+    select from refunds join payments on subject_id = refunds.id
+    where refunds.company_id = current_company() and order_id = orders.id and method = ${method}))`;
 
 function belongsTo(by: Grouping, row: string): RawBuilder<boolean> {
   const isId = Id.safeParse(row).success;
@@ -48,6 +50,26 @@ function daysOf(period: Period, by: Grouping | undefined, row: string): Period {
   return by === 'month' ? partIn(row, period) : period;
 }
 
+const refundedIn = (days: Period, timeZone: string) => sql<boolean>`orders.id in (
+  select order_id from refunds
+  where company_id = current_company() and ${onDays('grantedAt', days, timeZone)})`;
+
+/** The few that were paid at another time are found first, so that the scan by time has both its ends. */
+async function paidOrRefundedIn({ db, actor: { timeZone } }: Command, days: Period) {
+  const isPaid = onDays('paidAt', days, timeZone);
+  const others = await db
+    .from('orders')
+    .select(['id', 'paidAt'])
+    .where(refundedIn(days, timeZone))
+    .where(sql<boolean>`not ${isPaid}`)
+    .execute();
+  const otherDays = others.map(({ paidAt }) => dayOf(found(paidAt), timeZone));
+  const allDays = [days.from, days.to, ...otherDays].sort();
+  const span = { from: found(allDays[0]), to: found(allDays.at(-1)) };
+  return sql<boolean>`${onDays('paidAt', span, timeZone)}
+    and (${isPaid} or orders.id = any(${others.map(({ id }) => id)}))`;
+}
+
 export async function listReportOrders(
   command: Command,
   { by, row = '', only, ...input }: ParsedInputOf<Api['listReportOrders']>,
@@ -64,17 +86,9 @@ export async function listReportOrders(
   if (only === 'discounted') query = query.where('discount', '>', 0);
 
   const days = daysOf(period, by, row);
-  const isPaid = onDays('paidAt', days, actor.timeZone);
-  async function isRefunded() {
-    const refunds = await db
-      .from('refunds')
-      .select('orderId')
-      .where(onDays('grantedAt', days, actor.timeZone))
-      .execute();
-    return sql<boolean>`orders.id = any(${refunds.flatMap(({ orderId }) => orderId ?? [])})`;
-  }
-  if (only === 'refunded') query = query.where(await isRefunded());
-  else query = query.where(only ? isPaid : sql<boolean>`(${isPaid} or ${await isRefunded()})`);
+  if (only === 'refunded') query = query.where(refundedIn(days, actor.timeZone));
+  else if (only) query = query.where(onDays('paidAt', days, actor.timeZone));
+  else query = query.where(await paidOrRefundedIn(command, days));
 
   const page = await readPage(query, newestFirst('paidAt'), input);
   return { ...page, items: await withContents(command, page.items) };

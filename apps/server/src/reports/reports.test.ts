@@ -195,7 +195,7 @@ test.each([2027, 6])(
       if (dice.chance(0.2)) await fold();
     }
 
-    for (let turn = 0; turn < 6; turn++) {
+    for (let turn = 0; turn < 10; turn++) {
       const from = addDays('2025-10-15', Math.floor(dice.next() * 40));
       const period = {
         from,

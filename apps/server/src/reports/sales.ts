@@ -41,10 +41,12 @@ const byBrand = (products: RawBuilder<unknown>) => sql`
 export async function listSales(command: Command, input: ParsedInputOf<Api['listSales']>) {
   const { by } = input;
   const { kind, key, name = sql`id` } = GROUPINGS[by];
+  const scope = scopeOf(command, input);
   const figures = figuresFor(command, {
-    ...scopeOf(command, input),
+    ...scope,
     kind,
-    coarse: kind !== 'total',
+    daily: by === 'day',
+    wholeChain: scope.wholeChain && by !== 'store' && by !== 'staff',
   });
   const grouped = sql`select ${key}::text as id, ${SUMS} from ${figures} group by ${key}`;
   const order =

@@ -19,6 +19,7 @@ export async function getStockReport(
   const today = dayOf(now, actor.timeZone);
   const recent = figuresFor(command, {
     kind: 'product',
+    daily: true,
     storeIds: actor.storeIds,
     from: addDays(today, 1 - SLOW_DAYS),
     to: today,

@@ -5,8 +5,11 @@ import { anyOf, type Command } from '../platform';
 import { figuresFor } from './figures';
 import { scopeOf } from './scope';
 
-export async function listTargets(command: Command, { month }: { month: string }) {
-  const scope = scopeOf(command, daysOfMonth(month));
+export async function listTargets(
+  command: Command,
+  { month, storeId }: ParsedInputOf<Api['listTargets']>,
+) {
+  const scope = scopeOf(command, { ...daysOfMonth(month), storeId });
   let query = command.db
     .from('targets')
     .selectAll()
@@ -21,11 +24,13 @@ export async function listTargets(command: Command, { month }: { month: string }
 
   const { rows: sales } = await sql<{ storeId: string; salespersonId: string; net: number }>`
     select store_id, salesperson_id, sum(gross - discount - refunded)::bigint as net
-    from ${figuresFor(command, { ...scope, kind: 'total' })} group by 1, 2`.execute(command.db);
+    from ${figuresFor(command, { ...scope, kind: 'total', wholeChain: false })} group by 1, 2`.execute(
+    command.db,
+  );
   const items = targets.map((target) => {
     const counted = sales.filter(
-      ({ storeId, salespersonId }) =>
-        storeId === target.storeId && salespersonId === (target.userId ?? salespersonId),
+      (sold) =>
+        sold.storeId === target.storeId && (!target.userId || sold.salespersonId === target.userId),
     );
     return { ...target, reached: sum(counted.map(({ net }) => net)) };
   });

@@ -117,7 +117,7 @@ export const reportRoutes = {
     summary: "A month's targets and how far they are met; without the right, the caller's own",
     access: 'sales.view',
     scope: 'own-stores',
-    input: z.object({ month: Month }),
+    input: z.object({ month: Month, storeId: Id.optional() }),
     reply: pageOf(Target),
     topics: ['orders', 'targets'],
   }),

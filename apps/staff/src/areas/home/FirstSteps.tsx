@@ -1,15 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { api } from '@phone-retail/core';
 import { router } from 'expo-router';
-import { useApi, useCan, useCollection, useIsLoaded } from '@/data';
+import { useCan, useCollection, useIsLoaded } from '@/data';
 import { Badge, ListRow, Section } from '@/ui';
+import { useHomeApi } from './useHomeApi';
 
 /** Leads a new company's owner to the first sale, and is gone after it. */
 export function FirstSteps() {
   const { t } = useLingui();
   const isForMe = useCan('products.edit');
   const canSell = useCan('sales.sell');
-  const sales = useApi(
+  const sales = useHomeApi(
     api.listOrders,
     isForMe && canSell ? { status: 'paid', limit: 1 } : null,
   ).data;

@@ -2,18 +2,26 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { OfflineStartNotice } from '@/areas/sync';
 import { useCan, useWorkplace } from '@/data';
-import { Button, Screen, Tile, TileGrid } from '@/ui';
+import { Button, Row, Screen, Stack, useLayout } from '@/ui';
 import { FirstSteps } from './FirstSteps';
-import { useMenu } from './menu';
+import { MonthTargets } from './MonthTargets';
+import { NeedsYou } from './NeedsYou';
 import { RecentOrders } from './RecentOrders';
+import { Shortcuts } from './Shortcuts';
+import { StoreRanking } from './StoreRanking';
 import { TodayDisplay } from './TodayDisplay';
+import { Trend } from './Trend';
+import { useLiveDay } from './useLiveDay';
 
 export function HomeScreen() {
   const { t } = useLingui();
-  const { store, user } = useWorkplace();
+  const { store, stores, user } = useWorkplace();
+  const today = useLiveDay();
   const canSell = useCan('sales.sell');
   const canSeeSales = useCan('sales.view');
-  const tiles = useMenu().filter((place) => place.group);
+  const canCompareStores = useCan('sales.takings') && stores.length > 1;
+  const isWide = useLayout() !== 'phone';
+  const Columns = isWide ? Row : Stack;
 
   const sell = canSell && (
     <Button
@@ -26,20 +34,22 @@ export function HomeScreen() {
   );
   return (
     <Screen title={store.name} subtitle={user.name} width="wide" footer={sell}>
-      {canSeeSales && <TodayDisplay />}
-      <FirstSteps />
-      <TileGrid>
-        {tiles.map(({ href, label, icon, badge }) => (
-          <Tile
-            key={href}
-            label={label}
-            icon={icon}
-            count={badge}
-            onPress={() => router.navigate(href)}
-          />
-        ))}
-      </TileGrid>
-      {canSeeSales && <RecentOrders />}
+      <Columns gap="lg" align="stretch">
+        <Stack gap="lg" grow={isWide}>
+          {canSeeSales && <TodayDisplay today={today} />}
+          <FirstSteps />
+          <NeedsYou today={today} />
+          <Shortcuts />
+          {canSeeSales && <MonthTargets today={today} />}
+        </Stack>
+        {canSeeSales && (
+          <Stack gap="lg" grow={isWide}>
+            <Trend today={today} />
+            {canCompareStores && <StoreRanking today={today} />}
+            <RecentOrders />
+          </Stack>
+        )}
+      </Columns>
       <OfflineStartNotice />
     </Screen>
   );

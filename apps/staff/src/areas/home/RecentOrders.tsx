@@ -2,13 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { api } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useOrderRow } from '@/areas/sales';
-import { useApi, useWorkplace } from '@/data';
+import { useWorkplace } from '@/data';
 import { ListRow, Section } from '@/ui';
+import { useHomeApi } from './useHomeApi';
 
 export function RecentOrders() {
   const { t } = useLingui();
   const { storeId } = useWorkplace();
-  const orders = useApi(api.listOrders, { storeId, limit: 5 }).data?.items;
+  const orders = useHomeApi(api.listOrders, { storeId, limit: 5 }).data?.items;
   const rowOf = useOrderRow();
   if (!orders) return null;
 

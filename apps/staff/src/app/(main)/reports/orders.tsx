@@ -1,0 +1,1 @@
+export { ReportOrders as default } from '@/areas/reports';
