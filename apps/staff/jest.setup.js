@@ -37,6 +37,9 @@ jest.mock('@exodus/bytes/multi-byte.js', () => {
   }
 });
 
+// Skia needs an engine, which only the charts' own test loads.
+jest.mock('./src/areas/reports/chart/Bars', () => ({ Bars: () => null }));
+
 // A test scans with fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data }).
 jest.mock('expo-camera', () => ({
   CameraView: require('react-native').View,

@@ -147,6 +147,13 @@ const PLACES: Place[] = [
     permission: 'customers.view',
     group: MARKETING,
   },
+  {
+    label: msg`Reports`,
+    icon: 'chart-column',
+    href: '/reports',
+    permission: 'sales.view',
+    group: MANAGE,
+  },
   { label: msg`Tasks`, icon: 'clipboard-list', href: '/tasks', group: MANAGE },
   {
     label: msg`Commission`,
