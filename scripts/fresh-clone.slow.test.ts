@@ -1,22 +1,9 @@
-import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { ROOT } from './root';
-import { expectHealthy, isRunning, launch, postgresPid, scratchFolder } from './testing/launcher';
-
-function copyOfCheckout(): string {
-  const copy = join(scratchFolder(), '手机店 系统');
-  const listing = ['ls-files', '-z', '--cached', '--others', '--exclude-standard'];
-  const files = execFileSync('git', listing, { cwd: ROOT, encoding: 'utf8' }).split('\0');
-  for (const file of files.filter((file) => file && existsSync(join(ROOT, file)))) {
-    cpSync(join(ROOT, file), join(copy, file));
-  }
-  return copy;
-}
+import { copyOfCheckout, expectHealthy, isRunning, launch, postgresPid } from './testing/launcher';
 
 test('npm start sets up a fresh clone, and the second start repeats none of that', async () => {
-  const checkout = copyOfCheckout();
+  const checkout = copyOfCheckout('手机店 系统');
   const dataDir = join(checkout, '.data');
 
   const first = launch(['npm', 'start'], {}, checkout);

@@ -1,13 +1,21 @@
-import { build as bundle } from 'esbuild';
-import serverPackage from '../../apps/server/package.json';
+import { build as bundle, type Metafile } from 'esbuild';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import rootPackage from '../../package.json';
 import { ROOT } from '../root';
 import { capture, secondsSince, withHeartbeat } from '../shell';
 import { buildIfChanged } from './cache';
+import { noticesFor } from './notices';
 
 export const SERVER_PROGRAM = 'apps/server/dist/main.js';
 
 const SHARED_INPUTS = ['package-lock.json', 'tsconfig.base.json', 'packages/core'];
 
+const BANNER = `#!/usr/bin/env node
+import { createRequire as requireFrom } from 'node:module';
+const require = requireFrom(import.meta.url);`;
+
+/** Every library is bundled, at its locked version, but those with native code. */
 export async function buildServer(): Promise<void> {
   const outDir = 'apps/server/dist';
   await buildIfChanged(ROOT, {
@@ -20,27 +28,35 @@ export async function buildServer(): Promise<void> {
     ],
     outDir,
     async run() {
-      await bundle({
+      const { metafile } = await bundle({
         absWorkingDir: ROOT,
         entryPoints: ['apps/server/src/cli/main.ts'],
         outdir: outDir,
         bundle: true,
         splitting: true,
         sourcemap: true,
+        sourcesContent: false,
         format: 'esm',
         platform: 'node',
         target: 'node20',
-        // What only a workspace package depends on is bundled with it: from the server's folder
-        // the same name could resolve to another version. Some of that is CommonJS.
-        external: Object.keys(serverPackage.dependencies).filter(
-          (name) => !name.startsWith('@phone-retail/'),
-        ),
-        banner: {
-          js: `import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);`,
-        },
+        // The job queue can read a configuration file written in TypeScript, and is given none.
+        external: [...Object.keys(rootPackage.dependencies), 'typescript'],
+        banner: { js: BANNER },
+        metafile: true,
       });
+      refuseLazyCommonJs(metafile);
+      const notices = noticesFor(Object.keys(metafile.inputs));
+      writeFileSync(join(ROOT, outDir, 'THIRD-PARTY-NOTICES.txt'), notices);
     },
   });
+}
+
+/** Bundled, such a library keeps only its default export, which tests of the source cannot see. */
+function refuseLazyCommonJs({ inputs, outputs }: Metafile): void {
+  for (const { entryPoint = '' } of Object.values(outputs)) {
+    if (inputs[entryPoint]?.format === 'cjs')
+      throw new Error(`${entryPoint} is CommonJS. Import it statically, not with import().`);
+  }
 }
 
 export async function buildWebApp(): Promise<void> {

@@ -1,9 +1,10 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
+import { SERVER_PROGRAM } from '../build/targets';
 import { ROOT } from '../root';
 
 /** A temporary folder that only its owner can enter, like /root. */
@@ -11,6 +12,16 @@ export function scratchFolder(): string {
   const dir = mkdtempSync(join(tmpdir(), 'phone-retail-launcher-'));
   onTestFinished(() => rmSync(dir, { recursive: true, force: true, maxRetries: 10 }));
   return dir;
+}
+
+export function copyOfCheckout(name: string): string {
+  const copy = join(scratchFolder(), name);
+  const listing = ['ls-files', '-z', '--cached', '--others', '--exclude-standard'];
+  const files = execFileSync('git', listing, { cwd: ROOT, encoding: 'utf8' }).split('\0');
+  for (const file of files.filter((file) => file && existsSync(join(ROOT, file)))) {
+    cpSync(join(ROOT, file), join(copy, file));
+  }
+  return copy;
 }
 
 /** Runs a program in a process group of its own, as a terminal would. */
@@ -43,6 +54,7 @@ export function launch([program, ...args]: string[], env = {}, cwd = ROOT) {
   onTestFinished(async () => void (await pressCtrlC()));
 
   return {
+    pid: child.pid,
     ended,
     pressCtrlC,
     output: () => output,
@@ -54,9 +66,12 @@ export function launch([program, ...args]: string[], env = {}, cwd = ROOT) {
   };
 }
 
+/** The built command. */
+export const PHONE_RETAIL = [process.execPath, SERVER_PROGRAM];
+
 function withoutOurSettings() {
   const ours =
-    /^(HOST|PUBLIC_URL|DATA_DIR|DATABASE_URL|OPEN_SIGNUP|TLS_.*|NODE_ENV|npm_(?!config).*)$/;
+    /^(HOST|PUBLIC_URL|DATA_DIR|DATABASE_URL|OPEN_SIGNUP|BACKUP.*|TLS_.*|NODE_ENV|npm_(?!config).*)$/;
   return Object.fromEntries(Object.entries(process.env).filter(([name]) => !ours.test(name)));
 }
 

@@ -1,5 +1,5 @@
 import { SECOND } from '@phone-retail/core';
-import type { Runner, Task } from 'graphile-worker';
+import { Logger, run, type Runner, type Task } from 'graphile-worker';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Pool } from './database/pool';
 import type { Services } from './services';
@@ -25,7 +25,6 @@ export async function startWorker(
   { log, events }: Services,
   options: { databaseUrl: string; tasks: Record<string, Task>; crontab: string },
 ) {
-  const { run, Logger } = await import('graphile-worker');
   const pgPool = new Pool(options.databaseUrl, log, { max: CONCURRENCY });
   events.on('connected', (postgres) => pgPool.keepOnly(postgres));
 

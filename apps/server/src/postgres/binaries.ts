@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { homedir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { aptInstall, installWith, isRoot, OperatorError, programDirs } from '../host';
 import type { Installer } from '../host';
 import type { Account } from './account';
@@ -48,7 +48,7 @@ export function candidateDirs(): string[] {
       .filter((name) => name.startsWith(prefix))
       .map((name) => join(parent, name, ...(isCondaOnWindows(parent) ? ['Library'] : []), 'bin'));
   return [
-    ...programDirs(),
+    ...programDirs().map(behindLinks),
     ...versionsIn(ownProgramsDir(), 'postgresql-'),
     ...versionsIn('/usr/lib/postgresql'),
     ...versionsIn('/usr', 'pgsql-'),
@@ -56,6 +56,12 @@ export function candidateDirs(): string[] {
     ...versionsIn('/usr/local/opt', 'postgresql'),
     ...versionsIn('C:\\Program Files\\PostgreSQL'),
   ];
+}
+
+/** A folder on PATH may link to some of a version's programs, and not to the rest. */
+function behindLinks(dir: string): string {
+  const postgres = join(dir, 'postgres');
+  return existsSync(postgres) ? dirname(realpathSync(postgres)) : dir;
 }
 
 function isCondaOnWindows(parent: string): boolean {

@@ -1,4 +1,4 @@
-import { CHANGES_CHANNEL, Id, isProblem } from '@phone-retail/core';
+import { CHANGES_CHANNEL, Id, isProblem, SECOND, type Topic } from '@phone-retail/core';
 import type { WebSocket } from '@fastify/websocket';
 import * as z from 'zod';
 import { parseJson } from '../json';
@@ -7,6 +7,9 @@ import type { Change } from '../services';
 const MAX_SUBSCRIPTIONS = 8;
 const MAX_UNSENT_BYTES = 64 * 1024;
 const MAX_FRAMES_PER_BEAT = 60;
+/** What a sale changes for every store of its chain. */
+const SALE_NEWS: Topic[] = ['stock', 'customers', 'orders', 'coupons'];
+const SALE_NEWS_WITHIN = 6 * SECOND;
 
 const Frame = z.object({ command: z.enum(['subscribe', 'unsubscribe']), identifier: z.string() });
 const Channel = z.object({ channel: z.literal(CHANGES_CHANNEL), storeId: Id.optional() });
@@ -18,6 +21,7 @@ export class CableClient {
   private storeIds: readonly string[] = [];
   private checked = Promise.resolve();
   private framesThisBeat = 0;
+  private putOff: NodeJS.Timeout | undefined;
 
   constructor(
     private readonly socket: WebSocket,
@@ -48,10 +52,16 @@ export class CableClient {
     return this.checked;
   }
 
-  hear(changes: readonly Change[]): void {
-    if (!changes.some(({ storeId }) => !storeId || this.storeIds.includes(storeId))) return;
-    for (const identifier of this.subscriptions.keys())
-      this.send({ identifier, message: { changed: true } });
+  /**
+   * In a crowd, news of other stores' sales waits a random while. Otherwise each sale would set
+   * every device of the chain pulling at once.
+   */
+  hear(changes: readonly Change[], inCrowd: boolean): void {
+    const heard = changes.filter(({ storeId }) => !storeId || this.storeIds.includes(storeId));
+    if (heard.length === 0) return;
+    if (inCrowd && heard.every(({ topic, storeId }) => !storeId && SALE_NEWS.includes(topic)))
+      this.putOff ??= setTimeout(() => this.sayChanged(), Math.random() * SALE_NEWS_WITHIN).unref();
+    else this.sayChanged();
   }
 
   beat(): void {
@@ -70,6 +80,13 @@ export class CableClient {
     this.socket.close();
     // A peer that has gone silent would never answer the close.
     setTimeout(() => this.socket.terminate(), 1000).unref();
+  }
+
+  private sayChanged(): void {
+    clearTimeout(this.putOff);
+    this.putOff = undefined;
+    for (const identifier of this.subscriptions.keys())
+      this.send({ identifier, message: { changed: true } });
   }
 
   private receive(text: string): void {

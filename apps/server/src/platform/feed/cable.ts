@@ -9,6 +9,8 @@ import { CableClient } from './cable-client';
 const PROTOCOL = 'actioncable-v1-json';
 const BEAT_EVERY = 3 * SECOND;
 const MAX_FRAME_BYTES = 4096;
+/** More sockets of one company than this are a crowd. */
+const CROWD = 30;
 
 const ABOUT_ONE_USER: Topic[] = ['colleagues', 'sessions'];
 
@@ -46,6 +48,11 @@ export class Cable {
         maxPayload: MAX_FRAME_BYTES,
         handleProtocols: (offered) => offered.has(PROTOCOL) && PROTOCOL,
       },
+      errorHandler(error: NodeJS.ErrnoException, socket, { log }) {
+        // Anyone can send a broken frame, and must not fill the log with them.
+        log[error.code?.startsWith('WS_ERR') ? 'info' : 'error']({ err: error }, 'socket failed');
+        socket.terminate();
+      },
       preClose: (done) => {
         clearInterval(timer);
         for (const { client } of this.everyone()) client.disconnect('server_restart', true);
@@ -70,11 +77,13 @@ export class Cable {
     const affected = new Set(
       changes.filter(({ topic }) => ABOUT_ONE_USER.includes(topic)).map(({ id }) => id),
     );
-    for (const { client, userId } of this.listeners.get(companyId) ?? []) {
+    const listeners = [...(this.listeners.get(companyId) ?? [])];
+    const inCrowd = listeners.length > CROWD;
+    for (const { client, userId } of listeners) {
       if (everyoneAffected || !userId || affected.has(userId)) {
-        void client.checkRights().then(() => client.hear(changes));
+        void client.checkRights().then(() => client.hear(changes, inCrowd));
       } else {
-        client.hear(changes);
+        client.hear(changes, inCrowd);
       }
     }
   }
