@@ -42,7 +42,7 @@ test("it is searched by part of a title, a record's or a person's name, or a cod
   await shop.assistant.call(api.createCustomer, { storeId: shop.storeA, name: '陈静' });
   expect(await titlesFound('钢化')).toEqual(['修改商品', '新增商品']);
   expect(await titlesFound('修改')).toEqual(['修改商品']);
-  expect(await titlesFound('小芳')).toContain('新增客户');
+  expect(await titlesFound('小芳')).toContain('新增顾客');
   expect(await titlesFound(I1)).toEqual(['入库']);
   expect(await titlesFound('%')).toEqual([]);
 });

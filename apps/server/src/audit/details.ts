@@ -24,6 +24,7 @@ const CHOSEN = [
   'basis',
   'color',
   'consent',
+  'deal',
   'field',
   'kind',
   'look',

@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
+import { COLLECTION_NAMES } from '@phone-retail/core';
 import { router } from 'expo-router';
-import { useIsLoaded, useOnline, useOutage, useUnsent } from '@/data';
+import { useStore } from 'zustand';
+import { useOnline, useOutage, useUnsent, useWorkplace } from '@/data';
 import { Badge, Icon, sizes, Touchable } from '@/ui';
 
 /** The one place that says whether the till is online and how much it has not sent. */
@@ -9,7 +11,10 @@ export function SyncBadge() {
   const online = useOnline();
   const outage = useOutage();
   const unsent = useUnsent().length;
-  const isLoaded = useIsLoaded('stock');
+  const { cache } = useWorkplace();
+  const isLoaded = useStore(cache.state, ({ complete }) =>
+    COLLECTION_NAMES.every((name) => complete.includes(name)),
+  );
 
   const outages = { unavailable: t`Server fault`, disk_full: t`Server disk full` };
   const news = [

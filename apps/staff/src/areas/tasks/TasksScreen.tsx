@@ -15,11 +15,11 @@ import {
 import {
   Banner,
   Button,
-  Chips,
   EmptyState,
   PagedList,
   Row,
   Screen,
+  Segmented,
   Stack,
   Text,
   type Column,
@@ -87,7 +87,7 @@ export function TasksScreen() {
       actions={<ExportButton list="listTasks" input={{ status }} />}
       header={
         <>
-          <Chips label={t`Status`} options={filters} value={status} onChange={setStatus} />
+          <Segmented label={t`Status`} options={filters} value={status} onChange={setStatus} />
           {!online && hasManyStores && (
             <Banner
               tone="warning"
