@@ -8,9 +8,11 @@ export const invoiceChecks = [
       select orders.number, invoices.amount
       from invoices join orders on orders.id = order_id
       where reverses is null and outdated_by is null
-        and invoices.amount <> orders.total - (
-          select coalesce(sum(refunds.amount), 0) from refunds
-          where refunds.order_id = orders.id and granted_at is not null)`,
+        and invoices.amount <> (
+          select sum(line.total - (
+            select coalesce(sum(refund_lines.amount), 0) from refunds join refund_lines on refund_id = refunds.id
+            where refunds.order_id = orders.id and order_line_id = line.id and granted_at is not null))
+          from order_lines line where line.order_id = orders.id and not pass_through)`,
   ),
   noRows(
     'An outdated invoice and its red letter disagree',

@@ -106,6 +106,28 @@ describe('issuing', () => {
     expect(await ours()).toMatchObject([{ buyer: { ...PERSON, sentTo: [] } }]);
   });
 
+  test('what is collected for a carrier is left out, and the books still agree', async () => {
+    const topUp = await shop.owner.call(api.createProduct, {
+      name: '话费充值',
+      sku: 'TOP-UP',
+      serialTracked: false,
+      service: true,
+      passThrough: true,
+      retailPrice: 10000,
+    });
+    order = await shop.assistant.call(api.createOrder, {
+      storeId: shop.storeA,
+      lines: [line(topUp), line(shop.film, { qty: 2 })],
+      payments: [cash(19800)],
+    });
+    await issue();
+    await reaches('issued 9800');
+    expect(await shop.verify()).toEqual([]);
+    await refund(0, 1);
+    await refund(1, 1);
+    await reaches('reversed 9800', 'issued -9800', 'issued 4900');
+  });
+
   test("each line has its category's tax and its share of the discount", async () => {
     await setUp({ taxRate: 6 });
     await shop.owner.call(api.saveCategoryTax, {

@@ -101,7 +101,11 @@ async function reviewOpenDifferences(work: Work, merchant: Merchant): Promise<vo
   const open = await differencesOf(work, merchant)
     .select('matchNo')
     .where('settledAt', 'is', null)
-    .where('orderId', 'is not', null)
+    .where(
+      'tradeNo',
+      'in',
+      work.db.from('payments').select('tradeNo').$narrowType<{ tradeNo: string }>(),
+    )
     .execute();
   if (open.length === 0) return;
   await review(work, merchant, [...new Set(open.map(({ matchNo }) => matchNo))]);
