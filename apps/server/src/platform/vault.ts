@@ -5,16 +5,36 @@ const FORMAT = 1;
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
-/** Encrypts and hashes with keys derived from the master key, which the database never holds. */
+export const KEY_BYTES = 32;
+
+/** A master key grows by one generation at each rotation. Oldest first. */
+export const generationsOf = (masterKey: Buffer): Buffer[] =>
+  Array.from({ length: masterKey.length / KEY_BYTES }, (_, index) =>
+    masterKey.subarray(index * KEY_BYTES, (index + 1) * KEY_BYTES),
+  );
+
+const keyedHash = (key: Buffer, text: string) =>
+  createHmac('sha256', key).update(text).digest('base64url');
+
+/**
+ * Encrypts and hashes with keys derived from the master key, which the database never holds.
+ * Rotation finds what it must redo by the column: keep a sealed value in a `bytea` of its own, and
+ * a hash in a column whose name ends in `_hash`.
+ */
 export class Vault {
   private readonly keys = new Map<string, Buffer>();
+  private readonly newest: Buffer;
+  private readonly earlier: Vault | undefined;
 
-  constructor(private readonly masterKey: Buffer) {}
+  constructor(masterKey: Buffer) {
+    this.newest = masterKey.subarray(-KEY_BYTES);
+    if (masterKey.length > KEY_BYTES) this.earlier = new Vault(masterKey.subarray(0, -KEY_BYTES));
+  }
 
   keyFor(purpose: string): Buffer {
     let key = this.keys.get(purpose);
     if (!key) {
-      key = Buffer.from(hkdfSync('sha256', this.masterKey, '', purpose, 32));
+      key = Buffer.from(hkdfSync('sha256', this.newest, '', purpose, KEY_BYTES));
       this.keys.set(purpose, key);
     }
     return key;
@@ -22,7 +42,14 @@ export class Vault {
 
   /** A keyed hash, which cannot be guessed from the database alone. */
   hash(purpose: string, text: string): string {
-    return createHmac('sha256', this.keyFor(purpose)).update(text).digest('base64url');
+    return this.earlier
+      ? this.rehash(this.earlier.hash(purpose, text))
+      : keyedHash(this.keyFor(purpose), text);
+  }
+
+  /** Brings a hash of the generation before under this one, without knowing what was hashed. */
+  rehash(earlierHash: string): string {
+    return keyedHash(this.keyFor('rehash'), earlierHash);
   }
 
   /** Gives format byte, IV, tag and ciphertext. It opens only for the same company. */

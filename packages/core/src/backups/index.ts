@@ -1,2 +1,4 @@
 export * from './api';
 export * from './problems';
+export * from './destination';
+export * from './status';

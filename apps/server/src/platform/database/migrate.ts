@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { OperatorError } from '../../host';
 
 /** A step of the schema. Once released it is never edited: a later one changes what it made. */
 export interface Migration {
@@ -8,9 +9,24 @@ export interface Migration {
 
 const MIGRATION_LOCK = 7_220_001;
 
-/** Brings the schema up to date in one transaction, as the owner of the tables. */
-export async function migrate(url: string, migrations: readonly Migration[]): Promise<void> {
+/** This program cannot know what a later release's tables mean, so it must not touch them. */
+export function refuseNewerSchema(applied: readonly string[], migrations: readonly Migration[]) {
+  if (applied.every((name) => migrations.some((known) => known.name === name))) return;
+  throw new OperatorError('This data was written by a newer release. Upgrade the program.');
+}
+
+/**
+ * Brings the schema up to date in one transaction, as the owner of the tables. Servers take turns.
+ * `beforeUpgrade` runs before the first change to a database in use, and stops it by throwing.
+ */
+export async function migrate(
+  url: string,
+  migrations: readonly Migration[],
+  beforeUpgrade?: () => Promise<void>,
+): Promise<void> {
   const client = new pg.Client(url);
+  // A lost connection also fails the next query, which is where it is reported.
+  client.on('error', () => undefined);
   await client.connect();
   try {
     await client.query('begin');
@@ -19,11 +35,12 @@ export async function migrate(url: string, migrations: readonly Migration[]): Pr
       'create table if not exists migrations (name text primary key, at timestamptz default now())',
     );
     const { rows } = await client.query<{ name: string }>('select name from migrations');
-    const applied = new Set(rows.map((row) => row.name));
-    if ([...applied].some((name) => !migrations.some((known) => known.name === name))) {
-      throw new Error('This database was written by a newer release. Upgrade the program.');
-    }
-    for (const { name, sql } of migrations.filter(({ name }) => !applied.has(name))) {
+    const applied = rows.map((row) => row.name);
+    refuseNewerSchema(applied, migrations);
+
+    const pending = migrations.filter(({ name }) => !applied.includes(name));
+    if (applied.length > 0 && pending.length > 0) await beforeUpgrade?.();
+    for (const { name, sql } of pending) {
       await client.query(sql);
       await client.query('insert into migrations (name) values ($1)', [name]);
     }

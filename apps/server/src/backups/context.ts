@@ -1,0 +1,75 @@
+import type { DestinationAddress } from '@phone-retail/core';
+import { mkdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import {
+  createLogger,
+  Database,
+  NO_COMPANY,
+  systemClock,
+  Vault,
+  type Clock,
+  type Db,
+} from '../platform';
+import { withConnection } from '../postgres';
+import { seriesOf } from './copies';
+
+export interface BackupOptions {
+  databaseUrl: string;
+  masterKey: Buffer;
+  dataDir: string;
+  /** The operator's. */
+  destinations: readonly DestinationAddress[];
+  openSignup: boolean;
+  logLevel: string;
+  clock?: Clock;
+}
+
+/** Backups have connections of their own, since they also run before the server and after it. */
+export function openBackups(options: BackupOptions) {
+  const log = createLogger(options.logLevel);
+  const database = new Database(options.databaseUrl, log);
+  return {
+    ...options,
+    log,
+    clock: options.clock ?? systemClock,
+    vault: new Vault(options.masterKey),
+    series: seriesOf(options.masterKey),
+    /** A transaction on the server's own rows. */
+    inBooks: <Result>(task: (db: Db) => Promise<Result>) => database.transaction(NO_COMPANY, task),
+    close: () => database.close(),
+  };
+}
+
+export type Backups = ReturnType<typeof openBackups>;
+
+export const backupsFolder = (dataDir: string) => join(dataDir, 'backups');
+
+/** Lends the name of a file for a copy in passing. One left by a crash is written over next time. */
+export async function withWorkFile<Result>(
+  dataDir: string,
+  purpose: string,
+  task: (file: string) => Promise<Result>,
+): Promise<Result> {
+  await mkdir(backupsFolder(dataDir), { recursive: true, mode: 0o700 });
+  const file = join(backupsFolder(dataDir), `${purpose}.unfinished`);
+  return task(file).finally(() => rm(file, { force: true }));
+}
+
+const LOCKS = { backup: 7_220_101, drill: 7_220_102 };
+
+/** Runs a task that only one server may run at a time. Gives undefined if it skipped its turn. */
+export function alone<Result>(
+  { databaseUrl }: Backups,
+  lock: keyof typeof LOCKS,
+  whenTaken: 'wait' | 'skip',
+  task: () => Promise<Result>,
+): Promise<Result | undefined> {
+  const take =
+    whenTaken === 'wait'
+      ? 'select true as taken from pg_advisory_lock($1)'
+      : 'select pg_try_advisory_lock($1) as taken';
+  return withConnection(databaseUrl, async (client) => {
+    const { rows } = await client.query<{ taken: boolean }>(take, [LOCKS[lock]]);
+    return rows[0]?.taken ? task() : undefined;
+  });
+}
