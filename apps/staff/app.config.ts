@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   web: { output: 'single', lang: 'zh-CN', name: NAME, themeColor: CHROME },
   plugins: [
     'expo-router',
-    'expo-sqlite',
+    ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-camera',

@@ -58,13 +58,13 @@ export interface Delivery {
 
 /** History gives way before trade does: the oldest copies go while the disk is short. */
 async function makeRoom(place: Place, series: string, bytes: number): Promise<void> {
-  if ((await place.room()) >= bytes) return;
+  await place.prepare();
   const spare = copiesAmong(await place.list(), series).slice(FEWEST_COPIES);
-  for (const { name } of spare.reverse()) {
-    await place.remove(name);
-    if ((await place.room()) >= bytes) return;
+  while ((await place.room()) < bytes) {
+    const oldest = spare.pop();
+    if (!oldest) throw new BackupError('disk_full', 'The disk is nearly full.');
+    await place.remove(oldest.name);
   }
-  throw new BackupError('disk_full', 'The disk is nearly full.');
 }
 
 async function thin(place: Place, series: string, newest: string): Promise<void> {
@@ -76,9 +76,12 @@ async function thin(place: Place, series: string, newest: string): Promise<void>
   }
 }
 
-function send({ series }: Backups, { address }: Destination, copy: NewCopy, { signal }: Run) {
+async function send({ series }: Backups, { address }: Destination, copy: NewCopy, { signal }: Run) {
+  // A step of its own, so that a dead place holds up the next backup for only a short wait.
+  await visit(address, { patienceMs: patienceFor(0), signal }, (place) =>
+    makeRoom(place, series, copy.bytes),
+  );
   return visit(address, { patienceMs: patienceFor(copy.bytes), signal }, async (place) => {
-    await makeRoom(place, series, copy.bytes);
     await place.write(copy.name, copy.file);
     await thin(place, series, copy.name);
     return { bytes: copy.bytes, offMachine: await place.isOffMachine() };

@@ -57,6 +57,10 @@ export async function withWorkFile<Result>(
 
 const LOCKS = { backup: 7_220_101, drill: 7_220_102 };
 
+/** A machine that loses power closes no socket, and would otherwise keep its lock for two hours. */
+const NOTICE_A_DEAD_HOLDER =
+  'set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3';
+
 /** Runs a task that only one server may run at a time. Gives undefined if it skipped its turn. */
 export function alone<Result>(
   { databaseUrl }: Backups,
@@ -69,6 +73,7 @@ export function alone<Result>(
       ? 'select true as taken from pg_advisory_lock($1)'
       : 'select pg_try_advisory_lock($1) as taken';
   return withConnection(databaseUrl, async (client) => {
+    await client.query(NOTICE_A_DEAD_HOLDER);
     const { rows } = await client.query<{ taken: boolean }>(take, [LOCKS[lock]]);
     return rows[0]?.taken ? task() : undefined;
   });

@@ -27,6 +27,11 @@ function destinationAt(address: DestinationAddress, source: Destination['source'
   return { id: nameBasedId(location, NO_COMPANY), source, location, address };
 }
 
+export const builtInFolder = (dataDir: string, number: number): DestinationAddress => ({
+  kind: 'folder',
+  path: join(backupsFolder(dataDir), String(number)),
+});
+
 async function ownersAddresses({ inBooks, vault, openSignup }: Backups) {
   if (openSignup) return [];
   const rows = await inBooks((db) =>
@@ -46,7 +51,7 @@ export async function listDestinations(backups: Backups): Promise<Destination[]>
   for (const address of backups.destinations) add(address, 'operator');
   for (const address of await ownersAddresses(backups)) add(address, 'owner');
   for (let number = 1; destinations.size < FEWEST; number++) {
-    add({ kind: 'folder', path: join(backupsFolder(backups.dataDir), String(number)) }, 'built_in');
+    add(builtInFolder(backups.dataDir, number), 'built_in');
   }
   return [...destinations.values()];
 }
@@ -60,6 +65,7 @@ export function tryDestination(
   return withWorkFile(dataDir, name, async (file) => {
     await writeFile(file, name);
     await visit(address, { patienceMs: TRIAL_PATIENCE }, async (place) => {
+      await place.prepare();
       await place.write(name, file);
       try {
         const isListed = (await place.list()).includes(name);

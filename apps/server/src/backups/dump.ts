@@ -16,7 +16,8 @@ interface Tool {
   major: number;
 }
 
-async function majorOf(path: string): Promise<number> {
+/** The version of one of PostgreSQL's programs, or 0 if it does not run. */
+export async function majorOf(path: string): Promise<number> {
   const answer = await promisify(execFile)(path, ['--version']).catch(() => undefined);
   return Number(/\(PostgreSQL\) (\d+)/.exec(answer?.stdout ?? '')?.[1] ?? 0);
 }

@@ -6,7 +6,7 @@ const LOOPBACK = /^(localhost|127\..*|::1)$/;
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
 
 /** What the console says once the server listens. */
-export function announcement(settings: Settings, setupCode: string | null): string {
+export function announcement(settings: Settings, setupCode: string | null, notes: string[] = []): string {
   const { host, publicUrl, trustProxy, tls, dataDir } = settings;
   const everywhere = EVERY_ADDRESS.includes(host);
   const reachable = !LOOPBACK.test(host) || Boolean(publicUrl ?? trustProxy);
@@ -21,7 +21,7 @@ export function announcement(settings: Settings, setupCode: string | null): stri
   if (reachable && !tls && !publicUrl?.startsWith('https:')) {
     lines.push('Without https, passwords travel unencrypted: see docs/operations.md.');
   }
-  lines.push(`Data is kept in ${dataDir}`, 'Press Ctrl-C to stop.');
+  lines.push(`Data is kept in ${dataDir}`, ...notes, 'Press Ctrl-C to stop.');
   return `\n${lines.map((line) => `  ${line}\n`).join('')}`;
 }
 

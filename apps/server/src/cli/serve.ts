@@ -1,13 +1,15 @@
+import type { Backups } from '../backups';
 import { freePort, hasErrorCode, OperatorError, portProblem } from '../host';
 import { startServer, type RunningServer, type ServerOptions } from '../server';
 import { announcement, lanUrls } from './announcement';
+import { recoveryKeyReminder, startSchedule, upgrade, withBackups } from './backups';
 import { WEB_ROOT } from './checkout';
 import type { Settings } from './settings';
 import { stopRequested } from './stop-request';
 import { lockDataFolder, openStorage, type Storage } from './storage';
 
 /** Starts a server on open storage. The demo's also starts stand-ins and adds its data. */
-export type Launch = (options: ServerOptions) => Promise<Pick<RunningServer, 'setupCode' | 'stop'>>;
+export type Launch = (options: ServerOptions) => Promise<RunningServer>;
 
 /** Takes the data folder, starts the database and the server, and runs until asked to stop. */
 export async function serve(settings: Settings, launch: Launch = startServer): Promise<void> {
@@ -15,8 +17,11 @@ export async function serve(settings: Settings, launch: Launch = startServer): P
   let storage: Storage | undefined;
   try {
     const port = await choosePort(settings);
-    storage = await openStorage(settings);
-    await runUntilStopped({ ...settings, port }, storage, launch);
+    const opened = (storage = await openStorage(settings));
+    await upgrade(settings, opened);
+    await withBackups(settings, opened, (backups) =>
+      runUntilStopped({ ...settings, port }, opened, backups, launch),
+    );
   } finally {
     await storage?.close();
     unlock();
@@ -41,7 +46,7 @@ async function choosePort({ host, port }: Settings): Promise<number> {
   );
 }
 
-async function runUntilStopped(settings: Settings, storage: Storage, launch: Launch) {
+async function runUntilStopped(settings: Settings, storage: Storage, backups: Backups, launch: Launch) {
   const { databaseUrl, masterKey, ended } = storage;
   const [lanUrl] = lanUrls(settings);
   const databaseDir = settings.databaseUrl ? undefined : settings.dataDir;
@@ -51,12 +56,16 @@ async function runUntilStopped(settings: Settings, storage: Storage, launch: Lau
     stop,
   ]);
   if (!server) return;
-  console.log(announcement(settings, server.setupCode));
+  const schedule = settings.automaticBackups ? await startSchedule(backups, server.services) : null;
+  const notes = schedule ? await recoveryKeyReminder(backups) : ['Backups are off (BACKUPS=0).'];
+  console.log(announcement(settings, server.setupCode, notes));
 
   const databaseFailure = ended?.then(() => {
     throw new OperatorError(`PostgreSQL stopped. See postgres.log in ${settings.dataDir}.`);
   });
   await Promise.race([stop, ...(databaseFailure ? [databaseFailure] : [])]);
   console.error('Stopping…');
+  await schedule?.stop();
   await server.stop();
+  await schedule?.backUpLastChanges();
 }

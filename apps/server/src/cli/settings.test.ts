@@ -28,6 +28,23 @@ test('reads what the operator sets', () => {
   expect(readSettings({ OPEN_SIGNUP: '0' }).openSignup).toBe(false);
 });
 
+test('reads folders and buckets to back up to', () => {
+  const BACKUP_DESTINATIONS = '/mnt/备份, https://id:a%2Fb@s3.example/shop/till?region=cn-1,';
+  expect(readSettings({ BACKUP_DESTINATIONS }).destinations).toEqual([
+    { kind: 'folder', path: '/mnt/备份' },
+    {
+      kind: 'bucket',
+      endpoint: 'https://s3.example',
+      bucket: 'shop',
+      prefix: 'till',
+      region: 'cn-1',
+      pathStyle: false,
+      accessKey: 'id',
+      secretKey: 'a/b',
+    },
+  ]);
+});
+
 test.each([
   ['PORT', '70000'],
   ['PORT', '80.5'],
@@ -36,6 +53,8 @@ test.each([
   ['PUBLIC_URL', 'https://shop.example/till'],
   ['DATABASE_URL', 'mysql://root:secret@db/shop'],
   ['OPEN_SIGNUP', 'maybe'],
+  ['BACKUP_DESTINATIONS', '/mnt/nas, ftp://key:secret@files.example/shop'],
+  ['BACKUP_DESTINATIONS', 'https://key:secret@s3.example'],
   ['LOG_LEVEL', 'loud'],
   ['TRUST_PROXY', 'true'],
   ['ALIPAY_GATEWAY', 'ftp://gateway.example'],

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
+import { parseAddress } from '../backups';
 import { OperatorError } from '../host';
 import { DEFAULT_DATA_DIR } from './checkout';
 
@@ -14,6 +15,13 @@ const webAddress = z.url({
 });
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+
+const destination = z.string().transform((text, { issues }) => {
+  const address = parseAddress(text);
+  const message = 'must list folders, or buckets as https://KEY:SECRET@endpoint/bucket';
+  if (!address) issues.push({ code: 'custom', input: text, message });
+  return address ?? z.NEVER;
+});
 
 const environment = z.object({
   PORT: z
@@ -36,6 +44,12 @@ const environment = z.object({
     })
     .optional(),
   OPEN_SIGNUP: z.stringbool({ error: 'must be 1 or 0' }).default(false),
+  BACKUPS: z.stringbool({ error: 'must be 1 or 0' }).default(true),
+  BACKUP_DESTINATIONS: z
+    .string()
+    .transform((list) => list.split(',').flatMap((entry) => entry.trim() || []))
+    .pipe(z.array(destination))
+    .default([]),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),
   // Addresses rather than a switch: trusting everyone would let a caller choose its own address.
   TRUST_PROXY: z
@@ -67,6 +81,8 @@ export function readSettings(variables: NodeJS.ProcessEnv = process.env) {
     port: env.PORT,
     publicUrl: env.PUBLIC_URL,
     openSignup: env.OPEN_SIGNUP,
+    automaticBackups: env.BACKUPS,
+    destinations: env.BACKUP_DESTINATIONS,
     logLevel: env.LOG_LEVEL,
     trustProxy: env.TRUST_PROXY,
     alipayGateway: env.ALIPAY_GATEWAY,

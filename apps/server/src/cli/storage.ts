@@ -11,9 +11,12 @@ import { createMasterKeyIfNew, readKeyOf, readMasterKey } from './master-key';
 import type { Settings } from './settings';
 
 /** The database and the key to its private fields. */
-export interface Storage {
+export interface Data {
   databaseUrl: string;
   masterKey: Buffer;
+}
+
+export interface Storage extends Data {
   /** Resolves if the private PostgreSQL ends. */
   ended?: Promise<void>;
   close(): Promise<void>;
@@ -43,16 +46,23 @@ export async function openStorage({ dataDir, databaseUrl }: Settings): Promise<S
     return { databaseUrl, masterKey, close: () => Promise.resolve() };
   }
 
-  const masterKey = await readMasterKey(dataDir);
+  await readMasterKey(dataDir);
   console.error(hasPrivateCluster(dataDir) ? 'Starting the database…' : 'Creating the database…');
   const cluster = await startPrivateCluster({ dataDir });
-  return { databaseUrl: cluster.url, masterKey, ended: cluster.ended, close: () => cluster.stop() };
+  const close = () => cluster.stop();
+  try {
+    const masterKey = await readKeyOf(cluster.url, dataDir);
+    return { databaseUrl: cluster.url, masterKey, ended: cluster.ended, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }
 
 /** Lends existing data to a short command, whether or not a server is running on it. */
 export async function withStorage<T>(
   settings: Settings,
-  work: (storage: Pick<Storage, 'databaseUrl' | 'masterKey'>) => Promise<T>,
+  work: (data: Data) => Promise<T>,
 ): Promise<T> {
   const { dataDir } = settings;
   if (!settings.databaseUrl && !hasPrivateCluster(dataDir)) {

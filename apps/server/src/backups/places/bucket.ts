@@ -45,6 +45,7 @@ export async function openBucket(address: BucketAddress, signal: AbortSignal): P
   const folder = folderOf(address);
 
   return {
+    prepare: () => Promise.resolve(),
     async list() {
       const objects = (await client.listObjectsV2(bucket, folder).toArray()) as { name?: string }[];
       return objects.flatMap(({ name }) => name?.slice(folder.length) ?? []);

@@ -23,12 +23,11 @@ export async function flushFolder(path: string): Promise<void> {
 }
 
 export function openFolder(path: string, signal: AbortSignal): Place {
-  const create = () => mkdir(path, { recursive: true, mode: 0o700 });
   return {
+    prepare: () => mkdir(path, { recursive: true, mode: 0o700 }),
     list: () => readdir(path),
     read: async (name) => (await open(join(path, name))).createReadStream(),
     async write(name, sourceFile) {
-      await create();
       const unfinished = join(path, `${name}.unfinished`);
       try {
         const target = createWriteStream(unfinished, { mode: 0o600, flush: true });
@@ -40,7 +39,7 @@ export function openFolder(path: string, signal: AbortSignal): Place {
       await flushFolder(path);
     },
     remove: (name) => rm(join(path, name), { force: true }),
-    room: () => create().then(() => roomIn(path)),
+    room: () => roomIn(path),
     isOffMachine: async () =>
       path.startsWith('\\\\') || NETWORK_FILE_SYSTEMS.includes((await statfs(path)).type),
   };

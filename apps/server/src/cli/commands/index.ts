@@ -24,6 +24,28 @@ export const COMMANDS: Command[] = [
     load: () => import('./verify'),
   },
   {
+    name: 'backup',
+    arguments: '[--drill]',
+    summary: 'Back up to every destination now. With --drill, also restore and verify a copy.',
+    load: () => import('./backup'),
+  },
+  {
+    name: 'restore',
+    arguments: '[<file, folder or bucket>] [--key-file <file>] [--copy <name>] [--replace]',
+    summary: 'Bring everything back from one copy and the recovery key.',
+    load: () => import('./restore'),
+  },
+  {
+    name: 'recovery-key',
+    summary: 'Print the key that opens the backups. Keep it off this machine.',
+    load: () => import('./recovery-key'),
+  },
+  {
+    name: 'rotate-key',
+    summary: 'Encrypt all private data under a new key. Stop every server first.',
+    load: () => import('./rotate-key'),
+  },
+  {
     name: 'reset-password',
     arguments: '<company code> <phone or user ID>',
     summary: 'Give a user a new random password, and sign them out everywhere.',

@@ -12,7 +12,7 @@ export interface Storage {
   update<Value>(key: string, decide: (current: Value | undefined) => Edit[]): Promise<void>;
 }
 
-/** Small values that only this app may read: tokens and the device's credential. */
+/** Small values that only this app may read: tokens, the device's credential and the storage's key. */
 export interface Secrets {
   get<Value>(key: string): Promise<Value | undefined>;
   set(key: string, value: unknown): Promise<void>;

@@ -1,9 +1,32 @@
+import { getRandomBytes } from 'expo-crypto';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { endOf, type Edit, type Storage } from './contract';
+import { endOf, type Edit, type Secrets, type Storage } from './contract';
 
-async function open(name: string): Promise<SQLiteDatabase> {
-  const db = await openDatabaseAsync(`${name}.db`);
+interface Lock {
+  file: string;
+  /** In hex, as SQLCipher takes a raw key. */
+  key: string;
+}
+
+const randomHex = (bytes: number) =>
+  Array.from(getRandomBytes(bytes), (byte) => byte.toString(16).padStart(2, '0')).join('');
+
+/**
+ * Each key has a file of its own. A phone set up from another's backup has that one's file but not
+ * its key, and so starts afresh instead of failing on a file that it cannot read.
+ */
+async function lockFor(name: string, secrets: Secrets): Promise<Lock> {
+  const known = await secrets.get<Lock>(`storage.${name}`);
+  if (known) return known;
+  const lock = { file: `${name}-${randomHex(4)}.db`, key: randomHex(32) };
+  await secrets.set(`storage.${name}`, lock);
+  return lock;
+}
+
+async function open({ file, key }: Lock): Promise<SQLiteDatabase> {
+  const db = await openDatabaseAsync(file);
   await db.execAsync(`
+    pragma key = "x'${key}'";
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma secure_delete = on;
@@ -32,13 +55,14 @@ function apply(db: SQLiteDatabase, edit: Edit) {
   ]);
 }
 
-export function openSqlite(name: string): Storage {
+/** Encrypted by SQLCipher, which `app.config.ts` builds in, with a key from the keychain. */
+export function openSqlite(name: string, secrets: Secrets): Storage {
   let opened: SQLiteDatabase | undefined;
   let last: Promise<unknown> = Promise.resolve();
 
   /** One connection serves all callers, so each waits its turn to keep out of others' transactions. */
   function inTurn<Result>(task: (db: SQLiteDatabase) => Promise<Result>): Promise<Result> {
-    const result = last.then(async () => task((opened ??= await open(name))));
+    const result = last.then(async () => task((opened ??= await open(await lockFor(name, secrets)))));
     last = result.catch(() => undefined);
     return result;
   }
