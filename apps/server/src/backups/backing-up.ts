@@ -70,7 +70,9 @@ async function makeRoom(place: Place, series: string, bytes: number): Promise<vo
 async function thin(place: Place, series: string, newest: string): Promise<void> {
   const names = await place.list();
   const surplus = surplusOf(copiesAmong(names, series)).map(({ name }) => name);
-  const leftByCrashes = names.filter((name) => name.includes(series) && name.endsWith('.unfinished'));
+  const leftByCrashes = names.filter(
+    (name) => name.includes(series) && name.endsWith('.unfinished'),
+  );
   for (const name of [...surplus, ...leftByCrashes]) {
     if (name !== newest) await place.remove(name);
   }

@@ -55,7 +55,8 @@ export async function withChosenCopy(choice: Choice, task: (archive: Archive) =>
   const others = [...new Set(copies.map(({ name }) => name))]
     .filter((name) => name !== chosen?.name)
     .slice(0, OTHERS_SHOWN);
-  const hint = others.length > 0 ? ['Others can be named with --copy:', ...others].join('\n  ') : '';
+  const hint =
+    others.length > 0 ? ['Others can be named with --copy:', ...others].join('\n  ') : '';
   const refusal = (reason: string) => new OperatorError(`${reason}\n${hint}`.trim());
   if (!chosen) throw refusal('No such backup was found. Name its file, folder or bucket.');
 

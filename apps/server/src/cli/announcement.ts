@@ -6,7 +6,11 @@ const LOOPBACK = /^(localhost|127\..*|::1)$/;
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
 
 /** What the console says once the server listens. */
-export function announcement(settings: Settings, setupCode: string | null, notes: string[] = []): string {
+export function announcement(
+  settings: Settings,
+  setupCode: string | null,
+  notes: string[] = [],
+): string {
   const { host, publicUrl, trustProxy, tls, dataDir } = settings;
   const everywhere = EVERY_ADDRESS.includes(host);
   const reachable = !LOOPBACK.test(host) || Boolean(publicUrl ?? trustProxy);

@@ -46,7 +46,12 @@ async function choosePort({ host, port }: Settings): Promise<number> {
   );
 }
 
-async function runUntilStopped(settings: Settings, storage: Storage, backups: Backups, launch: Launch) {
+async function runUntilStopped(
+  settings: Settings,
+  storage: Storage,
+  backups: Backups,
+  launch: Launch,
+) {
   const { databaseUrl, masterKey, ended } = storage;
   const [lanUrl] = lanUrls(settings);
   const databaseDir = settings.databaseUrl ? undefined : settings.dataDir;

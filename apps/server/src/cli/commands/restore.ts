@@ -26,7 +26,9 @@ export async function run(args: string[]): Promise<void> {
     for (const difference of differences) console.log(difference);
     console.log(`Everything is back as it was at ${at}.`);
     if (differences.length > 0) throw new OperatorError('But the books differ, as listed above.');
-    console.log('The books agree. Start the server: tills will resend their cash sales since then.');
+    console.log(
+      'The books agree. Start the server: tills will resend their cash sales since then.',
+    );
   });
 }
 

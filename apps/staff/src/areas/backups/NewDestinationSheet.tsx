@@ -47,7 +47,12 @@ export function NewDestinationSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <FormSheet form={form} title={t`Add a destination`} submitLabel={t`Test and add`} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t`Add a destination`}
+      submitLabel={t`Test and add`}
+      onClose={onClose}
+    >
       <Segmented
         label={t`Kind of destination`}
         value={kind}

@@ -27,7 +27,10 @@ export function RecoveryKeySheet({ onClose }: { onClose: () => void }) {
   const { busy, run } = useAction();
 
   const save = (text: string) =>
-    saveFile({ name: 'phone-retail-recovery-key.txt', bytes: new TextEncoder().encode(`${text}\n`) });
+    saveFile({
+      name: 'phone-retail-recovery-key.txt',
+      bytes: new TextEncoder().encode(`${text}\n`),
+    });
 
   async function finish() {
     const question = {
@@ -41,7 +44,12 @@ export function RecoveryKeySheet({ onClose }: { onClose: () => void }) {
   }
 
   const footer = !!key.data && (
-    <Button variant="primary" label={t`I have saved it`} loading={busy} onPress={() => run(finish)} />
+    <Button
+      variant="primary"
+      label={t`I have saved it`}
+      loading={busy}
+      onPress={() => run(finish)}
+    />
   );
   return (
     <Sheet open title={t`Recovery key`} footer={footer} onClose={onClose}>
@@ -54,7 +62,11 @@ export function RecoveryKeySheet({ onClose }: { onClose: () => void }) {
               </Text>
             </Chrome>
             <Text>{t`Keep it away from the server: on paper in the safe, or on a USB stick. Whoever has it and a backup can read all your data.`}</Text>
-            <Button icon="download" label={t`Save as a file`} onPress={() => run(() => save(text))} />
+            <Button
+              icon="download"
+              label={t`Save as a file`}
+              onPress={() => run(() => save(text))}
+            />
           </>
         )}
       </Loaded>

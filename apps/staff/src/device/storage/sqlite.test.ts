@@ -3,7 +3,10 @@ import { openSqlite } from './sqlite';
 
 function keychain() {
   const items = new Map();
-  return { get: async (key) => items.get(key), set: async (key, value) => void items.set(key, value) };
+  return {
+    get: async (key) => items.get(key),
+    set: async (key, value) => void items.set(key, value),
+  };
 }
 
 /** Opens the storage as a newly started app does, and tells which file it took and with what key. */

@@ -62,7 +62,9 @@ export function openSqlite(name: string, secrets: Secrets): Storage {
 
   /** One connection serves all callers, so each waits its turn to keep out of others' transactions. */
   function inTurn<Result>(task: (db: SQLiteDatabase) => Promise<Result>): Promise<Result> {
-    const result = last.then(async () => task((opened ??= await open(await lockFor(name, secrets)))));
+    const result = last.then(async () =>
+      task((opened ??= await open(await lockFor(name, secrets)))),
+    );
     last = result.catch(() => undefined);
     return result;
   }
