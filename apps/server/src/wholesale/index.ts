@@ -10,6 +10,7 @@ import { getStatement, listEntries } from './statements';
 
 export { accountBelongings } from './accounts';
 export { accountTender, creditApproval, creditEffect } from './credit';
+export { hasDealings, postOpeningDebts, reverseOpeningDebts } from './moving-in';
 export { accountPayments } from './settling';
 
 export const wholesaleArea = (attempts: Attempts): Area => ({

@@ -20,10 +20,15 @@ export const entriesOf = ({ db }: Work, customerId: string) =>
   db.from('balanceEntries').where('partyKind', '=', 'customer').where('partyId', '=', customerId);
 
 /** Leaves out mistakes and their reversals, which cancel. */
-export const standingEntriesOf = (work: Work, customerId: string) =>
-  entriesOf(work, customerId)
+export const standingEntries = ({ db }: Work) =>
+  db
+    .from('balanceEntries')
+    .where('partyKind', '=', 'customer')
     .where('reverses', 'is', null)
     .where(sql<boolean>`not ${isReversed}`);
+
+export const standingEntriesOf = (work: Work, customerId: string) =>
+  standingEntries(work).where('partyId', '=', customerId);
 
 /** Gives an account's entries, or one order's, to another with their dates, so that debts keep their age. */
 export async function moveEntries(work: Work, fromId: string, toId: string, orderId?: string) {
