@@ -1,5 +1,6 @@
-import * as SQLite from 'expo-sqlite';
 import { openSqlite } from './sqlite';
+
+const SQLite = jest.requireMock('expo-sqlite');
 
 function keychain() {
   const items = new Map();
