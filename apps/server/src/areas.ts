@@ -41,7 +41,7 @@ import {
   depositsArea,
   depositTender,
 } from './deposits';
-import { tradeInsArea } from './trade-ins';
+import { tradeInApproval, tradeInBelongings, tradeInsArea, tradeInTender } from './trade-ins';
 import {
   accountBelongings,
   accountPayments,
@@ -62,6 +62,7 @@ const tenders: Tenders = {
   carrier: carrierTender,
   subsidy: subsidyTender,
   deposit: depositTender,
+  trade_in: tradeInTender,
 };
 const attempts = new Attempts({
   deposit: depositPayments,
@@ -80,6 +81,7 @@ const belongings = [
   accountBelongings,
   subscriberBelongings,
   depositBelongings,
+  tradeInBelongings,
   messageBelongings,
   invoiceBelongings,
 ];
@@ -93,6 +95,7 @@ const businessAreas: Area[] = [
     credit: creditApproval,
     refund: refundApproval(checkout),
     deposit_refund: depositRefundApproval(payouts),
+    trade_in: tradeInApproval,
     transfer: transferApproval,
     transfer_loss: transferLossApproval,
     adjustment: adjustmentApproval,

@@ -37,6 +37,7 @@ function summaryOf({ detail }: Approval): string {
   if (detail.type === 'discount') return `优惠 ${formatMoney(detail.discount)}（${detail.number}）`;
   if (detail.type === 'deposit_refund')
     return `退订金 ${formatMoney(detail.amount)}（${detail.number}）`;
+  if (detail.type === 'trade_in') return `旧机回收（${detail.number}）`;
   if (detail.type === 'credit') return `超额挂账（${detail.number}）`;
   if (detail.type !== 'refund') return `${STOCK_NAMES[detail.type]}（${detail.number}）`;
   return `${detail.replacement ? '换货' : '退款'} ${formatMoney(detail.amount)}（${detail.orderNumber}）`;

@@ -180,6 +180,14 @@ const TITLES: Partial<Record<Write | 'issueInvoiceByBuyer', string | null>> = {
   refundDeposit: '退订金',
   retryDepositRefund: '重试退订金',
 
+  setTradeInLimit: '修改旧机回收限额',
+  takeTradeIn: '回收旧机',
+  payOutTradeIn: '支付旧机款',
+  handBackTradeIn: '退还旧机',
+  addTradeInPhoto: '添加旧机照片',
+  claimPriceProtection: '申请价保',
+  reversePriceProtection: '冲销价保',
+
   setTarget: '设置销售目标',
   createCommissionRule: '新增提成规则',
   endCommissionRule: '修改提成规则截止日期',

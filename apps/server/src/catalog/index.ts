@@ -7,7 +7,7 @@ import { changePrices, listPriceChanges } from './prices';
 import { findProduct, listProducts, productCollection } from './products';
 
 export { createProduct, updateProduct } from './editing';
-export { getPhoto, photoFromUpload, type Photo } from './photos';
+export { getPhoto, photoFromUpload, sealPhoto, type Photo } from './photos';
 export { findProduct, findProductByCode, holdProducts } from './products';
 export type { ProductRow } from './tables';
 export { planProducts, upsertProducts, type ProductPlan, type ProductUpsert } from './upsert';

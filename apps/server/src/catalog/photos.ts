@@ -28,6 +28,11 @@ export async function photoFromUpload(base64: string): Promise<Photo> {
   return { picture: await encode(SIDES.picture), thumbnail: await encode(SIDES.thumbnail) };
 }
 
+export const sealPhoto = ({ services, companyId }: Work, { thumbnail, picture }: Photo) => ({
+  thumbnail: services.vault.seal(companyId, thumbnail),
+  picture: services.vault.seal(companyId, picture),
+});
+
 const lockProduct = async (work: Work, id: string) => found((await lockProducts(work, [id]))[0]);
 
 function setPhotos(work: Work, product: ProductRow, photoIds: string[]): ProductRow {
@@ -41,10 +46,7 @@ export async function addPhoto(work: Work, { productId }: { productId: string },
   if (product.photoIds.length >= CATALOG_LIMITS.photos) throw new Problem('too_many_photos');
 
   const id = newId();
-  const seal = (jpeg: string) => work.services.vault.seal(work.companyId, jpeg);
-  work.db.insert('productPhotos', [
-    { id, productId, thumbnail: seal(photo.thumbnail), picture: seal(photo.picture) },
-  ]);
+  work.db.insert('productPhotos', [{ id, productId, ...sealPhoto(work, photo) }]);
   return setPhotos(work, product, [...product.photoIds, id]);
 }
 

@@ -106,8 +106,14 @@ export async function takeBack(
   if (isBack) throw new Problem('unit_already_in_stock', { subject: codesOf(isBack)[0] });
 
   for (const item of items) {
-    const { storeId, cost, faulty } = item;
-    updateUnitsOf(work, [item], { storeId, cost, status: faulty ? 'faulty' : 'in_stock' });
+    // A phone that was traded in meanwhile becomes again what it was sold as.
+    const { productId, storeId, cost, faulty } = item;
+    updateUnitsOf(work, [item], {
+      productId,
+      storeId,
+      cost,
+      status: faulty ? 'faulty' : 'in_stock',
+    });
   }
   await bringIn(
     work,

@@ -7,6 +7,7 @@ import { RefundRequest } from '../returns/refund';
 import { DiscountRequest } from '../sales/discounts';
 import { StockRequest } from '../stock/request';
 import { CreditRequest } from '../wholesale/credit';
+import { TradeInRequest } from '../trade-ins/request';
 import { ApprovalType } from './types';
 
 /** What is asked for, as it stood when it was asked. Each type of approval adds its shape here. */
@@ -15,6 +16,7 @@ export const ApprovalDetail = z.discriminatedUnion('type', [
   CreditRequest,
   RefundRequest,
   DepositRefundRequest,
+  TradeInRequest,
   StockRequest,
 ]);
 export type ApprovalDetail = z.output<typeof ApprovalDetail>;

@@ -7,6 +7,7 @@ export const ApprovalType = z.enum([
   'credit',
   'refund',
   'deposit_refund',
+  'trade_in',
   ...StockRequestType.options,
 ]);
 export type ApprovalType = z.output<typeof ApprovalType>;
@@ -16,6 +17,7 @@ export const DECIDED_WITH: Record<ApprovalType, Permission> = {
   credit: 'credit.approve',
   refund: 'refunds.approve',
   deposit_refund: 'refunds.approve',
+  trade_in: 'tradeIns.approve',
   transfer: 'stock.approve',
   transfer_loss: 'stock.approve',
   stocktake: 'stock.approve',

@@ -45,7 +45,14 @@ export const SettlementFields = z.object({
 
 export const StatementEntry = z.object({
   id: Id,
-  kind: z.enum([...SettlementKind.options, 'purchase', 'return', 'correction', 'reversal']),
+  kind: z.enum([
+    ...SettlementKind.options,
+    'purchase',
+    'return',
+    'correction',
+    'price_protection',
+    'reversal',
+  ]),
   /** What it added to the debt, or took off it. */
   amount: z.int(),
   receiptId: Id.nullable(),

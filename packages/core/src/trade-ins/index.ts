@@ -1,2 +1,3 @@
 export * from './api';
 export * from './problems';
+export * from './request';

@@ -19,10 +19,12 @@ import { goodsSheets } from './goods';
 import { managementSheets } from './management';
 import { loadNames, type Names } from './names';
 import { peopleSheets } from './people';
+import { priceProtectionSheets } from './price-protection';
 import { reportSheets } from './reports';
 import { stockWorkSheets } from './stock-work';
 import { subsidySheets } from './subsidies';
 import { tradeSheets } from './trade';
+import { tradeInSheets } from './trade-ins';
 
 const SHEETS: ListSheets = {
   ...tradeSheets,
@@ -32,6 +34,8 @@ const SHEETS: ListSheets = {
   ...depositSheets,
   ...goodsSheets,
   ...balanceSheets,
+  ...tradeInSheets,
+  ...priceProtectionSheets,
   ...stockWorkSheets,
   ...peopleSheets,
   ...managementSheets,

@@ -37,6 +37,7 @@ const ENTRY_KINDS = {
   purchase: '采购入库',
   return: '退供应商',
   correction: '更正',
+  price_protection: '价保',
   reversal: '冲销',
 };
 const PAY_METHODS = { transfer: '银行转账', wechat: '微信', alipay: '支付宝', cash: '现金' };

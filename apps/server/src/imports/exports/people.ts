@@ -24,6 +24,7 @@ const APPROVAL_TYPES = {
   credit: '超额挂账',
   refund: '退款',
   deposit_refund: '退订金',
+  trade_in: '旧机回收',
   transfer: '调拨',
   transfer_loss: '在途报损',
   stocktake: '盘点',

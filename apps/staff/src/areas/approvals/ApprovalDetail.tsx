@@ -34,6 +34,7 @@ import { CreditSummary } from './CreditSummary';
 import { PricedLines } from './PricedLines';
 import { RefundSummary } from './RefundSummary';
 import { StockSummary } from './StockSummary';
+import { TradeInSummary } from './TradeInSummary';
 
 interface ApprovalDetailProps {
   approvalId: string;
@@ -67,6 +68,7 @@ function Summary({ approval: { detail, refId } }: { approval: Approval }) {
   if (detail.type === 'credit') return <CreditSummary request={detail} />;
   if (detail.type === 'refund') return <RefundSummary request={detail} />;
   if (detail.type === 'deposit_refund') return <DepositSummary request={detail} />;
+  if (detail.type === 'trade_in') return <TradeInSummary request={detail} refId={refId} />;
   return <StockSummary request={detail} refId={refId} />;
 }
 

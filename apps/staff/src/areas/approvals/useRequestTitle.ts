@@ -26,6 +26,8 @@ export function useRequestTitle(): (approval: Approval) => string {
       }
       case 'deposit_refund':
         return t`${name} asks to refund a deposit`;
+      case 'trade_in':
+        return t`${name} asks to buy a used phone`;
       case 'transfer':
         return t`${name} asks for a transfer`;
       case 'transfer_loss':

@@ -13,6 +13,8 @@ export { PriceScreen } from './PriceScreen';
 export { ProductHeading } from './ProductHeading';
 export { ProductLookup, type OtherMatch } from './ProductLookup';
 export { ProductPicker } from './ProductPicker';
+export { TickList } from './TickList';
+export { useTicks } from './useTicks';
 export { refuseScan, useCodeLookup } from './useCodeLookup';
 
 export const ProductEditor = guarded('products.edit', ProductEditorScreen);

@@ -3,6 +3,7 @@ import { CustomersScreen } from './CustomersScreen';
 import { PointsRuleScreen } from './PointsRuleScreen';
 import { TagsScreen } from './TagsScreen';
 
+export { CustomerField } from './CustomerField';
 export { CustomerChoice, CustomerLink, useCustomerName } from './CustomerLink';
 export { CustomerPicker } from './CustomerPicker';
 export { CustomerScreen, type CustomerSection } from './CustomerScreen';

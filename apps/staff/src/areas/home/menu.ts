@@ -67,6 +67,14 @@ const PLACES: Place[] = [
     deal: 'subsidy',
     group: TRADE,
   },
+  {
+    label: msg`Trade-in`,
+    icon: 'refresh-cw',
+    href: '/trade-ins',
+    permission: 'sales.view',
+    deal: 'trade_in',
+    group: TRADE,
+  },
   { label: msg`Shifts`, icon: 'clock', href: '/shifts', permission: 'sales.sell', group: TRADE },
   {
     label: msg`Stock`,
@@ -110,6 +118,14 @@ const PLACES: Place[] = [
     icon: 'truck',
     href: '/suppliers',
     permission: ['purchasing.manage', 'purchasing.pay'],
+    group: GOODS,
+  },
+  {
+    label: msg`Price protection`,
+    icon: 'shield-check',
+    href: '/price-protection',
+    permission: 'purchasing.manage',
+    deal: 'price_protection',
     group: GOODS,
   },
   {

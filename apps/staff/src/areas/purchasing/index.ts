@@ -7,6 +7,7 @@ import { SupplierScreen } from './suppliers/SupplierScreen';
 import { SuppliersScreen } from './suppliers/SuppliersScreen';
 
 export { ReasonSheet } from './ReasonSheet';
+export { SupplierChoice, type ChosenSupplier } from './suppliers/SupplierChoice';
 
 export const Receiving = guarded('stock.receive', ReceivingScreen);
 export const StockReceiptDetail = guarded('stock.receive', ReceiptScreen);

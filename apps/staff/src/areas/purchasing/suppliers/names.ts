@@ -6,7 +6,8 @@ export function useEntryNames(): Record<StatementEntry['kind'], string> {
   return {
     payment: t`Paid to supplier`,
     repayment: t`Paid back by supplier`,
-    rebate: t`Rebate or price protection`,
+    rebate: t`Rebate`,
+    price_protection: t`Price protection`,
     opening: t`Debt from before`,
     purchase: t`Purchase`,
     return: t`Return to supplier`,

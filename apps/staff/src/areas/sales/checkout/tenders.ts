@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { useDeals, type TenderProps } from '@/areas/deals';
 import { DepositReminder, DepositTender } from '@/areas/deposits';
 import { SubsidyTender } from '@/areas/subsidies';
+import { TradeInTender } from '@/areas/trade-ins';
 
 export interface OfferedTender {
   method: TenderMethod;
@@ -13,6 +14,7 @@ export interface OfferedTender {
 
 const TENDERS: OfferedTender[] = [
   { method: 'subsidy', Sheet: SubsidyTender },
+  { method: 'trade_in', Sheet: TradeInTender },
   { method: 'deposit', Sheet: DepositTender, Reminder: DepositReminder },
 ];
 

@@ -1,0 +1,1 @@
+export { PriceProtectionDetail as default } from '@/areas/price-protection';

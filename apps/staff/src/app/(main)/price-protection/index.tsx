@@ -1,0 +1,1 @@
+export { PriceProtections as default } from '@/areas/price-protection';

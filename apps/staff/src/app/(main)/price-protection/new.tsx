@@ -1,0 +1,1 @@
+export { NewPriceProtection as default } from '@/areas/price-protection';

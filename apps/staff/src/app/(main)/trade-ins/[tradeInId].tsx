@@ -1,0 +1,1 @@
+export { TradeInDetail as default } from '@/areas/trade-ins';

@@ -1,0 +1,1 @@
+export { TradeIns as default } from '@/areas/trade-ins';

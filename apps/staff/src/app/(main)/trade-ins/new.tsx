@@ -1,0 +1,1 @@
+export { NewTradeIn as default } from '@/areas/trade-ins';
