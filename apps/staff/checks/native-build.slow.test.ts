@@ -50,6 +50,7 @@ test('the Android and iOS bundles compile', { timeout: BUILD_TIMEOUT_MS }, async
 describe('the generated native projects', () => {
   let manifest: string;
   let infoPlist: string;
+  let buildProperties: string[];
 
   beforeAll(async () => {
     // Prebuild rewrites package.json, so it works on a copy.
@@ -64,7 +65,16 @@ describe('the generated native projects', () => {
     const iosFiles = await readdir(join(copy, 'ios'), { recursive: true });
     const plistPath = iosFiles.find((file) => file.endsWith('Info.plist'))!;
     infoPlist = (await readFile(join(copy, 'ios', plistPath), 'utf8')).replace(/>\s+</g, '><');
+    buildProperties = await Promise.all(
+      ['android/gradle.properties', 'ios/Podfile.properties.json'].map((file) =>
+        readFile(join(copy, file), 'utf8'),
+      ),
+    );
   }, BUILD_TIMEOUT_MS);
+
+  test('both build SQLite with SQLCipher, without which its key would be ignored', () => {
+    for (const text of buildProperties) expect(text).toMatch(/useSQLCipher\W+true/);
+  });
 
   test('Android may use the camera and plain http, but not the microphone', () => {
     expect(manifest).toContain('android.permission.CAMERA');

@@ -68,6 +68,13 @@ const PAGES: Place[] = [
     group: COMPANY,
   },
   {
+    label: msg`Backups`,
+    icon: 'database',
+    href: '/settings/backups',
+    permission: 'backups.manage',
+    group: COMPANY,
+  },
+  {
     label: msg`Payment providers`,
     icon: 'wallet',
     href: '/settings/payments',
