@@ -32,7 +32,7 @@ test('@stock a damaged file is refused by row, and the mended one is imported, e
 
   await chooseFile(till, '重新选择文件', report(I4));
   await till.sees('¥2,770.00');
-  await till.tap(/^E · 拿货价/);
+  await till.page.getByRole('combobox', { name: 'E · 拿货价' }).click();
   await till.page.getByRole('radio', { name: '成本价' }).click();
   await till.sees('¥2,720.00');
   await till.tap('导入 2 行');

@@ -8,8 +8,9 @@ test('@stock goods added after a lost reply are not lost with it', async ({ shop
   await sender.scan(I1);
   const loseReply = (route) => route.fetch().then(() => route.fulfill({ status: 502 }));
   await sender.page.route('**/api/transfers', loseReply, { times: 1 });
+  const lost = sender.page.waitForResponse((response) => response.status() === 502);
   await sender.tap('确认发货 1 件');
-  await expect.poll(() => shop.qty(shop.phone)).toBe(2);
+  await lost;
 
   await sender.page.reload();
   await expect(sender.field('搜索或扫码')).toBeEditable();

@@ -43,7 +43,7 @@ export function readCell<Value>(type: CellType<Value>, cell: string): Value | Fa
   if (text === '') return undefined;
   if (text.length > MAX_CELL_LENGTH) return new Fault('too_long');
   if (FORMULA_ERROR.test(text)) return new Fault('formula_error');
-  if (/[\0\ufffd\ud800-\udfff]/u.test(text)) return new Fault('garbled');
+  if (/[^\P{Cc}\t\r\n]|[\ufffd\ud800-\udfff]/u.test(text)) return new Fault('garbled');
   return type.read(text);
 }
 

@@ -59,7 +59,10 @@ describe('products', () => {
     const [product] = await productsNamed('手机壳');
     await sell(product, { qty: 12 });
     const draft = await upload(shop, 'products', `${CASE}挂绳,9.9,3`);
-    expect(draft.preview.notes).toMatchObject([{ row: 2, code: 'already_stocked' }]);
+    expect(draft.preview.notes).toMatchObject([
+      { row: 2, code: 'already_stocked' },
+      { row: 3, code: 'no_cost' },
+    ]);
     expect((await finish(shop, draft)).counts).toMatchObject({ created: 1, unchanged: 1, qty: 3 });
     expect(await shop.qty(product)).toBe(0);
   });
@@ -90,6 +93,13 @@ describe('products', () => {
     expect(await productsNamed('钢化膜')).toMatchObject([
       { sku: 'FILM-1', retailPrice: 1990, cost: 800 },
     ]);
+  });
+
+  test('stock that has no cost is pointed out, and control characters are refused', async () => {
+    const file = '名称,售价,进价,数量\n壳,29,,12\n赠品袋,0,0,50\n\u001b@膜,9,1,1';
+    const draft = await upload(shop, 'products', file);
+    expect(draft.preview.notes).toMatchObject([{ row: 2, code: 'no_cost' }]);
+    expect(faultsOf(draft)).toEqual([[4, 'garbled']]);
   });
 
   test('every bad row is named, and none of the file goes in', async () => {
@@ -270,6 +280,23 @@ test('a debt that a later import has set anew is taken back with that one first'
   await reverse(first);
   expect(await payable()).toBe(0);
   await expectRefusal(reverse(first), 'already_reversed');
+});
+
+test('customers come with what they owe, once, and a reversal takes the debt back', async () => {
+  const owed = async () =>
+    (await shop.owner.call(api.listTradeAccounts, {})).items
+      .map((each) => each.owed)
+      .sort((a, b) => a - b);
+  const file = '客户名称,电话,期初应收\n城南通讯,13812345678,"¥8,000.00"\n老李,,-200';
+  const first = await importFile(shop, 'customers', file);
+  const again = await upload(shop, 'customers', file.replace('8,000', '9,000'));
+  expect(again.preview.notes).toMatchObject([{ row: 2, code: 'has_account' }, { row: 3 }]);
+  await finish(shop, again);
+  expect(await owed()).toEqual([-20000, 800000]);
+  await reverse(first);
+  expect(await owed()).toEqual([0, 0]);
+  await importFile(shop, 'customers', file);
+  expect(await owed()).toEqual([-20000, 800000]);
 });
 
 test('customers come with their points, once, and their file is never kept in the clear', async () => {

@@ -16,6 +16,7 @@ import {
   updateUnits,
   type UnitRow,
 } from '../stock';
+import { allowForCorrectedReceipt } from '../stocktakes';
 import { latestDeliveries, lockUnitsOf, requireAtHand, subjectOf, undoArrivals } from './goods';
 import type { LineRow, ReceiptRow } from './tables';
 import { checkCodes, fileCodes, freeCodes } from './unit-codes';
@@ -127,4 +128,5 @@ export async function correctPieces(work: Work, receipt: ReceiptRow, line: LineR
   await bringIn(work, causeOf(work, receipt), [
     { productId, storeId: receipt.storeId, unitId: null, qty, value: qty * unitCost },
   ]);
+  await allowForCorrectedReceipt(work, receipt, [{ productId, qty }]);
 }

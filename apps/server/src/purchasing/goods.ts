@@ -2,6 +2,7 @@ import { codesOf, Problem, valueOfUndoing } from '@phone-retail/core';
 import { findProduct } from '../catalog';
 import { anyOf, found, type Work } from '../platform';
 import { lockShelf, lockUnitsById, updateUnits, type Movement, type UnitRow } from '../stock';
+import { allowForCorrectedReceipt } from '../stocktakes';
 import type { LineRow, ReceiptRow } from './tables';
 import { freeCodes } from './unit-codes';
 
@@ -70,6 +71,10 @@ export function restoreUnits(work: Work, units: readonly UnitOnLine[]): void {
 /** The movements that take lines out of stock as if they had never come. */
 export async function undoArrivals(work: Work, receipt: ReceiptRow, lines: readonly LineRow[]) {
   const { storeId } = receipt;
+  const pieces = lines.flatMap(({ unitId, productId, qty }) =>
+    unitId ? [] : { productId, qty: -qty },
+  );
+  await allowForCorrectedReceipt(work, receipt, pieces);
   const units = await lockUnitsOf(work, lines);
   await requireUnmoved(work, receipt.id, units);
   restoreUnits(work, units);

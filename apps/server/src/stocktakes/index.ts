@@ -5,7 +5,7 @@ import { uploadCount } from './counting';
 import { getStocktake, listCounts, listStocktakeLines, listStocktakes } from './reading';
 import { cancelStocktake, openStocktake, reopenStocktake, submitStocktake } from './stocktakes';
 
-export { allowForLateSale } from './late-sales';
+export { allowForCorrectedReceipt, allowForLateSale } from './late-news';
 export { stocktakeApproval } from './posting';
 
 export const stocktakesArea: Area = {

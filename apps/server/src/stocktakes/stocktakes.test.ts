@@ -109,6 +109,32 @@ test('a mistyped receipt that the count brings to light is corrected once, not t
   expect(await logged()).toEqual([{ qty: -1, value: -800 }]);
 });
 
+test.each([
+  { typed: 50, delivered: 5 },
+  { typed: 5, delivered: 50 },
+])(
+  'so is one of $typed for $delivered that is corrected after posting',
+  async ({ typed, delivered }) => {
+    const { id: receiptId } = await shop.owner.call(api.receiveStock, {
+      storeId: shop.storeA,
+      lines: [{ productId: shop.film.id, qty: typed }],
+    });
+    await shop.receive(shop.film, 100);
+    await count([add(shop.film, 109 + delivered)]);
+    await post();
+    const [{ id: lineId }] = (await shop.owner.call(api.listStockReceiptLines, { receiptId }))
+      .items;
+    await shop.owner.call(api.correctReceiptLine, {
+      receiptId,
+      lineId,
+      qty: delivered,
+      reason: '对账',
+    });
+    expect(await shop.qty(shop.film)).toBe(109 + delivered);
+    expect(await lineOf(shop.film)).toMatchObject({ change: -1, value: -800 });
+  },
+);
+
 test('what is sold before its shelf is counted is no loss, even if the count arrives much later', async () => {
   await sell(shop.film, { qty: 2 });
   const counted = add(shop.film, 7);

@@ -59,11 +59,13 @@ export const RowFault = z.enum([
 ]);
 export type RowFault = z.output<typeof RowFault>;
 
-/** Why a row's stock or points are left out, while the import goes on. */
+/** What is left out of a row, or lacking in it, while the import goes on. */
 export const RowNote = z.enum([
   'already_stocked',
   'stock_by_unit',
   'has_points',
+  'has_account',
+  'no_cost',
   'no_such_business',
 ]);
 export type RowNote = z.output<typeof RowNote>;

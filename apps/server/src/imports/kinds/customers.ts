@@ -1,8 +1,9 @@
-import { CustomerFields, normalizeCode, Points, Problem } from '@phone-retail/core';
+import { can, CustomerFields, normalizeCode, Points, Problem, type Fen } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { addCustomers, hashPhone, lockCustomer, postPoints } from '../../customers';
 import { anyOf, newId, type Work } from '../../platform';
-import { count, phone, words, yesOrNo } from '../cells';
+import { hasDealings, postOpeningDebts, reverseOpeningDebts } from '../../wholesale';
+import { balance, count, phone, words, yesOrNo } from '../cells';
 import { kind, type Entry, type Fields } from '../kind';
 import { inSlices } from '../slices';
 
@@ -34,6 +35,13 @@ const fields = {
     type: count(Points.maxValue ?? 0),
     hint: '只导入给还没有积分记录的客户',
   },
+  // Not 余额, which in a list of members is money that they have paid in.
+  debt: {
+    names: ['期初应收', '期初欠款', '期初应收款', '应收余额', '应收款', '欠款金额', '欠款'],
+    type: balance,
+    permission: 'balances.manage',
+    hint: '启用本系统时这位客户欠的钱，单位元。已预付的填负数。只导入给还没有往来记录的客户，开通批发后可查看和收款',
+  },
   member: { names: ['会员', '是否会员'], type: yesOrNo, hint: '填“是”或“否”，不填即会员' },
   note: { names: ['备注', '说明'], type: words(shape.note) },
 } satisfies Fields;
@@ -61,6 +69,7 @@ async function onFile(work: Work, listed: readonly Listed[]) {
       'name',
       'phoneHash',
       sql<boolean>`points <> 0 or exists ${history}`.as('hasPoints'),
+      hasDealings(work).as('hasAccount'),
     ]);
   const [withPhone, without] = await Promise.all([
     customers
@@ -97,19 +106,25 @@ export const customers = kind({
 
     const arriving: (Listed & { id: string })[] = [];
     const openings: { customerId: string; points: number }[] = [];
+    const debts: { customerId: string; amount: Fen }[] = [];
     for await (const slice of inSlices(entries)) {
       const listed = slice.filter(isSound);
       const known = await onFile(work, listed);
       for (const [index, entry] of listed.entries()) {
-        const { id = newId(), hasPoints = false } = known[index] ?? {};
-        const { row, name, points = 0 } = entry;
+        const { id = newId(), hasPoints = false, hasAccount = false } = known[index] ?? {};
+        const { row, name, points = 0, debt = 0 } = entry;
         findings.expect(row, known[index] ? 'unchanged' : 'created');
         if (!known[index]) arriving.push({ ...entry, id });
-        if (points === 0) continue;
-        if (hasPoints) findings.note(row, 'points', 'has_points', name);
-        else {
+
+        if (points !== 0 && hasPoints) findings.note(row, 'points', 'has_points', name);
+        else if (points !== 0) {
           findings.expect(row, 'updated');
           openings.push({ customerId: id, points });
+        }
+        if (debt !== 0 && hasAccount) findings.note(row, 'debt', 'has_account', name);
+        else if (debt !== 0) {
+          findings.expect(row, 'updated');
+          debts.push({ customerId: id, amount: debt });
         }
       }
     }
@@ -131,12 +146,18 @@ export const customers = kind({
           slice.map((opening) => ({ ...opening, kind: 'adjusted', note: OPENING })),
         );
       }
-      return openings;
+      const debtIds: string[] = [];
+      for await (const slice of inSlices(debts)) {
+        debtIds.push(...postOpeningDebts(work, slice, run.userId));
+      }
+      return { openings, debtIds };
     };
   },
 
-  /** Takes the points back, from whoever has them after any merger. The customers stay. */
-  async reverse(work, _run, openings) {
+  /** Takes the points and debts back, from whoever has them after any merger. The customers stay. */
+  async reverse(work, run, { openings, debtIds }, reason) {
+    if (debtIds.length > 0 && !can(run, 'balances.manage')) throw new Problem('forbidden');
+    await reverseOpeningDebts(work, debtIds, { recordedBy: run.userId, note: reason });
     for (const { customerId, points } of openings) {
       const customer = await lockCustomer(work, customerId);
       if (!customer?.listed) continue;

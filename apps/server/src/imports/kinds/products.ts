@@ -121,7 +121,7 @@ export const products = kind({
 
     const openingQty = new Map<string, number>();
     for (const [index, { after, outcome, refusal }] of plans.entries()) {
-      const { row, qty } = listed[index] as Listed;
+      const { row, qty, product } = listed[index] as Listed;
       findings.expect(row, outcome);
       if (refusal) findings.refuse(row, refusal.field, faultOf(refusal), after.barcode ?? '');
       if (refusal || qty === 0 || after.service) continue;
@@ -132,6 +132,8 @@ export const products = kind({
       } else {
         findings.expect(row, 'updated');
         findings.expectStock(qty, after.cost);
+        if (product.cost === undefined && after.cost === 0)
+          findings.note(row, 'cost', 'no_cost', after.name);
         openingQty.set(after.skuCode, qty);
       }
     }

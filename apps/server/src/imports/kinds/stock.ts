@@ -70,7 +70,7 @@ const fields = {
 type StockEntry = Entry<typeof fields>;
 
 /** A line that the file asks for, before it is held against the books. */
-type Asked = OpeningLine & { row: number; name: string };
+type Asked = OpeningLine & { row: number; name: string; lacksCost: boolean };
 
 class Refusal {
   constructor(
@@ -161,6 +161,7 @@ async function lineReader(work: Work, run: Run) {
       supplierId,
       productId,
       unitCost,
+      lacksCost: entry.cost === undefined && cost === 0,
       qty,
       units,
     }));
@@ -222,6 +223,7 @@ async function arrivingLines(work: Work, run: Run, entries: StockEntry[], findin
       if (!(line.units ? isNewUnit(line, onFile, findings) : isNewQuantity(line))) continue;
       findings.expect(line.row, 'created');
       findings.expectStock(line.qty, line.unitCost);
+      if (line.lacksCost) findings.note(line.row, 'cost', 'no_cost', line.name);
       arriving.push(line);
     }
   }

@@ -79,7 +79,7 @@ export function DraftScreen({
       <Verdict draft={draft} preview={preview} />
       {preview.lacking.length === 0 && <Counts counts={counts} />}
       <Remarks title={t`Rows to correct`} remarks={preview.faults} rows={counts.refused} />
-      <Remarks title={t`Left out`} remarks={preview.notes} rows={preview.noted} />
+      <Remarks title={t`Worth checking`} remarks={preview.notes} rows={preview.noted} />
       <ColumnMatching preview={preview} onChange={layOut} />
       {first && (
         <Section title={t`How row ${first.row} is read`}>

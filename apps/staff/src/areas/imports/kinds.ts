@@ -39,8 +39,8 @@ export const KINDS: Record<ImportKind, KindLook> = {
   },
   customers: {
     label: msg`Customers`,
-    hint: msg`Names, phone numbers and the points that they have.`,
-    reversal: msg`The opening points are taken back. The customers stay.`,
+    hint: msg`Names, phone numbers, their points and what they owe.`,
+    reversal: msg`The opening points and debts are taken back. The customers stay.`,
     icon: 'users',
     permission: 'customers.manage',
   },

@@ -37,5 +37,7 @@ export const REMARKS: Record<RowFault | RowNote, MessageDescriptor> = {
   already_stocked: msg`The store has stocked this already, so its quantity stays. Change it by a stocktake.`,
   stock_by_unit: msg`The quantity is left out. Import these phones by IMEI, as opening stock.`,
   no_such_business: msg`No sale has this number. The amount will show as a difference, to accept or query.`,
+  no_cost: msg`No cost is given, here or on the product, so its whole price would count as profit. Fill in the cost, or match its column.`,
+  has_account: msg`This customer has an account already, and what they owe stays as it is.`,
   has_points: msg`This customer has points already, and they stay as they are.`,
 };

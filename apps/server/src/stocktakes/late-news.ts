@@ -43,7 +43,7 @@ const linesInQuestion = statement(
       .forUpdate('stocktakeLines'),
 );
 
-/** The line expected goods that had been sold. If it wrote them off, they come back for the sale to take. */
+/** The line expected goods that were not to be there. If it wrote them off, they come back for the cause to take. */
 async function correct(
   work: Work,
   line: CountedLine,
@@ -110,5 +110,30 @@ export async function allowForLateSale(work: Work, sale: LateSale): Promise<void
       const value = costOfTaking(lost, qty, shelf.costOf(product, 1, 0));
       await correct(work, first, { unitId: null, qty, value });
     }
+  }
+}
+
+/**
+ * Called as a receipt's quantities are corrected by `qty`. If the next count has been posted and
+ * found that difference, the correction takes its place, so that the stock does not change twice.
+ */
+export async function allowForCorrectedReceipt(
+  work: Work,
+  { storeId, createdAt }: { storeId: string; createdAt: string },
+  changes: readonly { productId: string; qty: number }[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  const { db } = work;
+  db.send(stocktakesUnderWay(db, { storeId }));
+  const productIds = changes.map(({ productId }) => productId);
+  const counted = await db.all(linesInQuestion(db, { storeId, productIds, happenedAt: createdAt }));
+  const firstCounts = new Map(counted.reverse().map((line) => [line.productId, line]));
+
+  for (const { productId, qty } of changes) {
+    const line = firstCounts.get(productId);
+    // A correction that would leave the count further off is about something else.
+    if (!line?.closedAt || Math.abs(line.change - qty) >= Math.abs(line.change)) continue;
+    const value = Math.round(line.value * (qty / line.change));
+    await correct(work, line, { unitId: null, qty: -qty, value: -value });
   }
 }
