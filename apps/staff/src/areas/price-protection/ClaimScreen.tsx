@@ -80,11 +80,11 @@ export function ClaimScreen() {
           title={product?.name ?? t`Choose the phone`}
           onPress={() => setPicking(true)}
         />
+      </Section>
+      <Section padded>
         <form.AppField name="wholeModel">
           {(field) => <field.Switch label={t`All its colours and sizes`} />}
         </form.AppField>
-      </Section>
-      <Section padded>
         <form.AppField name="cut">
           {(field) => <field.Money label={t`Cut on each phone`} />}
         </form.AppField>
