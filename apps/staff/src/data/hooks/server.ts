@@ -12,12 +12,16 @@ const keyOf = (route: Route, input: unknown) => [route.path, input];
 export function useApi<R extends Route>(
   route: R,
   input: InputOf<R> | null,
-  { fresh = false, paused = false } = {},
+  {
+    fresh = false,
+    paused = false,
+    ...options
+  }: CallOptions & { fresh?: boolean; paused?: boolean } = {},
 ) {
   return useQuery<ReplyOf<R>>(
     {
       queryKey: keyOf(route, input),
-      queryFn: () => till.account.call(route, input as InputOf<R>),
+      queryFn: () => till.account.call(route, input as InputOf<R>, options),
       enabled: input !== null && !paused,
       ...(fresh && { staleTime: 0 }),
       meta: { route },
