@@ -119,9 +119,9 @@ export const stockWorkSheets = {
       person('盘点人', (count) => count.authorId),
       ...product(),
       text('方式', (count) => COUNTS[count.kind], 10),
-      text('串码', (count) => count.code ?? null),
-      number('数量', (count) => count.qty ?? null),
-      yesOrNo('已撤销', (count) => count.undone ?? false),
+      text('串码', (count) => count.code),
+      number('数量', (count) => count.qty),
+      yesOrNo('已撤销', (count) => count.undone),
     ]),
   ],
 } satisfies Partial<ListSheets>;

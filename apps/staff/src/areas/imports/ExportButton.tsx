@@ -16,7 +16,7 @@ export function ExportButton<List extends ExportedList>({ list, input }: ExportB
   const { busy, run } = useAction();
   if (!useCan('data.export')) return null;
 
-  const exportList = () => saveList(list, input as object).then(() => toast.success(t`Exported`));
+  const exportList = () => saveList(list, input).then(() => toast.success(t`Exported`));
   return (
     <IconButton
       icon="download"
