@@ -3,7 +3,7 @@ import { I1, I2 } from '@phone-retail/server/testing';
 import { expect, test } from './support/fixtures';
 
 const SCREENS =
-  '/ /more /sell /orders /stock /prices /receiving /products /products/new /reports /reports?view=stock /reports?view=targets /approvals /deposits /deposits/new /subsidies /subsidies/batches /subsidies/schemes /tasks /tasks/new /commission /commission/rules /commission/new-rule /audit /settings/robots /settings/download /flags /refunds /queue /account /choose-store /settings /messages /posters /settings/mall /settings/mall-products /customers /tags /coupons /coupons/new /settings/points /refunds/earlier /settings/devices /settings/backups /settings/stores /settings/staff /settings/roles /settings/phone /settings/payments /settings/templates /settings/templates/new /settings/printers';
+  '/ /more /sell /orders /stock /prices /receiving /products /products/new /reports /reports?view=stock /reports?view=targets /approvals /wholesale /carriers /deposits /deposits/new /subsidies /subsidies/batches /subsidies/schemes /tasks /tasks/new /commission /commission/rules /commission/new-rule /audit /settings/robots /settings/download /flags /refunds /queue /account /choose-store /settings /messages /posters /settings/mall /settings/mall-products /customers /tags /coupons /coupons/new /settings/points /refunds/earlier /settings/devices /settings/backups /settings/stores /settings/staff /settings/roles /settings/phone /settings/payments /settings/templates /settings/templates/new /settings/printers';
 
 test('@tour every screen opens, fits the width and passes axe', async ({ shop, signedIn }) => {
   test.slow();

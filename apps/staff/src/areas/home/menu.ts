@@ -52,6 +52,22 @@ const PLACES: Place[] = [
     group: TRADE,
   },
   {
+    label: msg`Wholesale`,
+    icon: 'truck',
+    href: '/wholesale',
+    permission: 'wholesale.sell',
+    deal: 'wholesale',
+    group: TRADE,
+  },
+  {
+    label: msg`Carriers`,
+    icon: 'phone',
+    href: '/carriers',
+    permission: 'balances.manage',
+    deal: 'carrier',
+    group: TRADE,
+  },
+  {
     label: msg`Deposits`,
     icon: 'wallet',
     href: '/deposits',

@@ -55,7 +55,11 @@ export function OrderActions({ order }: { order: Order }) {
           variant="primary"
           label={t`Continue this order`}
           disabled={!maySell || order.storeId !== storeId}
-          onPress={() => router.dismissTo(`/sell?orderId=${orderId}`)}
+          onPress={() =>
+            order.channel === 'wholesale'
+              ? router.push(`/wholesale/orders/${orderId}`)
+              : router.dismissTo(`/sell?orderId=${orderId}`)
+          }
         />
       )}
     </Row>

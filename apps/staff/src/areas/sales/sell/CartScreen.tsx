@@ -1,7 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, formatMoney, isImei, priceCart, sum, type Product } from '@phone-retail/core';
+import {
+  api,
+  formatMoney,
+  isImei,
+  priceCart,
+  sum,
+  type CarrierService,
+  type Product,
+} from '@phone-retail/core';
 import { memo, useCallback, useRef, useState } from 'react';
 import { Platform, type TextInput } from 'react-native';
+import { CarrierServiceSheet, useCarrierServices } from '@/areas/carriers';
 import { NoProducts } from '@/areas/catalog';
 import { ScanField, useGoodsSamples } from '@/areas/scanning';
 import { till, useApi, useProductSearch, useStock, useWorkplace } from '@/data';
@@ -28,13 +37,18 @@ export function CartScreen({ entry }: { entry: GoodsEntry }) {
   const workplace = useWorkplace();
   const layout = useLayout();
   const isPhone = layout === 'phone';
-  const { cart } = useTicket().ticket;
+  const { ticket, dispatch } = useTicket();
+  const { cart } = ticket;
   const input = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const [showsOpenOrders, setShowsOpenOrders] = useState(false);
+  const [business, setBusiness] = useState<{ service?: CarrierService } | null>(null);
+  const services = useCarrierServices();
   const products = useProductSearch(query);
   const openOrders =
-    useApi(api.listOrders, { storeId: workplace.storeId, status: 'open' }).data?.items ?? [];
+    useApi(api.listOrders, { storeId: workplace.storeId, status: 'open' }).data?.items.filter(
+      ({ channel }) => channel !== 'wholesale',
+    ) ?? [];
   useShortcut('F2', () => input.current?.focus());
 
   function scan(code: string) {
@@ -42,13 +56,15 @@ export function CartScreen({ entry }: { entry: GoodsEntry }) {
     entry.scan(code);
   }
   // The same function at every render, so that a scan does not redraw the catalogue.
-  const latestEntry = useLatest(entry);
+  const latest = useLatest({ entry, services });
   const pick = useCallback(
     (product: Product) => {
       setQuery('');
-      latestEntry.current.add(product);
+      const service = latest.current.services.find(({ id }) => id === product.id);
+      if (service) setBusiness({ service });
+      else latest.current.entry.add(product);
     },
-    [latestEntry],
+    [latest],
   );
   /** Enter takes an exact code first, then the only match. Part of a number is never guessed at. */
   function submit(text: string) {
@@ -84,12 +100,17 @@ export function CartScreen({ entry }: { entry: GoodsEntry }) {
       scroll={false}
       header={isPhone && search}
       actions={
-        <Button
-          variant="quiet"
-          label={openOrders.length > 0 ? `${t`Resume`} ${openOrders.length}` : t`Resume`}
-          shortcut="F7"
-          onPress={() => setShowsOpenOrders(true)}
-        />
+        <>
+          {services.length > 0 && (
+            <Button variant="quiet" label={t`Carrier`} onPress={() => setBusiness({})} />
+          )}
+          <Button
+            variant="quiet"
+            label={openOrders.length > 0 ? `${t`Resume`} ${openOrders.length}` : t`Resume`}
+            shortcut="F7"
+            onPress={() => setShowsOpenOrders(true)}
+          />
+        </>
       }
     >
       <SplitView
@@ -106,6 +127,13 @@ export function CartScreen({ entry }: { entry: GoodsEntry }) {
         }
       />
       <GoodsQuestions entry={entry} />
+      {business && (
+        <CarrierServiceSheet
+          {...business}
+          onAdd={(line) => void dispatch({ type: 'add_business', ...line })}
+          onClose={() => setBusiness(null)}
+        />
+      )}
       {showsOpenOrders && (
         <OpenOrdersSheet orders={openOrders} onClose={() => setShowsOpenOrders(false)} />
       )}
