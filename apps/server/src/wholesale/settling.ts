@@ -90,7 +90,7 @@ export async function adjustAccount(command: Command, input: ParsedInputOf<Api['
     const told = [payout.reference, note].filter(Boolean).join(' ');
     postToAccount(command, account.id, [{ ...entryFor(payout), id, kind, note: told }]);
   } else {
-    if (kind === 'write_off' && amount > account.owed) throw new Problem('payment_mismatch');
+    if (kind === 'write_off' && amount > account.owed) throw new Problem('more_than_owed');
     const recordedBy = command.actor.userId;
     const change = kind === 'opening' ? amount : -amount;
     postToAccount(command, account.id, [{ id, kind, amount: change, note, recordedBy }]);

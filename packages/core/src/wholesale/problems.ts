@@ -3,4 +3,5 @@ export const WHOLESALE_PROBLEMS = {
   over_credit_limit: 409,
   account_not_settled: 409,
   more_than_in_credit: 409,
+  more_than_owed: 409,
 } as const;

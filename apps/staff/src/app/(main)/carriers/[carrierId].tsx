@@ -1,0 +1,1 @@
+export { CarrierScreen as default } from '@/areas/carriers';

@@ -1,0 +1,1 @@
+export { TradeAccountDetail as default } from '@/areas/wholesale';

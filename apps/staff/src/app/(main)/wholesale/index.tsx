@@ -1,0 +1,1 @@
+export { TradeAccounts as default } from '@/areas/wholesale';

@@ -1,0 +1,1 @@
+export { NewWholesaleOrder as default } from '@/areas/wholesale';

@@ -1,0 +1,1 @@
+export { WholesaleOrder as default } from '@/areas/wholesale';
