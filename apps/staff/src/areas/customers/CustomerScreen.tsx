@@ -51,6 +51,7 @@ export function CustomerScreen({ sections }: { sections: readonly CustomerSectio
           ) : (
             <>
               <Heading customer={customer} />
+              {customer.phone && !customer.phoneVerified && <UncheckedNumber customer={customer} />}
               <Section>
                 <ListRow
                   icon="tags"
@@ -109,35 +110,36 @@ function Heading({
   );
 }
 
+function UncheckedNumber({ customer: { id: customerId, phone } }: { customer: CustomerDetail }) {
+  const { t } = useLingui();
+  const { run } = useAction();
+  return (
+    <Banner
+      tone="warning"
+      message={t`They typed this number themselves. Check it at the counter, then let them scan their code for the mall to sign in again.`}
+      action={{
+        label: t`It is theirs`,
+        onPress: () => run(() => command(api.updateCustomer, { customerId, phone })),
+      }}
+    />
+  );
+}
+
 function Particulars({ customer }: { customer: CustomerDetail }) {
   const { t } = useLingui();
   const dateTime = useDateTime();
-  const { id: customerId, phone, phoneVerified, consentAt, note } = customer;
+  const { consentAt, note } = customer;
   const consent = useConsentNames()[customer.consent];
   const source = useSourceNames()[customer.source];
-  const { run } = useAction();
-  const verify = {
-    label: t`It is theirs`,
-    onPress: () => run(() => command(api.updateCustomer, { customerId, phone })),
-  };
   return (
-    <>
-      {phone && !phoneVerified && (
-        <Banner
-          tone="warning"
-          message={t`They typed this number themselves. Check it at the counter, then let them scan their code for the mall to sign in again.`}
-          action={verify}
-        />
-      )}
-      <Section>
-        <KeyValue label={t`Came by`} value={source} />
-        <KeyValue label={t`Customer since`} value={dateTime(customer.createdAt).slice(0, 10)} />
-        <KeyValue
-          label={t`Marketing`}
-          value={consentAt ? `${consent} · ${dateTime(consentAt).slice(0, 10)}` : consent}
-        />
-        {!!note && <KeyValue label={t`Note`} value={note} />}
-      </Section>
-    </>
+    <Section>
+      <KeyValue label={t`Came by`} value={source} />
+      <KeyValue label={t`Customer since`} value={dateTime(customer.createdAt).slice(0, 10)} />
+      <KeyValue
+        label={t`Marketing`}
+        value={consentAt ? `${consent} · ${dateTime(consentAt).slice(0, 10)}` : consent}
+      />
+      {!!note && <KeyValue label={t`Note`} value={note} />}
+    </Section>
   );
 }
