@@ -40,11 +40,11 @@ export async function getStockReport(
       where stock_levels.company_id = ${companyId} and active and store_id = any(${actor.storeIds}))`;
   const here = sql`store_id = any(${storeIds})`;
 
-  const [categories, ages, slow, short] = await Promise.all([
+  const [categories, ages, findings] = await Promise.all([
     sql<Rows<'categories'>>`
       select category as name, sum(qty)::bigint as qty, sum(value)::bigint as value
       from stock_levels join products on products.company_id = stock_levels.company_id and products.id = product_id
-      where stock_levels.company_id = ${companyId} and ${here} and qty <> 0 group by 1 order by 2 desc`.execute(
+      where stock_levels.company_id = ${companyId} and ${here} and qty <> 0 group by 1 order by 3 desc, 1`.execute(
       db,
     ),
     sql<Rows<'ages'>>`
@@ -53,21 +53,33 @@ export async function getStockReport(
       from units where company_id = ${companyId} and ${here} and status = 'in_stock' group by 1 order by 1`.execute(
       db,
     ),
-    sql<Rows<'slow'>>`
-      with ${levels}
-      select product_id, store_id, name, qty, value from levels
-      where ${here} and qty > 0 and sold_at_all is not true and exists (
-        select from stock_movements moved
-        where company_id = ${companyId} and moved.product_id = levels.product_id and moved.store_id = levels.store_id
-          and happened_at < ${now}::timestamptz - make_interval(days => ${PACE_DAYS}))
-      order by value desc, product_id limit ${SHOWN}`.execute(db),
-    sql<Rows<'short'>>`
-      with ${levels}, short as (select * from levels where ${here} and coming < needed order by sold desc, product_id limit ${SHOWN})
-      select product_id, store_id, name, qty, sold, needed - coming as wanted, (
-        select store_id from levels spare
+    // One statement, so that every store's pace is worked out once.
+    sql<Rows<'slow'> & Rows<'short'> & { isSlow: boolean }>`
+      with ${levels},
+      slow as (
+        select * from levels
+        where ${here} and qty > 0 and sold_at_all is not true and exists (
+          select from stock_movements moved
+          where company_id = ${companyId} and moved.product_id = levels.product_id and moved.store_id = levels.store_id
+            and happened_at < ${now}::timestamptz - make_interval(days => ${PACE_DAYS}))
+        order by value desc, product_id, store_id limit ${SHOWN}),
+      short as (
+        select * from levels where ${here} and coming < needed order by sold desc, product_id, store_id limit ${SHOWN}),
+      spare as materialized (select * from levels where product_id in (select product_id from short))
+      select true as is_slow, value as rank, product_id, store_id, name, qty, value, sold, 0 as wanted, null::uuid as from_store_id
+      from slow
+      union all
+      select false, sold, product_id, store_id, name, qty, 0, sold, needed - coming, (
+        select store_id from spare
         where spare.product_id = short.product_id and spare.qty - 2 * spare.needed >= short.needed - short.coming
-        order by spare.qty desc limit 1) as from_store_id
-      from short order by sold desc, product_id`.execute(db),
+        order by spare.qty desc limit 1)
+      from short
+      order by rank desc, product_id, store_id`.execute(db),
   ]);
-  return { categories: categories.rows, ages: ages.rows, slow: slow.rows, short: short.rows };
+  return {
+    categories: categories.rows,
+    ages: ages.rows,
+    slow: findings.rows.filter(({ isSlow }) => isSlow),
+    short: findings.rows.filter(({ isSlow }) => !isSlow),
+  };
 }

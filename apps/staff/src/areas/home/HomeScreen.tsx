@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import { BackupWarning } from '@/areas/backups';
 import { OfflineStartNotice } from '@/areas/sync';
 import { useCan, useWorkplace } from '@/data';
 import { Button, Row, Screen, Stack, useLayout } from '@/ui';
@@ -38,6 +39,7 @@ export function HomeScreen() {
         <Stack gap="lg" grow={isWide}>
           {canSeeSales && <TodayDisplay today={today} />}
           <FirstSteps />
+          <BackupWarning />
           <NeedsYou today={today} />
           <Shortcuts />
           {canSeeSales && <MonthTargets today={today} />}

@@ -24,7 +24,7 @@ export function StoreRanking({ today }: { today: string }) {
     .filter(({ id, place }) => place <= LEADERS || id === storeId);
 
   return (
-    <Section title={t`Store ranking`}>
+    <Section title={t`Stores by net sales`}>
       <Stack padding="md">
         <Segmented
           label={t`Period`}

@@ -25,14 +25,27 @@ export interface Listing<Item> {
 export const figureColumn = <Item,>(
   title: string,
   cell: (item: Item) => string | number,
-  flex = 1,
-): ReportColumn<Item> => ({ title, flex, align: 'right', cell: (item) => String(cell(item)) });
+): ReportColumn<Item> => ({ title, align: 'right', cell: (item) => String(cell(item)) });
 
 export const toPrinted = <Item,>({ title, items, columns }: Listing<Item>): PrintedTable => ({
   title,
   columns,
   rows: items.map((item) => columns.map(({ cell }) => cell(item))),
 });
+
+const [WIDEST_HEADING, WIDEST_CELL] = [10, 30];
+
+/** In digits: a Chinese character is as wide as two. */
+const displayWidth = (text: string) => text.replace(/[\u2e80-\uffff]/g, '00').length;
+
+/** Ten columns of a year's sums fit only if each takes its share by what it holds. */
+function fitted<Item>(column: ReportColumn<Item>, items: readonly Item[]): Column<Item> {
+  const widths = items.map((item) => Math.min(displayWidth(column.cell(item)), WIDEST_CELL));
+  return {
+    ...column,
+    flex: Math.max(Math.min(displayWidth(column.title), WIDEST_HEADING), ...widths),
+  };
+}
 
 export interface ReportTableProps<Item> extends Listing<Item> {
   row: (item: Item) => ListRowProps;
@@ -42,16 +55,17 @@ export interface ReportTableProps<Item> extends Listing<Item> {
 /** For a Section on a page that scrolls: a table on a computer, and rows elsewhere. */
 export function ReportTable<Item>({ title, items, columns, row, onPress }: ReportTableProps<Item>) {
   const isTable = useLayout() === 'desktop';
+  const table = isTable ? columns.map((column) => fitted(column, items)) : [];
   return (
     <View {...(isTable && { role: 'table', 'aria-label': title })}>
-      {isTable && <TableHead columns={columns} />}
+      {isTable && <TableHead columns={table} />}
       {items.map((item, index) => {
         const open = onPress && (() => onPress(item));
         return (
           <Fragment key={index}>
             {index > 0 && <Divider />}
             {isTable ? (
-              <TableRow columns={columns} item={item} selected={false} onPress={open} />
+              <TableRow columns={table} item={item} selected={false} onPress={open} />
             ) : (
               <ListRow {...row(item)} onPress={open} />
             )}

@@ -20,7 +20,7 @@ export function StoreChoice() {
   const { storeId } = useStoreScope();
   if (stores.length < 2) return null;
   return (
-    <Stack style={{ flexGrow: 1, minWidth: 240 }}>
+    <Stack grow>
       <Select<string | undefined>
         label={t`Store`}
         options={[{ value: undefined, label: t`All my stores` }, ...asOptions(stores)]}

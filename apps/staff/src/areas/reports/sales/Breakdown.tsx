@@ -25,13 +25,9 @@ const RANKED = 8;
 
 export function useSalesColumns(by: Grouping): ReportColumn<ReportRow>[] {
   const { net, others } = useMeasures(by);
-  const name = {
-    title: useGroupingNames()[by],
-    cell: useRowName(),
-    flex: countsOrders(by) ? 1 : 2,
-  };
+  const name = { title: useGroupingNames()[by], cell: useRowName() };
   const figures = [net, ...others].map(({ label, of, format }) =>
-    figureColumn<ReportRow>(label, (row) => format(of(row)), format === formatMoney ? 1 : 0.5),
+    figureColumn<ReportRow>(label, (row) => format(of(row))),
   );
   return [name, ...figures];
 }

@@ -1,13 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, Grouping, isReportable, type Figures } from '@phone-retail/core';
+import { api, isReportable, type Figures } from '@phone-retail/core';
 import { ExportButton } from '@/areas/imports';
 import { useApi } from '@/data';
-import { Chips, EmptyState, Loaded, Stack } from '@/ui';
-import { choose, useReportChoice } from '../navigation';
+import { EmptyState, Loaded, Stack } from '@/ui';
+import { useReportChoice } from '../navigation';
 import { ReportFrame } from '../ReportFrame';
 import { useStoreScope } from '../StoreChoice';
 import { Breakdown } from './Breakdown';
-import { useGroupingNames } from './names';
+import { GroupingChoice } from './GroupingChoice';
 import { PeriodChoice, usePeriod } from './PeriodChoice';
 import { PrintSales } from './PrintSales';
 import { Totals } from './Totals';
@@ -24,7 +24,6 @@ export function SalesReport() {
   const { storeId, name } = useStoreScope();
   const scope = { ...usePeriod(), storeId };
   const summary = useApi(api.getSalesSummary, isReportable(scope) ? scope : null);
-  const groupings = useGroupingNames();
   const hasRows = summary.data !== undefined && hasTrade(summary.data.totals);
 
   const actions = hasRows && (
@@ -53,12 +52,7 @@ export function SalesReport() {
       )}
       {hasRows && (
         <Stack style={{ minHeight: BREAKDOWN_HEIGHT }}>
-          <Chips
-            label={t`Group by`}
-            options={Grouping.options.map((value) => ({ value, label: groupings[value] }))}
-            value={by}
-            onChange={(chosen) => choose({ by: chosen })}
-          />
+          <GroupingChoice />
           <Breakdown scope={scope} by={by} />
         </Stack>
       )}

@@ -49,6 +49,9 @@ export function Totals({ scope, figures }: { scope: ReportScope; figures: Compar
           <Text variant="display" color="accent" numberOfLines={1} adjustsFontSizeToFit>
             {net.format(figures.totals.net)}
           </Text>
+          <Text variant="label" muted>
+            {describePeriod(scope)}
+          </Text>
           <Text variant="label" muted>{t`Against ${amount} in ${earlier}`}</Text>
         </Touchable>
       </Chrome>

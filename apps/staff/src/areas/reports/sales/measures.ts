@@ -49,7 +49,10 @@ export function useMeasures(by?: Grouping): { net: Measure; others: Measure[] } 
     hasOrders && count(t`Order count`, ({ orders }) => orders),
     hasGoods && count(t`Units sold`, ({ units }) => units),
     hasOrders && money(t`Average ticket`, averageTicket, { only: 'paid' }),
-    hasOrders && count(t`Accessories per phone`, accessoriesPerPhone),
+    hasOrders && {
+      ...count(t`Accessories per phone`, accessoriesPerPhone),
+      format: (ratio: number) => ratio.toFixed(2),
+    },
   ];
   return {
     net: money(t`Net sales`, ({ net }) => net),

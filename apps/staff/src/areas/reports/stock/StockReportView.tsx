@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api, formatMoney, sum, type StockReport } from '@phone-retail/core';
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
+import { ExportButton } from '@/areas/imports';
 import { useApi, useCan } from '@/data';
 import { Chrome, ListRow, Loaded, Row, Section, sizes, Stack, Text } from '@/ui';
 import { RankChart } from '../chart/RankChart';
@@ -14,11 +15,14 @@ export function StockReportView() {
   const { storeId, name } = useStoreScope();
   // Stock ages, and stops selling, with no change to announce it.
   const query = useApi(api.getStockReport, { storeId }, { fresh: true });
+  const actions = query.data && (
+    <>
+      <PrintStock covers={name} report={query.data} />
+      <ExportButton list="listStock" input={{ storeId }} />
+    </>
+  );
   return (
-    <ReportFrame
-      subtitle={name}
-      actions={query.data && <PrintStock covers={name} report={query.data} />}
-    >
+    <ReportFrame subtitle={name} actions={actions}>
       <Row>
         <StoreChoice />
       </Row>

@@ -36,8 +36,8 @@ export function useStockListings(report: StockReport): Listings {
   const holding: ReportColumn<Holding>[] = [figureColumn(t`Quantity`, ({ qty }) => qty)];
   if (seesCost) holding.push(figureColumn(t`Stock value`, ({ value = 0 }) => formatMoney(value)));
   const placed: ReportColumn<Placed>[] = [
-    { title: t`Product`, flex: 3, cell: ({ name }) => name },
-    { title: t`Store`, flex: 2, cell: ({ storeId }) => storeName(storeId) },
+    { title: t`Product`, cell: ({ name }) => name },
+    { title: t`Store`, cell: ({ storeId }) => storeName(storeId) },
   ];
   const categoryName = ({ name }: { name: string }) => name || t`Not stated`;
   function advice({ wanted, fromStoreId }: StockReport['short'][number]) {
@@ -80,7 +80,7 @@ export function useStockListings(report: StockReport): Listings {
         ...placed,
         figureColumn(t`Stock`, ({ qty }) => qty),
         figureColumn(t`Sold in 30 days`, ({ sold }) => sold),
-        figureColumn(t`Advice`, advice, 2),
+        figureColumn(t`Advice`, advice),
       ],
       row(item) {
         const { name, storeId, qty, sold } = item;
