@@ -115,6 +115,11 @@ function RefundDetail({ refund }: { refund: Refund }) {
   );
 }
 
+const CREDIT_PAGES: Partial<Record<Payment['method'], string>> = {
+  deposit: '/deposits',
+  trade_in: '/trade-ins',
+};
+
 export function PayoutNotice({ payout }: { payout: Payment }) {
   const { t } = useLingui();
   const method = useMethodNames()[payout.method];
@@ -134,6 +139,16 @@ export function PayoutNotice({ payout }: { payout: Payment }) {
   if (payout.status === 'pending')
     return (
       <Banner tone="warning" icon="clock" message={t`${amount} is on its way back by ${method}.`} />
+    );
+  const creditPage = CREDIT_PAGES[payout.method];
+  if (creditPage)
+    return (
+      <Banner
+        tone="warning"
+        title={method}
+        message={t`${amount} is the customer's again, to use or to be paid.`}
+        action={{ label: t`View`, onPress: () => router.push(`${creditPage}/${payout.refId}`) }}
+      />
     );
   if (isTender(payout.method))
     return (
