@@ -1,3 +1,4 @@
+import type { DestinationAddress } from '@phone-retail/core';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
@@ -16,12 +17,15 @@ const webAddress = z.url({
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
 
-const destination = z.string().transform((text, { issues }) => {
-  const address = parseAddress(text);
-  const message = 'must list folders, or buckets as https://KEY:SECRET@endpoint/bucket';
-  if (!address) issues.push({ code: 'custom', input: text, message });
-  return address ?? z.NEVER;
-});
+const destination = z
+  .string()
+  .transform(parseAddress)
+  .pipe(
+    z.custom<DestinationAddress>(
+      Boolean,
+      'must list folders, or buckets as https://KEY:SECRET@endpoint/bucket',
+    ),
+  );
 
 const environment = z.object({
   PORT: z

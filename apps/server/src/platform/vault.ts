@@ -24,7 +24,8 @@ const keyedHash = (key: Buffer, text: string) =>
 export class Vault {
   private readonly keys = new Map<string, Buffer>();
   private readonly newest: Buffer;
-  private readonly earlier: Vault | undefined;
+  /** As it was before the last rotation. */
+  readonly earlier: Vault | undefined;
 
   constructor(masterKey: Buffer) {
     this.newest = masterKey.subarray(-KEY_BYTES);
