@@ -9,6 +9,7 @@ import {
   type Command,
   type DeviceActor,
   type Pass,
+  type Vault,
   type Work,
 } from '../platform';
 import type { StaffMember } from './members';
@@ -21,9 +22,15 @@ export interface DeviceClaim {
 
 const devicesInUse = ({ db }: Work) => db.from('devices').where('revokedAt', 'is', null);
 
+/** One from before a key's rotation can upload nothing, but at a sign-in it still names its device. */
+const readOfAnyAge = (vault: Vault | undefined, credential: string): Pass | undefined =>
+  vault &&
+  (readReference(vault, 'device-credential', credential) ??
+    readOfAnyAge(vault.earlier, credential));
+
 /** The company's device that this credential names, unless it has been revoked. */
 export async function findDevice(work: Work, credential: string | undefined) {
-  const pass = readReference(work.services.vault, 'device-credential', credential ?? '');
+  const pass = readOfAnyAge(work.services.vault, credential ?? '');
   if (pass?.companyId !== work.companyId) return undefined;
   return devicesInUse(work).selectAll().where('id', '=', pass.id).executeTakeFirst();
 }
