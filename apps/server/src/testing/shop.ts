@@ -112,9 +112,11 @@ export async function openCompany(server: TestServer) {
   };
 }
 
+type Company = Awaited<ReturnType<typeof openCompany>>;
+
 /** `openCompany` with both wallets set up and four products, none of them in stock yet. */
-export async function openShop(server: TestServer) {
-  const people = await openCompany(server);
+export async function openShop(server: TestServer, founded?: Company) {
+  const people = founded ?? (await openCompany(server));
   const { owner, storeA } = people;
   await owner.call(api.saveAlipayAccount, server.alipay.account);
   await owner.call(api.saveWechatAccount, server.wechat.account);
