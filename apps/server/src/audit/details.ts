@@ -32,6 +32,7 @@ const CHOSEN = [
   'method',
   'source',
   'status',
+  'step',
   'type',
 ];
 /** Fields whose text says what a request is about, when it makes a record rather than naming one. */
@@ -129,7 +130,7 @@ export function subjectOf(fields: readonly Field[], reading: Reading): string {
   const isNaming = ({ name, depth }: Field) => depth === 0 && NAMING.includes(name);
   const namesIn = (field: Field) =>
     field.values
-      .filter((value) => isId(value) || (isNaming(field) && value))
+      .filter((value) => isId(value) || (isNaming(field) && typeof value === 'string'))
       .map((value) => wordValue(value, field, reading));
   const isStore = ({ name }: Field) => name.startsWith('storeId');
   const inOrder = [...fields.filter((field) => !isStore(field)), ...fields.filter(isStore)];

@@ -17,8 +17,9 @@ import { actionsTitled, QUIET_ACTIONS, titleOf } from './titles';
 /** What a device uploads from its queue says whose it was. */
 const AUTHOR = sql<string | null>`coalesce(user_id::text, input->>'authorId')`;
 
-const DEVICE_NAME = sql<string | null>`(select name || ' ' || receipt_prefix from devices
-  where company_id = audit_log.company_id and id = device_id)`;
+/** At sign-in a device is not known yet, and has only the name that it gives. */
+const DEVICE_NAME = sql<string | null>`coalesce((select name || ' ' || receipt_prefix from devices
+  where company_id = audit_log.company_id and id = device_id), input->'device'->>'name')`;
 
 /** Any sum in a request may be a cost or a wholesale price, whether or not its schema says so. */
 const seesEverySum = ({ actor }: Command) =>

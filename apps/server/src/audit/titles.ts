@@ -6,7 +6,7 @@ type Write = { [Name in keyof Api]: Api[Name]['method'] extends 'GET' ? never : 
  * What the log calls each write. The compiler asks for a line here with every new route.
  * Null hides one that is sent like a write, and changes nothing that anyone would look for.
  */
-const TITLES: Partial<Record<Write | 'issueInvoiceByBuyer', string | null>> = {
+const TITLES: Record<Write | 'issueInvoiceByBuyer', string | null> = {
   createCompany: '创建公司',
   signIn: '登录',
   refreshSession: null,
@@ -197,6 +197,14 @@ const TITLES: Partial<Record<Write | 'issueInvoiceByBuyer', string | null>> = {
   updateTask: '更新任务',
   uploadTaskUpdate: '更新任务',
   deleteTask: '删除任务',
+
+  backUpNow: '立即备份',
+  createBackupDownload: '下载备份',
+  addBackupDestination: '添加备份位置',
+  testBackupDestination: '测试备份位置',
+  removeBackupDestination: '删除备份位置',
+  revealRecoveryKey: '查看恢复密钥',
+  confirmRecoveryKey: '确认已保存恢复密钥',
 };
 
 const titles = new Map(Object.entries(TITLES));

@@ -10,6 +10,7 @@ create table commission_rules (
   valid_to date,
   primary key (company_id, id)
 );
+create index commission_rules_by_subject on commission_rules (subject, company_id);
 call protect('commission_rules');
 
 create table commission_months (

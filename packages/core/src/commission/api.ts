@@ -63,6 +63,7 @@ export const commissionRoutes = {
     scope: 'company',
     reply: Done,
   }),
+  // Too costly to work out again at every sale, so these two are asked for when their screen opens.
   listEarners: route({
     method: 'GET',
     path: '/api/commissions',
@@ -76,7 +77,7 @@ export const commissionRoutes = {
       /** The next month to be closed, once it is over. */
       dueMonth: Month.nullable(),
     }),
-    topics: ['commission', 'orders'],
+    topics: ['commission'],
   }),
   listCommissionLines: route({
     method: 'GET',
@@ -86,7 +87,7 @@ export const commissionRoutes = {
     scope: 'own-stores',
     input: PageQuery.extend({ month: Month, userId: Id }),
     reply: pageOf(CommissionLine),
-    topics: ['commission', 'orders'],
+    topics: ['commission'],
   }),
   closeCommissionMonth: route({
     method: 'POST',

@@ -49,7 +49,7 @@ interface PersonStatementProps {
 export function PersonStatement({ month, userId, earner, closed }: PersonStatementProps) {
   const { t } = useLingui();
   const nameOf = useNames('colleagues');
-  const pages = useApiPages(api.listCommissionLines, { month, userId });
+  const pages = useApiPages(api.listCommissionLines, { month, userId }, { fresh: true });
 
   const amountOf = ({ amount }: CommissionLine) => (
     <Row>

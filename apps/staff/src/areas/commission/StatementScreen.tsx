@@ -35,7 +35,7 @@ export function StatementScreen() {
   const thisMonth = monthOf(useToday());
   const [month, setMonth] = useState(thisMonth);
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const query = useApi(api.listEarners, { month });
+  const query = useApi(api.listEarners, { month }, { fresh: true, deadlineMs: MINUTE });
   const personId = seesOthers ? chosenId : userId;
 
   const earnerIn = ({ items }: Statement) => items.find(({ id }) => id === personId);
