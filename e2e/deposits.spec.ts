@@ -31,7 +31,7 @@ test('@trade a deposit waits for its phone, pays toward it, and is refunded afte
   await till.scan(sampleWechatCode('success'));
   await till.sees('等货第 1 位');
   await till.tap('打印订金收据');
-  await expect(till.page.getByRole('img', { name: /订金余额\s+¥1,000\.00/ })).toBeVisible();
+  await expect(till.page.getByRole('img', { name: /订金余额\s+￥1,000\.00/ })).toBeVisible();
   await till.tap('关闭');
   const depositPath = new URL(till.page.url()).pathname;
 

@@ -1,4 +1,4 @@
-import { addDays, api, dayOf, DEFAULT_TIME_ZONE } from '@phone-retail/core';
+import { api } from '@phone-retail/core';
 import { I1, idNumber } from '@phone-retail/server/testing';
 import { fileURLToPath } from 'node:url';
 import { expect, test } from './support/fixtures';
@@ -13,13 +13,21 @@ test('@trade a subsidy is taken at the till, claimed, paid, and repaid after a r
   await shop.owner.call(api.switchDeal, { deal: 'subsidy', on: true });
   await shop.owner.call(api.updateProduct, { productId: shop.phone.id, category: '手机' });
 
-  const office = await signedIn(shop.owner, '/subsidies');
+  const office = await signedIn(shop.owner, '/subsidies', {
+    viewport: { width: 1280, height: 800 },
+  });
   await office.tap('设置方案');
   await office.tap('按 2026 年标准新建方案');
-  await office.fill({ 截止日期: addDays(dayOf(Date.now(), DEFAULT_TIME_ZONE), 30) });
   await office.page.getByRole('switch', { name: /^启用此方案/ }).click();
   await office.passesAxe();
   await office.tap('保存');
+  await office.sees('2026 年数码产品国补');
+  const [scheme] = (await shop.owner.call(api.listSubsidySchemes, {})).items;
+  await shop.owner.call(api.saveSubsidyScheme, {
+    ...scheme,
+    schemeId: scheme.id,
+    validTo: '2099-12-31',
+  });
   await office.sees('生效中');
 
   const till = await signedIn(shop.assistant, '/sell');

@@ -72,8 +72,8 @@ export const STEPS_WITH_REASON: readonly ClaimStep[] = ['hold', 'refuse', 'undo'
 /** A claim that is not filed is stored as `incomplete`. Whether it is `ready` is worked out on reading. */
 export type ClaimStanding = Pick<SubsidyClaim, 'status' | 'batchId' | 'amount' | 'received'>;
 
-export const isUnfiled = (status: ClaimStatus) => status === 'incomplete' || status === 'ready';
-export const isWithOffice = (status: ClaimStatus) => status === 'submitted' || status === 'held';
+const isUnfiled = (status: ClaimStatus) => status === 'incomplete' || status === 'ready';
+const isWithOffice = (status: ClaimStatus) => status === 'submitted' || status === 'held';
 const isOwed = (status: ClaimStatus) => isUnfiled(status) || isWithOffice(status);
 
 export const RETURNED_STATUSES: readonly ClaimStatus[] = ['withdrawn', 'to_repay', 'repaid'];

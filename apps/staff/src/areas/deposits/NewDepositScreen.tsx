@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, DepositFields, Price, type Fen } from '@phone-retail/core';
+import { api, DepositFields, Price, type Fen, type Payment } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type * as z from 'zod';
@@ -23,6 +23,8 @@ export function NewDepositScreen() {
   const { storeId } = useWorkplace();
   const [depositId] = useState(newId);
   const [agreed, setAgreed] = useState<z.output<typeof NewDeposit> | null>(null);
+  // Kept here, so that the sheet follows it again if it is closed and opened.
+  const [attempt, setAttempt] = useState<Payment>();
   const form = useAppForm({
     schema: NewDeposit,
     defaultValues: EMPTY,
@@ -55,9 +57,16 @@ export function NewDepositScreen() {
         <CollectSheet
           title={t`Take a deposit`}
           amount={agreed.amount}
-          onPay={(payment, options) =>
-            command(api.takeDeposit, { ...agreed, depositId, storeId, payment }, options)
-          }
+          pending={attempt?.status === 'pending' ? attempt : undefined}
+          onPay={async (payment, options) => {
+            const sent = await command(
+              api.takeDeposit,
+              { ...agreed, depositId, storeId, payment },
+              options,
+            );
+            setAttempt(sent);
+            return sent;
+          }}
           onPaid={() => router.replace(`/deposits/${depositId}`)}
           onClose={() => setAgreed(null)}
         />

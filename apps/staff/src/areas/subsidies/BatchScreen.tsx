@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import {
   api,
-  isWithOffice,
   RETURNED_STATUSES,
   SUBSIDY_LIMITS,
+  type ClaimStatus,
+  type ClaimStep,
   type SubsidyBatch,
   type SubsidyClaim,
 } from '@phone-retail/core';
@@ -33,6 +34,17 @@ import { Steps, StepSheet, useSteps, type ChosenStep } from './Steps';
 
 const { claimsPerArchive, claimsPerBatch } = SUBSIDY_LIMITS;
 
+/** The claims that a step on the whole batch covers. Refused and returned ones are dealt with singly. */
+const FOR_ALL: Record<ClaimStep, ClaimStatus[]> = {
+  hold: ['submitted'],
+  resubmit: ['held'],
+  unfile: ['submitted', 'held'],
+  pay: ['submitted'],
+  undo: ['paid'],
+  refuse: [],
+  repay: [],
+};
+
 export function BatchScreen() {
   const { t } = useLingui();
   const { batchId } = useLocalSearchParams<{ batchId: string }>();
@@ -42,11 +54,8 @@ export function BatchScreen() {
   const { row } = useClaimList();
   const stepNames = useStepNames();
   const [paying, setPaying] = useState<ChosenStep | null>(null);
-  // Held and returned claims are paid, if ever, one by one.
-  const [payment] = useSteps(
-    claims.filter(({ status }) => status === 'submitted'),
-    ['pay'],
-  );
+  const steps = useSteps(claims, (step, { status }) => FOR_ALL[step].includes(status));
+  const payment = steps.find(({ step }) => step === 'pay');
 
   return (
     <Screen
@@ -68,11 +77,7 @@ export function BatchScreen() {
         {() => (
           <>
             <Files batchId={batchId} claims={claims} />
-            <Steps
-              claims={claims.filter(({ status }) => isWithOffice(status))}
-              among={['hold', 'resubmit', 'unfile']}
-            />
-            <Steps claims={claims.filter(({ status }) => status === 'paid')} among={['undo']} />
+            <Steps steps={steps.filter((step) => step !== payment)} />
             <Section title={t`Subsidy claims`}>
               {claims.map((claim) => (
                 <ListRow key={claim.id} {...row(claim)} onPress={() => openClaim(claim)} />

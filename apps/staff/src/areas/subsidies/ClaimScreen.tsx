@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, isAmendable, type SubsidyClaimDetail } from '@phone-retail/core';
+import { afterStep, api, isAmendable, type SubsidyClaimDetail } from '@phone-retail/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useApi, useCan, useDateTime, useNames } from '@/data';
@@ -19,12 +19,16 @@ import {
 import { ClaimBadge } from './claim-list';
 import { CorrectionSheet } from './CorrectionSheet';
 import { Evidence } from './Evidence';
-import { Steps } from './Steps';
+import { Steps, useSteps } from './Steps';
 
 export function ClaimScreen() {
   const { t } = useLingui();
   const { claimId } = useLocalSearchParams<{ claimId: string }>();
   const query = useApi(api.getSubsidyClaim, { claimId });
+  const steps = useSteps(
+    query.data ? [query.data] : [],
+    (step, claim) => afterStep(claim, step) !== null,
+  );
   return (
     <Screen title={t`Subsidy claim`} subtitle={query.data?.schemeName}>
       <Loaded query={query}>
@@ -43,7 +47,7 @@ export function ClaimScreen() {
             <Evidence claim={claim} />
             <Voucher claim={claim} />
             <Sale claim={claim} />
-            <Steps claims={[claim]} />
+            <Steps steps={steps} />
           </>
         )}
       </Loaded>

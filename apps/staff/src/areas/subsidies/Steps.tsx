@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import {
-  afterStep,
   api,
   can,
   ClaimStep,
@@ -22,19 +21,21 @@ export interface ChosenStep {
   claims: readonly SubsidyClaim[];
 }
 
-/** The steps that the user may take, each with those of the claims that it applies to. */
-export function useSteps(claims: readonly SubsidyClaim[], among = ClaimStep.options): ChosenStep[] {
+/** Pairs each step with those of the claims that it applies to, and keeps what the user may take. */
+export function useSteps(
+  claims: readonly SubsidyClaim[],
+  applies: (step: ClaimStep, claim: SubsidyClaim) => boolean,
+): ChosenStep[] {
   const { role } = useWorkplace();
-  return among
+  return ClaimStep.options
     .filter((step) => can(role, STEP_TAKEN_WITH[step]))
-    .map((step) => ({ step, claims: claims.filter((claim) => afterStep(claim, step)) }))
+    .map((step) => ({ step, claims: claims.filter((claim) => applies(step, claim)) }))
     .filter((chosen) => chosen.claims.length > 0);
 }
 
-export function Steps({ claims, among }: { claims: readonly SubsidyClaim[]; among?: ClaimStep[] }) {
+export function Steps({ steps }: { steps: readonly ChosenStep[] }) {
   const { t } = useLingui();
   const names = useStepNames();
-  const steps = useSteps(claims, among);
   const [chosen, setChosen] = useState<ChosenStep | null>(null);
   return (
     <>
