@@ -20,7 +20,7 @@ export const text = (max: number) => storable().trim().max(max);
 export const requiredText = (max: number) => text(max).min(1);
 
 export const Id = z.guid().toLowerCase();
-export const Instant = z.iso.datetime({ offset: true });
+export const Instant = z.iso.datetime({ offset: true }).regex(/^[12]/);
 export const Day = z.iso.date().regex(/^[12]/);
 export const Month = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/);
 export const Amount = z.int().min(0).max(MAX_FEN);
