@@ -123,10 +123,8 @@ function Standing({ account }: { account: Account }) {
           {owed < 0 ? t`Their advance` : t`They owe`}
         </Text>
         <Money variant="display" color="accent" testID="owed" fen={Math.abs(owed)} />
-        <Text
-          variant="secondary"
-          muted
-        >{t`${free} free of a ${limit} limit · ${termDays} days to pay`}</Text>
+        <Text variant="secondary" muted>{t`Limit ${limit} · ${termDays} days`}</Text>
+        <Text variant="secondary" muted>{t`${free} of credit is free`}</Text>
         <Row wrap>
           {account.overdue > 0 && <Badge tone="danger" label={t`${overdue} overdue`} />}
           {pending && <Badge tone="warning" label={t`Payment pending`} />}

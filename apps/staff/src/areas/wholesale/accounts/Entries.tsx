@@ -18,10 +18,9 @@ export function Entries({ customerId }: { customerId: string }) {
   const methodNames = useMethodNames();
   const dateTime = useDateTime();
 
-  const detailsOf = ({ happenedAt, orderNumber, dueOn, method, note }: AccountEntry) =>
+  const detailsOf = ({ happenedAt, dueOn, method, note }: AccountEntry) =>
     [
       dateTime(happenedAt).slice(0, 10),
-      orderNumber,
       dueOn && t`due ${dueOn}`,
       method && methodNames[method],
       note,
@@ -39,7 +38,7 @@ export function Entries({ customerId }: { customerId: string }) {
       <PagedSection title={t`Account entries`} pages={pages} empty={t`No dealings yet`}>
         {(entry) => (
           <ListRow
-            title={kindNames[entry.kind]}
+            title={`${kindNames[entry.kind]} ${entry.orderNumber ?? ''}`}
             subtitle={detailsOf(entry)}
             trailing={
               <>
