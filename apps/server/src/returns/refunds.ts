@@ -1,4 +1,5 @@
-import { Problem, type Api, type ParsedInputOf, type RefundLine } from '@phone-retail/core';
+import { can, Problem, type Api, type ParsedInputOf, type RefundLine } from '@phone-retail/core';
+import { sql } from 'kysely';
 import { paymentsFor, type PaymentContext, type PaymentRow } from '../payments';
 import { anyOf, found, newestFirst, readPage, type Command, type Work } from '../platform';
 import { lockOrder } from '../sales';
@@ -10,6 +11,13 @@ export interface OpenedRefund extends RefundRow {
 }
 
 const allRefunds = ({ db }: Work) => db.from('refunds').selectAll();
+
+/** The return of a wholesale order tells its prices, as the order does. */
+const refundsOpenTo = (command: Command) =>
+  can(command.actor, 'wholesale.view')
+    ? allRefunds(command)
+    : allRefunds(command).where(sql<boolean>`not exists (select from orders
+        where company_id = refunds.company_id and id = refunds.order_id and channel = 'wholesale')`);
 
 async function withContents(work: Work, rows: readonly RefundRow[]): Promise<OpenedRefund[]> {
   const ids = rows.map(({ id }) => id);
@@ -72,13 +80,14 @@ export function updateRefund(work: Work, refund: OpenedRefund, changes: Partial<
 }
 
 export async function getRefund(command: Command, { refundId }: { refundId: string }) {
-  const refund = found(await findRefund(command, refundId));
+  const rows = await refundsOpenTo(command).where('id', '=', refundId).execute();
+  const refund = found((await withContents(command, rows))[0]);
   command.stores.require(refund.storeId);
   return refund;
 }
 
 export async function listRefunds(command: Command, input: ParsedInputOf<Api['listRefunds']>) {
-  let query = allRefunds(command).where('storeId', '=', anyOf(command.stores.covering()));
+  let query = refundsOpenTo(command).where('storeId', '=', anyOf(command.stores.covering()));
   if (input.orderId) query = query.where('orderId', '=', input.orderId);
   if (input.status) query = query.where('status', '=', input.status);
   const page = await readPage(query, newestFirst('createdAt'), input);

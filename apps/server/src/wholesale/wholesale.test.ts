@@ -190,8 +190,11 @@ test('debts follow a merger and a corrected customer, and stand in the way of er
 
 test('an assistant neither sees wholesale orders nor sells on account', async () => {
   const { assistant } = shop;
-  const { id: orderId } = await open([I1]);
-  await expectRefusal(assistant.call(api.getOrder, { orderId }), 'forbidden');
+  const order = await ship(await open([I1]));
+  const { id: refundId } = await giveBack(order);
+  await expectRefusal(assistant.call(api.getOrder, { orderId: order.id }), 'forbidden');
+  await expectRefusal(assistant.call(api.getRefund, { refundId }), 'not_found');
+  expect((await assistant.call(api.listRefunds, {})).items).toEqual([]);
   await expectRefusal(assistant.call(api.listTradeAccounts, {}), 'forbidden');
   expect((await assistant.call(api.listOrders, {})).items).toEqual([]);
 
