@@ -19,9 +19,10 @@ body { font: 11pt/1.5 "PingFang SC", "Noto Sans CJK SC", "Microsoft YaHei", sans
 h1 { font-size: 18pt; text-align: center; margin: 0 0 6mm }
 h2 { font-size: 11pt; margin: 5mm 0 1mm; break-after: avoid }
 table { width: 100%; border-collapse: collapse; margin: 4mm 0 }
-th, td { border: 0.5pt solid #000; padding: 1mm 2mm; text-align: left }
+th, td { border: 0.5pt solid #000; padding: 1mm 2mm; text-align: left; white-space: nowrap }
 tr, .signatures { break-inside: avoid }
-.figures :is(th, td):nth-last-child(-n + 3) { text-align: right; white-space: nowrap }
+:is(th, td):nth-last-child(-n + 3) { text-align: right }
+td:nth-last-child(4) { white-space: normal }
 .facts, .signatures, .codes { display: grid; grid-template-columns: 1fr 1fr; gap: 1mm 6mm }
 .signatures { margin-top: 12mm; row-gap: 10mm }
 .codes { grid-template-columns: repeat(5, 1fr); gap: 0 2mm; font-size: 9pt }`;
@@ -32,9 +33,9 @@ const each = (tag: string, texts: readonly string[]) =>
 const grid = (look: string, texts: readonly string[]) =>
   `<div class="${look}">${each('span', texts)}</div>`;
 
-/** Its last three columns are figures. */
+/** Its last three columns are figures, and only the one before them wraps. */
 const table = (headings: readonly string[], rows: readonly string[][]) =>
-  `<table class="figures"><thead><tr>${each('th', headings)}</tr></thead><tbody>${rows
+  `<table><thead><tr>${each('th', headings)}</tr></thead><tbody>${rows
     .map((cells) => `<tr>${each('td', cells)}</tr>`)
     .join('')}</tbody></table>`;
 
