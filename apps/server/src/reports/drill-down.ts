@@ -63,7 +63,7 @@ async function paidOrRefundedIn({ db, actor: { timeZone } }: Command, days: Peri
     .where(refundedIn(days, timeZone))
     .where(sql<boolean>`not ${isPaid}`)
     .execute();
-  const otherDays = others.map(({ paidAt }) => dayOf(found(paidAt), timeZone));
+  const otherDays = others.flatMap(({ paidAt }) => (paidAt ? dayOf(paidAt, timeZone) : []));
   const allDays = [days.from, days.to, ...otherDays].sort();
   const span = { from: found(allDays[0]), to: found(allDays.at(-1)) };
   return sql<boolean>`${onDays('paidAt', span, timeZone)}
