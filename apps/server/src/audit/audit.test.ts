@@ -17,7 +17,7 @@ const log = async (filter, person = shop.owner) =>
   (await person.call(api.listAudit, { from: '2020-01-01', to: '2099-01-01', ...filter })).items;
 
 const titlesFound = async (q, person) => (await log({ q }, person)).map(({ title }) => title);
-const detailsOf = ({ details }) => details.map(({ label, value }) => `${label} ${value}`.trim());
+const detailsOf = ({ details }) => details.map(({ label, text }) => `${label} ${text}`.trim());
 
 test('the log says who changed what and on which device, in Chinese and with no secret', async () => {
   await shop.owner.call(api.updateProduct, { productId: shop.film.id, retailPrice: 5900 });

@@ -73,13 +73,13 @@ function* walk(siblings: Fields, depth: number): Generator<Field> {
 }
 
 /** The first fields of a request, in reading order. */
-export function fieldsOf(input: Fields): { fields: Field[]; cut: boolean } {
+export function fieldsOf(input: Fields): { fields: Field[]; abridged: boolean } {
   const fields: Field[] = [];
   for (const field of walk(input, 0)) {
-    if (fields.length === MOST_DETAILS) return { fields, cut: true };
+    if (fields.length === MOST_DETAILS) return { fields, abridged: true };
     fields.push(field);
   }
-  return { fields, cut: false };
+  return { fields, abridged: false };
 }
 
 export const idsIn = (fields: readonly Field[]): string[] =>
@@ -120,8 +120,8 @@ export function detailsOf(fields: readonly Field[], reading: Reading): AuditDeta
     if (!text && !hasMembers) return [];
 
     const label = MONEY_LABELS[name] ?? LABELS[name] ?? name;
-    const value = text.length > LONGEST_VALUE ? `${text.slice(0, LONGEST_VALUE)}…` : text;
-    return { name, label: position ? `${label} ${position}` : label, value, depth };
+    const shown = text.length > LONGEST_VALUE ? `${text.slice(0, LONGEST_VALUE)}…` : text;
+    return { name, label: position ? `${label} ${position}` : label, text: shown, depth };
   });
 }
 

@@ -21,7 +21,7 @@ export default {
   endCommissionRule: async (world) => ({ ...(await ruleId(world)), validTo: '2099-01-01' }),
   deleteCommissionRule: ruleId,
   listEarners: afterSale({ month }),
-  listCommissionLines: (world) => afterSale({ month, userId: world.me.id })(world),
+  listCommissionLines: afterSale({ month }),
   async closeCommissionMonth(world) {
     const past = addMonths(month, -2);
     await world.owner.call(api.createCommissionRule, rule(world, past)).catch(() => {});

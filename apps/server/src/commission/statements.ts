@@ -42,7 +42,7 @@ export async function listCommissionLines(
   command: Command,
   input: ParsedInputOf<Api['listCommissionLines']>,
 ) {
-  const { month, userId } = input;
+  const { month, userId = command.actor.userId } = input;
   const whose = { userId, ...whoseFor(command) };
   if (whose.userId !== userId) return { items: [], nextCursor: null };
 

@@ -7,7 +7,7 @@ export const AuditDetail = z.object({
   /** Its name in the API. */
   name: z.string(),
   label: z.string(),
-  value: z.string(),
+  text: z.string(),
   depth: z.int(),
 });
 export type AuditDetail = z.output<typeof AuditDetail>;
@@ -26,7 +26,7 @@ export const AuditEntry = z.object({
   /** What was asked for, less secrets and what the reader may not see. */
   details: z.array(AuditDetail),
   /** There were too many details to give them all. */
-  cut: z.boolean(),
+  abridged: z.boolean(),
   at: Instant,
 });
 export type AuditEntry = z.output<typeof AuditEntry>;

@@ -82,10 +82,10 @@ export const commissionRoutes = {
   listCommissionLines: route({
     method: 'GET',
     path: '/api/commissions/lines',
-    summary: "What makes up one person's month",
+    summary: "What makes up one person's month, by default the caller's",
     access: 'sales.view',
     scope: 'own-stores',
-    input: PageQuery.extend({ month: Month, userId: Id }),
+    input: PageQuery.extend({ month: Month, userId: Id.optional() }),
     reply: pageOf(CommissionLine),
     topics: ['commission'],
   }),

@@ -62,8 +62,9 @@ export const managementSheets = {
       text('设备', (entry) => entry.deviceName),
       text(
         '详情',
-        ({ details, cut }) =>
-          details.map(({ label, value }) => `${label}：${value}`).join('；') + (cut ? '…' : ''),
+        ({ details, abridged }) =>
+          details.map((detail) => `${detail.label}：${detail.text}`).join('；') +
+          (abridged ? '…' : ''),
         2 * WIDE,
       ),
     ]),

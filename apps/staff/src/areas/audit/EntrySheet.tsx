@@ -18,11 +18,11 @@ export function EntrySheet({ entry, onClose }: { entry: AuditEntry; onClose: () 
       {entry.details.length > 0 && (
         <Section
           title={t`What was sent`}
-          hint={entry.cut ? t`Only the beginning is shown.` : undefined}
+          hint={entry.abridged ? t`Only the beginning is shown.` : undefined}
         >
           {entry.details.map((detail, index) => (
             <Stack key={index} style={{ paddingLeft: detail.depth * space.lg }}>
-              <KeyValue label={label(detail)} value={value(detail)} bold={!detail.value} />
+              <KeyValue label={label(detail)} value={value(detail)} bold={!detail.text} />
             </Stack>
           ))}
         </Section>

@@ -22,7 +22,7 @@ export function useEntryWording() {
     what: ({ action, title }: AuditEntry) => (isEnglish && routes[action]?.summary) || title,
     who: ({ userId }: AuditEntry) => (userId ? nameOf(userId) : t`Not signed in`),
     label: ({ name, label }: AuditDetail) => (isEnglish ? name : label),
-    value: ({ name, value }: AuditDetail) =>
-      name === 'permissions' ? value.split('、').map(permissionName).join('、') : value,
+    value: ({ name, text }: AuditDetail) =>
+      name === 'permissions' ? text.split('、').map(permissionName).join('、') : text,
   };
 }

@@ -20,6 +20,8 @@ import { useScopeNames } from './names';
 /** A percent is typed as such, and sent in hundredths. */
 const PercentRule = RuleFields.extend({ rate: Percent.transform(toBasisPoints) });
 
+const FIRST_SCOPE = RuleFields.shape.appliesTo.parse('category');
+
 export function NewRuleScreen() {
   const { t } = useLingui();
   const [id] = useState(newId);
@@ -28,7 +30,7 @@ export function NewRuleScreen() {
   const form = useAppForm({
     schema: (basis === 'each' ? RuleFields : PercentRule).omit({ basis: true }),
     defaultValues: {
-      appliesTo: 'category' as CommissionRule['appliesTo'],
+      appliesTo: FIRST_SCOPE,
       subject: '',
       rate: null as number | null,
       validFrom: useToday(),

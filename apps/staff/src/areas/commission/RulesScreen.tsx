@@ -25,7 +25,7 @@ function useRuleWording() {
   return {
     subjectOf: ({ appliesTo, subject }: CommissionRule) =>
       appliesTo === 'product' ? (cache.of('products').get(subject)?.name ?? '—') : subject,
-    rateOf({ basis, rate }: CommissionRule) {
+    rateOf: ({ basis, rate }: CommissionRule) => {
       const [amount, percent] = [formatMoney(rate), rate / RATE_PER_PERCENT];
       return {
         each: t`${amount} a piece`,
