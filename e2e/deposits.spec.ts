@@ -39,7 +39,7 @@ test('@trade a deposit waits for its phone, pays toward it, and is refunded afte
   await till.sees('已到货');
   await till.passesAxe();
   await till.tap('开单提货');
-  await till.sees('¥12,999.00');
+  await till.sees(/^139\*{4}5678/);
   await till.scan(imei(1));
   await till.charge();
   await till.tap('抵扣订金');

@@ -61,10 +61,11 @@ test('@trade a subsidy is taken at the till, claimed, paid, and repaid after a r
   await office.tap('申报与到账');
   await expect(office.figure('advanced')).toHaveText('¥449.85');
   await office.tap('生成批次');
+  await office.sees('申报清单（Excel）');
+  await office.passesAxe();
   const download = office.page.waitForEvent('download');
   await office.tap('申报清单（Excel）');
   expect((await download).suggestedFilename()).toMatch(/\.xlsx$/);
-  await office.passesAxe();
   await office.tap('登记补贴到账');
   await office.tap('保存');
   await expect(office.figure('awaited')).toHaveText('¥0.00');

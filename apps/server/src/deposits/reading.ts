@@ -17,10 +17,14 @@ const place = sql<number | null>`case when ${waits('deposits')} then (
     and ahead.product_id = deposits.product_id
     and (ahead.created_at, ahead.id) <= (deposits.created_at, deposits.id)) end`;
 
-const freeToSell = sql<number>`(select qty - reserved from stock_levels
-  where store_id = deposits.store_id and product_id = deposits.product_id)`;
-
-const hasArrived = sql<boolean>`coalesce(case when ${freeToSell} > 0 then ${place} <= ${freeToSell} end, false)`;
+/** Every queue is numbered once, since counting each deposit's own place is slow at a launch. */
+const hasArrived = sql<boolean>`deposits.id in (
+  select id from (
+    select id, store_id, product_id,
+      row_number() over (partition by store_id, product_id order by created_at, id) as place
+    from deposits queued where ${waits('queued')}
+  ) queues join stock_levels using (store_id, product_id)
+  where place <= qty - reserved)`;
 
 const depositsOf = ({ db }: Work) =>
   db
@@ -37,7 +41,7 @@ const depositsOf = ({ db }: Work) =>
 const SHOWN = {
   all: sql<boolean>`status <> 'unpaid'`,
   open: sql<boolean>`status in ('collecting', 'open', 'refunding')`,
-  arrived: sql<boolean>`status = 'open' and ${hasArrived}`,
+  arrived: hasArrived,
   closed: sql<boolean>`status in ('applied', 'refunded')`,
 };
 

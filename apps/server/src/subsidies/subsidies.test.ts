@@ -2,7 +2,7 @@ import { api, DAY } from '@phone-retail/core';
 import { unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { I1, I2, I3, type Shop } from '../testing';
-import { cash, expectRefusal, line, photo, useShop } from '../testing/fixtures';
+import { cash, eventually, expectRefusal, line, photo, useShop } from '../testing/fixtures';
 import { idNumber, startScheme, subsidise, voucher } from '../testing/subsidies';
 import { forgetUnspentVouchers } from './vouchers';
 
@@ -168,6 +168,20 @@ describe('claims', () => {
     ]);
   });
 
+  test('an e-invoice for the full price stands in for a photo of it', async () => {
+    await changeScheme({ evidence: ['invoice'] });
+    await shop.owner.call(api.saveInvoiceAccount, { ...server.nuonuo.account, taxRate: 13 });
+    const sale = await sell(I1, 1);
+    expect(await claimOf(sale)).toMatchObject({ status: 'incomplete', missing: ['invoice'] });
+    const buyer = { kind: 'person', name: '陈静' };
+    const invoice = await shop.assistant.call(api.issueInvoice, { orderId: sale.id, buyer });
+    expect(invoice.amount).toBe(299900);
+    await eventually(server, () => claimOf(sale)).toMatchObject({
+      status: 'ready',
+      invoiceNumber: expect.any(String),
+    });
+  });
+
   test('a held claim is corrected, filed again and paid', async () => {
     const sales = [await sell(I1, 1), await sell(I2, 2)];
     const { id: batchId } = await file();
@@ -237,6 +251,20 @@ describe('returns', () => {
     expect(await owed()).toBe(-44900 - 44985);
     await step('repay', sales);
     expect(await owed()).toBe(0);
+  });
+
+  test('the subsidy does not carry over to an exchange, whose phone takes a new voucher', async () => {
+    const sale = await sell(I1, 1);
+    const { replacement } = await shop.manager.call(api.createRefund, {
+      orderId: sale.id,
+      lines: [{ orderLineId: sale.lines[0].id, qty: 1, faulty: true }],
+      exchangeFor: [line(shop.phone, { imei: I2 })],
+    });
+    const read = () => shop.assistant.call(api.getOrder, { orderId: replacement.orderId });
+    expect(await owed()).toBe(0);
+    await take(await read(), 1, { voucherNumber: 'YSF2' });
+    expect(byMethod((await read()).payments)).toEqual({ exchange: 254915, subsidy: 44985 });
+    expect([(await read()).status, await owed()]).toEqual(['paid', 44985]);
   });
 
   test('voiding a part-paid order drops the claim, even with subsidies switched off', async () => {

@@ -38,7 +38,7 @@ export async function subsidise(
   }: ReturnType<typeof voucher> & { schemeId: string; amount?: number },
 ) {
   const { id } = await person.call(api.enterSubsidyVoucher, entered);
-  const terms = { amount, refId: id, lineId: order.lines[0].id };
+  const terms = { amount, refId: id, lineId: order.lines[0]?.id };
   await person.call(api.payOrder, { orderId: order.id, method: 'subsidy', ...terms });
   return id;
 }

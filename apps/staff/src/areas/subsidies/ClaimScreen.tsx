@@ -44,10 +44,11 @@ export function ClaimScreen() {
               </Row>
             </Chrome>
             <Advice claim={claim} />
+            {claim.batchId !== null && <Steps steps={steps} />}
             <Evidence claim={claim} />
             <Voucher claim={claim} />
             <Sale claim={claim} />
-            <Steps steps={steps} />
+            {claim.batchId === null && <Steps steps={steps} />}
           </>
         )}
       </Loaded>
