@@ -57,7 +57,7 @@ test('@trade a deposit waits for its phone, pays toward it, and is refunded afte
   await till.fill({ 原因: '已退机' });
   await till.tap('提交审批');
   const desk = await signedIn(manager, '/approvals');
-  await desk.text('张小芳 申请退订金').click();
+  await desk.text('张小芳申请退订金').click();
   await desk.tap('同意');
   await till.sees('已退款');
   await expect(till.figure('held')).toHaveText('¥0.00');

@@ -1,9 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM } from './support/chromium';
 
-// Acceptance checks and the tour run at both sizes. The rest run once, to keep the suite short.
-const BOTH_SIZES = /check \d+:|@tour/;
-const DESK_FILES = '(offline|printing|staff|updating)\\.spec';
+// Acceptance checks run at both sizes. The rest run once, to keep the suite short.
+const BOTH_SIZES = /check \d+:/;
+const DESK_FILES = '(offline|printing|staff|tour|updating)\\.spec';
 const ON_A_COMPUTER = new RegExp(`${DESK_FILES}|a gun`);
 // Whatever is left, so that a new file cannot go unrun.
 const ON_A_PHONE = new RegExp(`^(?!.*${DESK_FILES})`);

@@ -1,56 +1,20 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { request } from 'node:http';
-import { join } from 'node:path';
-import { json } from 'node:stream/consumers';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  connectTo,
+  network,
+  open,
+  PATIENCE,
+  press,
+  sees,
+  type,
+  withBackstage,
+} from '../testing/phone';
 
-const PATIENCE = { timeout: 20_000 };
-let backstage, setting;
-let isConnected = true;
-
-globalThis.WebSocket = require('../../../../node_modules/ws/lib/websocket');
-globalThis.fetch = (url, { body, ...options }) =>
-  new Promise((resolve, reject) => {
-    if (!isConnected) throw new Error('No network');
-    const answer = (response) =>
-      resolve({ ok: response.statusCode === 200, json: () => json(response) });
-    request(url, options, answer).on('error', reject).end(body);
-  });
-
-async function ask(question) {
-  backstage.send(question);
-  return (await once(backstage, 'message'))[0].answer;
-}
-
+const ask = withBackstage('backstage.mts');
+let setting;
 beforeAll(async () => {
-  backstage = fork(join(__dirname, '../testing/backstage.mts'), { execArgv: ['--import', 'tsx'] });
-  await once(backstage, 'message');
   setting = await ask('setting');
 });
-afterAll(async () => {
-  require('@/data').till.stop();
-  await ask('stop');
-  backstage.disconnect();
-});
-
-const sees = (text) => screen.findAllByText(text, {}, PATIENCE);
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
-
-async function press(name) {
-  const [button] = await screen.findAllByRole('button', { name, disabled: false }, PATIENCE);
-  fireEvent.press(button);
-}
-
-/** Not `renderRouter`, whose fake timers would stop the clock of a real conversation with the server. */
-function open(location) {
-  render(<ExpoRoot context={getMockContext('./src/app')} location={location} />);
-  // The server's answers and the cable change the screen at times of their own.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-}
 
 async function showCamera(data) {
   const camera = await screen.findByTestId('camera', {}, PATIENCE);
@@ -67,9 +31,7 @@ async function scanIntoCart(imei) {
 }
 
 test('an assistant gives the server address, signs in, scans a phone and is paid by Alipay', async () => {
-  open('/');
-  await type('服务器地址', setting.url.replace('http://', ''));
-  await press('连接');
+  await connectTo(setting.url);
   await type('公司代码', setting.companyCode);
   await type('手机号或工号', setting.login);
   await type('密码', setting.password);
@@ -86,7 +48,7 @@ test('an assistant gives the server address, signs in, scans a phone and is paid
 
 test('check 11: offline, WeChat Pay is blocked and a cash sale is queued', async () => {
   open('/sell');
-  isConnected = false;
+  network.isUp = false;
   await scanIntoCart(setting.imeis[1]);
   await press('微信支付');
   await sees('扫码收款需要联网');
@@ -114,7 +76,7 @@ test('check 6: the phone prints that sale straight over TCP, and offers Retry wh
 
 test('the queued sale is sent when the network is back', async () => {
   open('/queue');
-  isConnected = true;
+  network.isUp = true;
   await sees('全部已同步');
   await waitFor(async () => expect(await ask('phonesInStock')).toBe(1), PATIENCE);
 });

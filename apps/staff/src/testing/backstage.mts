@@ -5,6 +5,7 @@ import { samplePaymentCode, startPrinterStandIn } from '@phone-retail/stand-ins'
 import { readBack } from '@phone-retail/stand-ins/read-back';
 import { randomUUID } from 'node:crypto';
 import provideTestCluster from '../../../server/src/testing/cluster';
+import { answer } from './answer.mts';
 
 const stopCluster = await provideTestCluster();
 const [server, printer] = await Promise.all([startTestServer(), startPrinterStandIn()]);
@@ -26,7 +27,7 @@ await shop.owner.call(api.savePrintTemplate, {
   logo: toBitmap({ width: 64, height: 32, isBlack: () => true }),
 });
 
-const questions = {
+answer({
   setting: () => ({
     url: server.url,
     companyCode: shop.company.code,
@@ -43,7 +44,4 @@ const questions = {
     await Promise.all([server.stop(), printer.close()]);
     await stopCluster();
   },
-};
-process.on('message', async (question) => process.send({ answer: await questions[question]() }));
-process.on('disconnect', () => process.exit());
-process.send({});
+});

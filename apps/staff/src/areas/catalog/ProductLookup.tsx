@@ -15,8 +15,11 @@ export type OtherMatch = ListRowProps & { id: string };
 interface ProductLookupProps {
   title: string;
   placeholder?: string;
+  autoFocus?: boolean;
   query: string;
   onQuery: (query: string) => void;
+  /** Takes a scan that is no product or phone, which is otherwise refused. */
+  onUnknownCode?: (code: string) => void;
   /** Listed above the products. */
   others?: readonly OtherMatch[];
   /** More of `others` may be on their way, so an empty list is no answer yet. */
@@ -35,8 +38,10 @@ const NONE: readonly OtherMatch[] = [];
 export function ProductLookup({
   title,
   placeholder,
+  autoFocus,
   query,
   onQuery,
+  onUnknownCode,
   others = NONE,
   searching = false,
   filter,
@@ -64,6 +69,11 @@ export function ProductLookup({
     setChosen(match);
   }
 
+  function passOn(code: string) {
+    onUnknownCode?.(code);
+    return onUnknownCode !== undefined;
+  }
+
   const choose = (each: Product) => setChosen({ product: each, unit: null });
 
   function submit(text: string) {
@@ -78,9 +88,10 @@ export function ProductLookup({
       <ScanField
         label={t`Search or scan`}
         placeholder={placeholder ?? t`Name, pinyin, barcode or IMEI`}
+        autoFocus={autoFocus}
         value={query}
         onChangeText={onQuery}
-        onScan={(code) => void scan(code)}
+        onScan={(code) => void scan(code, () => passOn(code))}
         onSubmit={submit}
         samples={useGoodsSamples()}
       />

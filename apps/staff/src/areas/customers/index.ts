@@ -5,11 +5,11 @@ import { TagsScreen } from './TagsScreen';
 
 export { CustomerField } from './CustomerField';
 export { CustomerChoice, CustomerLink, useCustomerName } from './CustomerLink';
-export { CustomerPicker } from './CustomerPicker';
+export { CustomerPicker, useCustomerRow } from './CustomerPicker';
 export { CustomerScreen, type CustomerSection } from './CustomerScreen';
 export { useSourceNames } from './names';
 export { AudienceField, HeadCount } from './TagParts';
-export { cardOf } from './useCustomerSearch';
+export { cardOf, useCustomerSearch } from './useCustomerSearch';
 
 export const Customers = guarded('customers.view', CustomersScreen);
 export const PointsSettings = guarded('marketing.configure', PointsRuleScreen);

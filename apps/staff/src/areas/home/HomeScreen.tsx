@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { BackupWarning } from '@/areas/backups';
 import { OfflineStartNotice } from '@/areas/sync';
 import { useCan, useWorkplace } from '@/data';
-import { Button, Row, Screen, Stack, useLayout } from '@/ui';
+import { Button, IconButton, Row, Screen, Stack, useLayout } from '@/ui';
 import { FirstSteps } from './FirstSteps';
 import { MonthTargets } from './MonthTargets';
 import { NeedsYou } from './NeedsYou';
@@ -24,6 +24,9 @@ export function HomeScreen() {
   const isWide = useLayout() !== 'phone';
   const Columns = isWide ? Row : Stack;
 
+  const search = useCan('stock.view') && (
+    <IconButton icon="search" label={t`Search`} onPress={() => router.push('/search')} />
+  );
   const sell = canSell && (
     <Button
       variant="primary"
@@ -34,7 +37,7 @@ export function HomeScreen() {
     />
   );
   return (
-    <Screen title={store.name} subtitle={user.name} width="wide" footer={sell}>
+    <Screen title={store.name} subtitle={user.name} width="wide" actions={search} footer={sell}>
       <Columns gap="lg" align="stretch">
         <Stack gap="lg" grow={isWide}>
           {canSeeSales && <TodayDisplay today={today} />}

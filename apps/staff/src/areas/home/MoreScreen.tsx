@@ -9,6 +9,7 @@ export function MoreScreen() {
   const { t } = useLingui();
   const { user, role, store, company } = useWorkplace();
   const places = useMenu().filter((place) => !place.tab);
+  const groups = [...new Set(places.map((place) => place.group))];
 
   return (
     <Screen title={t`More`}>
@@ -26,18 +27,22 @@ export function MoreScreen() {
           onPress={() => router.push('/choose-store')}
         />
       </Section>
-      <Section>
-        {places.map(({ href, label, icon, badge }) => (
-          <ListRow
-            key={href}
-            chevron
-            icon={icon}
-            title={label}
-            trailing={<CountBadge count={badge ?? 0} />}
-            onPress={() => router.push(href)}
-          />
-        ))}
-      </Section>
+      {groups.map((group) => (
+        <Section key={group ?? ''} title={group}>
+          {places
+            .filter((place) => place.group === group)
+            .map(({ href, label, icon, badge }) => (
+              <ListRow
+                key={href}
+                chevron
+                icon={icon}
+                title={label}
+                trailing={<CountBadge count={badge ?? 0} />}
+                onPress={() => router.push(href)}
+              />
+            ))}
+        </Section>
+      ))}
     </Screen>
   );
 }

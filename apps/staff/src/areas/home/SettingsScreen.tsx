@@ -75,6 +75,13 @@ const PAGES: Place[] = [
     group: COMPANY,
   },
   {
+    label: msg`Kinds of deal`,
+    icon: 'layout-grid',
+    href: '/settings/deals',
+    permission: 'deals.configure',
+    group: COUNTER,
+  },
+  {
     label: msg`Payment providers`,
     icon: 'wallet',
     href: '/settings/payments',

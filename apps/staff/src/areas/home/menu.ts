@@ -27,6 +27,7 @@ const MANAGE = msg`Manage`;
 
 const PLACES: Place[] = [
   { label: msg`Home`, icon: 'house', href: '/', tab: true },
+  { label: msg`Search`, icon: 'search', href: '/search', permission: 'stock.view' },
   {
     label: msg`Sell`,
     icon: 'shopping-cart',
