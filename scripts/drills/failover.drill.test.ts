@@ -69,7 +69,7 @@ test('no sale is lost when a server and the primary die, and the standby takes o
   await trade.sellOnline(SALES);
 
   const processes = await postgresProcesses(primary.dataDir, primary.url);
-  database.goSilent();
+  const timeOut = database.goSilent();
   killAll(processes);
   database.pointAt(standby.address);
   await eventually(trade.states).not.toContain('online');
@@ -87,5 +87,7 @@ test('no sale is lost when a server and the primary die, and the standby takes o
   );
 
   expect(await launch([...PHONE_RETAIL, 'verify'], survivor.env).ended).toMatchObject({ code: 0 });
+  // A backup may have been in progress.
+  timeOut();
   expect(await survivor.kill('SIGTERM')).toMatchObject({ code: 0 });
 });

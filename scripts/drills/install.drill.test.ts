@@ -1,7 +1,7 @@
 import { api } from '@phone-retail/core';
 import { openCompany } from '@phone-retail/server/testing';
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect, test } from 'vitest';
@@ -66,10 +66,14 @@ test.runIf(isFullDrill)('so does a git URL', { timeout: 1_800_000 }, async () =>
   git('add', '.');
   git('-c', 'user.name=Drill', '-c', 'user.email=drill@example.com', 'commit', '-m', 'All');
 
+  const url = `git+${pathToFileURL(repository)}`;
   const prefix = scratchFolder();
-  await npm(
-    ['install', '--global', '--prefix', prefix, `git+${pathToFileURL(repository)}`],
-    prefix,
+  await expect(npm(['install', '--global', '--prefix', prefix, url], prefix)).rejects.toThrow(
+    'Leave out --global',
   );
-  await expectItSells(join(prefix, 'bin/phone-retail'));
+
+  const folder = scratchFolder();
+  writeFileSync(join(folder, 'package.json'), '{}');
+  await npm(['install', url], folder);
+  await expectItSells(join(folder, 'node_modules/.bin/phone-retail'));
 });

@@ -19,8 +19,9 @@ export async function startForwarder(...firstTargets: NetConnectOpts[]) {
     join(target, caller);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
+  const hangUp = (some: Iterable<Socket>) => [...some].forEach((socket) => socket.destroy());
   onTestFinished(() => {
-    for (const socket of sockets) socket.destroy();
+    hangUp(sockets);
     server.close();
   });
 
@@ -29,9 +30,14 @@ export async function startForwarder(...firstTargets: NetConnectOpts[]) {
     pointAt(...others: NetConnectOpts[]) {
       targets = others;
     },
-    /** As when a machine loses power: open connections are neither answered nor closed. */
+    /**
+     * As when a machine loses power: open connections are neither answered nor closed. Loopback
+     * never times out, so this returns the way to end them as TCP would at last.
+     */
     goSilent() {
-      for (const socket of sockets) socket.unpipe().removeAllListeners('close');
+      const silent = [...sockets];
+      for (const socket of silent) socket.unpipe().removeAllListeners('close');
+      return () => hangUp(silent);
     },
   };
 }

@@ -102,7 +102,6 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   }
 
   try {
-    services.events.on('connected', (postgres) => services.database.keepOnly(postgres));
     const broadcasts = await listenForBroadcasts(services, options.databaseUrl);
     stops.push(() => broadcasts.stop());
 

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { NO_COMPANY } from './database/database';
 import type { Db } from './database/db';
-import { connectionSettings, identifyPostgres } from './database/pool';
+import { connectionSettings, identifyPostgres, keepOnlyConnectionsTo } from './database/pool';
 import type { Broadcasts, Services } from './services';
 
 const CHANNEL = 'phone_retail';
@@ -59,7 +59,8 @@ export async function listenForBroadcasts(services: Services, databaseUrl: strin
     try {
       await client.connect();
       await client.query(`listen ${CHANNEL}`);
-      services.events.emit('connected', await identifyPostgres(client));
+      keepOnlyConnectionsTo(databaseUrl, await identifyPostgres(client));
+      services.events.emit('connected');
     } catch (error) {
       hangUp();
       throw error;

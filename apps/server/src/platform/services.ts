@@ -36,8 +36,8 @@ export interface Broadcasts {
 
 interface LocalEvents {
   committed: [companyId: string];
-  /** This server hears broadcasts again, from this run of PostgreSQL, and may have missed some. */
-  connected: [postgres: string];
+  /** This server hears broadcasts again, and may have missed some. */
+  connected: [];
 }
 
 /** What lives as long as the process. */

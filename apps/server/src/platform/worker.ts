@@ -1,7 +1,7 @@
 import { SECOND } from '@phone-retail/core';
 import { Logger, run, type Runner, type Task } from 'graphile-worker';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Pool } from './database/pool';
+import { openPool } from './database/pool';
 import type { Services } from './services';
 
 const CONCURRENCY = 8;
@@ -22,11 +22,10 @@ const TEND_LEASES = `
 
 /** Runs the queue's tasks, alongside any other servers, until it is stopped. */
 export async function startWorker(
-  { log, events }: Services,
+  { log }: Services,
   options: { databaseUrl: string; tasks: Record<string, Task>; crontab: string },
 ) {
-  const pgPool = new Pool(options.databaseUrl, log, { max: CONCURRENCY });
-  events.on('connected', (postgres) => pgPool.keepOnly(postgres));
+  const pgPool = openPool(options.databaseUrl, log, { max: CONCURRENCY });
 
   const running = new Set<string>();
   const leased =

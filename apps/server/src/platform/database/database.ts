@@ -4,7 +4,7 @@ import type { Logger } from '../logger';
 import { PipelinedConnection } from './connection';
 import { Db } from './db';
 import { Disk, isOutage } from './outage';
-import { Pool } from './pool';
+import { openPool } from './pool';
 
 /** Requests and jobs run as this role, which owns nothing and cannot bypass row-level security. */
 export const APP_ROLE = 'phone_retail_app';
@@ -38,8 +38,8 @@ type Task<Result> = (db: Db) => Promise<Result>;
 
 export class Database {
   readonly disk: Disk;
-  private readonly pool: Pool;
-  private readonly sidePool: Pool;
+  private readonly pool: pg.Pool;
+  private readonly sidePool: pg.Pool;
 
   /** `dir` is where the database is stored, if that is on this machine. */
   constructor(url: string, log: Logger, dir?: string) {
@@ -50,8 +50,8 @@ export class Database {
       types: apiTypes(),
     };
     this.disk = new Disk(dir);
-    this.pool = new Pool(url, log, { ...options, max: POOL_SIZE });
-    this.sidePool = new Pool(url, log, { ...options, max: SIDE_POOL_SIZE });
+    this.pool = openPool(url, log, { ...options, max: POOL_SIZE });
+    this.sidePool = openPool(url, log, { ...options, max: SIDE_POOL_SIZE });
   }
 
   /** Runs `work` in one transaction that sees only this company, again if it meets a deadlock. */
@@ -72,16 +72,11 @@ export class Database {
     return this.attempt(this.sidePool, NO_COMPANY, work);
   }
 
-  keepOnly(postgres: string): void {
-    this.pool.keepOnly(postgres);
-    this.sidePool.keepOnly(postgres);
-  }
-
   async close(): Promise<void> {
     await Promise.all([this.pool.end(), this.sidePool.end()]);
   }
 
-  private async attempt<Result>(pool: Pool, companyId: string, work: Task<Result>) {
+  private async attempt<Result>(pool: pg.Pool, companyId: string, work: Task<Result>) {
     const client = await pool.connect().catch((error: unknown) => {
       throw this.disk.explain(error);
     });

@@ -25,36 +25,32 @@ export async function identifyPostgres(client: pg.ClientBase): Promise<string> {
   return String(rows[0]?.started);
 }
 
-const reportedByItsQueries = () => undefined;
+/** The pooled connections of this whole process, with where each one leads. */
+const connections = new Map<pg.ClientBase, { url: string; postgres: string }>();
 
-export class Pool extends pg.Pool {
-  private readonly postgresOf: Map<pg.ClientBase, string>;
-
-  /** `setUp` is SQL for each new connection. As start-up options, the URL could override it. */
-  constructor(url: string, log: Logger, { setUp = '', ...config }: PoolOptions) {
-    const postgresOf = new Map<pg.ClientBase, string>();
-    async function onConnect(client: pg.ClientBase) {
-      client.on('error', reportedByItsQueries);
-      await client.query(`${NOTICE_A_DEAD_SERVER}; ${setUp}`);
-      postgresOf.set(client, await identifyPostgres(client));
-    }
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it; its types lag.
-    super({ ...connectionSettings(url), ...config, onConnect });
-    this.postgresOf = postgresOf;
-    // The job queue looks for a listener here, and otherwise adds its own with a warning.
-    this.on('connect', () => undefined);
-    this.on('remove', (client) => postgresOf.delete(client));
-    this.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
-  }
-
-  /** Cuts connections to a primary that has vanished, on which a query would wait for many minutes. */
-  keepOnly(postgres: string): void {
-    for (const [client, its] of this.postgresOf) {
-      if (its !== postgres && client instanceof pg.Client) client.connection.stream.destroy();
-    }
+/** Cuts connections to a primary that has vanished, on which a query would wait for many minutes. */
+export function keepOnlyConnectionsTo(url: string, postgres: string): void {
+  for (const [client, its] of connections) {
+    const isStale = its.url === url && its.postgres !== postgres;
+    if (isStale && client instanceof pg.Client) client.connection.stream.destroy();
   }
 }
 
 interface PoolOptions extends pg.PoolConfig {
+  /** SQL for each new connection. Given as start-up options, it could be overridden by the URL. */
   setUp?: string;
+}
+
+export function openPool(url: string, log: Logger, { setUp = '', ...config }: PoolOptions) {
+  async function onConnect(client: pg.ClientBase) {
+    // A connection lost in use fails its queries, which is report enough.
+    client.on('error', () => undefined).on('end', () => connections.delete(client));
+    await client.query(`${NOTICE_A_DEAD_SERVER}; ${setUp}`);
+    connections.set(client, { url, postgres: await identifyPostgres(client) });
+  }
+  // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it; its types lag.
+  const pool = new pg.Pool({ ...connectionSettings(url), ...config, onConnect });
+  pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
+  // The job queue looks for a listener here, and otherwise adds its own with a warning.
+  return pool.on('connect', () => undefined);
 }

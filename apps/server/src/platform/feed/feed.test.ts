@@ -39,7 +39,14 @@ test('one sale sends its level and its unit, not the catalogue, and no cost to a
       {
         id: shop.phone.id,
         levels: [
-          { productId: shop.phone.id, storeId: shop.storeA, qty: 1, reserved: 0, faulty: 0 },
+          {
+            productId: shop.phone.id,
+            storeId: shop.storeA,
+            qty: 1,
+            reserved: 0,
+            faulty: 0,
+            incoming: 0,
+          },
         ],
       },
     ],

@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import type { Gatekeeper } from '../actor';
 import type { Area } from '../area';
 import { NO_COMPANY } from '../database/database';
+import { Outage } from '../database/outage';
 import { Cable } from '../feed/cable';
 import { startNumbering } from '../feed/numbering';
 import type { Services } from '../services';
@@ -40,6 +41,17 @@ function logRequests(app: FastifyInstance): void {
     request.log[reply.statusCode < 400 ? 'debug' : 'info'](line, 'request');
     done();
   });
+}
+
+/** Every till keeps asking during an outage, and a line for each would bury the log or fill the disk. */
+function newsFilter() {
+  let quietUntil = 0;
+  return (error: Error): boolean => {
+    if (!(error instanceof Outage)) return true;
+    if (performance.now() < quietUntil) return false;
+    quietUntil = performance.now() + 10 * SECOND;
+    return true;
+  };
 }
 
 /** Clients often send the JSON content type on calls that have no body. */
@@ -87,9 +99,10 @@ export async function buildApp(
   app.setValidatorCompiler(validatorCompiler);
   // Replies have already been cut to their schema, by `visibleTo`.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  const isNews = newsFilter();
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const problem = toProblem(error, constraints);
-    if (problem.status >= 500) request.log.error({ err: error }, 'request failed');
+    if (problem.status >= 500 && isNews(error)) request.log.error({ err: error }, 'request failed');
     return sendProblem(reply, problem);
   });
   acceptEmptyJson(app);
