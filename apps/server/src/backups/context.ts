@@ -1,5 +1,5 @@
 import type { DestinationAddress } from '@phone-retail/core';
-import { mkdir, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
   createLogger,
@@ -42,16 +42,13 @@ export function openBackups(options: BackupOptions) {
 
 export type Backups = ReturnType<typeof openBackups>;
 
-export const backupsFolder = (dataDir: string) => join(dataDir, 'backups');
-
 /** Lends the name of a file for a copy in passing. One left by a crash is written over next time. */
-export async function withWorkFile<Result>(
+export function withWorkFile<Result>(
   dataDir: string,
   purpose: string,
   task: (file: string) => Promise<Result>,
 ): Promise<Result> {
-  await mkdir(backupsFolder(dataDir), { recursive: true, mode: 0o700 });
-  const file = join(backupsFolder(dataDir), `${purpose}.unfinished`);
+  const file = join(dataDir, `${purpose}.unfinished`);
   return task(file).finally(() => rm(file, { force: true }));
 }
 

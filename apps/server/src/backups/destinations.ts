@@ -10,7 +10,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { v5 as nameBasedId } from 'uuid';
 import { newId, NO_COMPANY } from '../platform';
-import { backupsFolder, withWorkFile, type Backups } from './context';
+import { withWorkFile, type Backups } from './context';
 import { BackupError, failureOf } from './failures';
 import { locationOf, visit } from './places';
 
@@ -29,7 +29,7 @@ function destinationAt(address: DestinationAddress, source: Destination['source'
 
 export const builtInFolder = (dataDir: string, number: number): DestinationAddress => ({
   kind: 'folder',
-  path: join(backupsFolder(dataDir), String(number)),
+  path: join(dataDir, 'backups', String(number)),
 });
 
 async function ownersAddresses({ inBooks, vault, openSignup }: Backups) {

@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { Vault } from '../platform';
-import { openShop, startTestServer } from '../testing';
+import { openShop, PASSWORD, personOf, startTestServer } from '../testing';
 import { createScratchDatabase } from '../testing/server';
 import { line } from '../testing/fixtures';
 import { readKeyOf, writeMasterKey } from './master-key';
@@ -42,7 +42,15 @@ test('after two rotations all private data works, and the old key opens and find
   });
 
   await expect(shop.owner.call(api.listCustomers, {})).rejects.toMatchObject({ status: 401 });
-  const owner = await shop.signIn(shop.owner.user.phone);
+  const session = await shop.anonymous(api.signIn, {
+    companyCode: shop.company.code,
+    login: shop.owner.user.phone,
+    password: PASSWORD,
+    device: { name: 'Test till', credential: shop.owner.device.credential },
+  });
+  const owner = personOf(server, session);
+  expect(owner.device.id).toBe(shop.owner.device.id);
+  expect(owner.device.credential).not.toBe(shop.owner.device.credential);
   for (const q of [phone, '5678']) {
     expect((await owner.call(api.listCustomers, { q })).items).toMatchObject([{ name: '陈静' }]);
   }

@@ -15,7 +15,8 @@ const KEYED_COLUMNS = `
     data_type = 'bytea' as "isSealed"
   from information_schema.columns
   where table_schema = 'public' and (data_type = 'bytea' or column_name like '%\\_hash'
-    or (table_name, column_name) = ('imports', 'fingerprint'))`;
+    or (table_name, column_name)
+      in (('imports', 'fingerprint'), ('guesses', 'target'), ('rate_counts', 'key')))`;
 
 /** The form of the vault's hashes, which those of passwords and recovery codes do not have. */
 const KEYED_HASH = '^[A-Za-z0-9_-]{43}$';

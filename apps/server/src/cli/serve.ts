@@ -63,7 +63,7 @@ async function runUntilStopped(
   if (!server) return;
   const schedule = settings.automaticBackups ? await startSchedule(backups, server.services) : null;
   const notes = schedule ? await recoveryKeyReminder(backups) : ['Backups are off (BACKUPS=0).'];
-  console.log(announcement(settings, server.setupCode, notes));
+  console.log(announcement(settings, server.setupCode, server.services.settings.demo ? [] : notes));
 
   const databaseFailure = ended?.then(() => {
     throw new OperatorError(`PostgreSQL stopped. See postgres.log in ${settings.dataDir}.`);

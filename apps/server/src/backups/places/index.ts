@@ -60,16 +60,17 @@ export async function visit<Result>(
   const timer = setTimeout(giveUp, patienceMs);
   signal?.addEventListener('abort', giveUp);
 
-  const place =
+  const open = async () =>
     address.kind === 'folder'
       ? openFolder(address.path, over.signal)
-      : await openBucket(address, over.signal);
+      : openBucket(address, over.signal);
   return new Promise<Result>((succeed, fail) => {
     over.signal.addEventListener('abort', () => {
       if (address.kind === 'folder') stalled.add(location);
       fail(silent);
     });
-    void task(place)
+    void open()
+      .then(task)
       .then(succeed, fail)
       .finally(() => stalled.delete(location));
   }).finally(() => {

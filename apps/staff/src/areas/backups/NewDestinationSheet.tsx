@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, DestinationAddress, type BackupFailure } from '@phone-retail/core';
+import { api, DestinationAddress } from '@phone-retail/core';
 import { useState } from 'react';
 import { command } from '@/data';
-import { FormSheet, Segmented, toast, useAppForm } from '@/ui';
-import { FailureBanner } from './FailureBanner';
+import { FieldError, FormSheet, Segmented, toast, useAppForm } from '@/ui';
+import { FAILURES } from './words';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 
@@ -21,7 +21,6 @@ const BLANK = {
 export function NewDestinationSheet({ onClose }: { onClose: () => void }) {
   const { t } = useLingui();
   const [kind, setKind] = useState(BLANK.kind);
-  const [failure, setFailure] = useState<BackupFailure | null>(null);
 
   const form = useAppForm({
     schema: DestinationAddress,
@@ -32,9 +31,9 @@ export function NewDestinationSheet({ onClose }: { onClose: () => void }) {
       bucket: t`Use small letters, digits and hyphens.`,
     },
     async onSubmit(address) {
-      setFailure(null);
-      const trial = await command(api.addBackupDestination, { address });
-      if (trial.failure) return setFailure(trial.failure);
+      const { failure } = await command(api.addBackupDestination, { address });
+      // No one field is to blame, so it shows above the button.
+      if (failure) throw new FieldError('', `${t(FAILURES[failure.reason])}\n${failure.detail}`);
       toast.success(t`Added. Its first backup has started.`);
       onClose();
     },
@@ -42,7 +41,6 @@ export function NewDestinationSheet({ onClose }: { onClose: () => void }) {
 
   function choose(chosen: typeof kind) {
     setKind(chosen);
-    setFailure(null);
     form.setFieldValue('kind', chosen);
   }
 
@@ -103,7 +101,6 @@ export function NewDestinationSheet({ onClose }: { onClose: () => void }) {
           </form.AppField>
         </>
       )}
-      {failure && <FailureBanner failure={failure} />}
     </FormSheet>
   );
 }
