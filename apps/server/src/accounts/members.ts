@@ -5,6 +5,7 @@ import {
   DECIDED_WITH,
   Problem,
   type Colleague,
+  type Permission,
   type Rights,
   type Role,
   type User,
@@ -33,13 +34,15 @@ const usersWithRoles = ({ db }: Pick<Work, 'db'>) =>
     .innerJoin('roles', (join) =>
       join.onRef('roles.companyId', '=', 'users.companyId').onRef('roles.id', '=', 'users.roleId'),
     )
-    .select(['users.id', 'users.active', 'users.storeIds', 'key', 'permissions', 'maxDiscountPct']);
+    .select(['users.id', 'users.active', 'key', 'maxDiscountPct'])
+    // Every request reads these lists, and JSON is parsed far quicker than an array's text.
+    .select(sql<Permission[]>`to_json(permissions)`.as('permissions'));
 
 export const members = (work: Pick<Work, 'db'>) =>
   usersWithRoles(work).select(
-    sql<string[]>`case when key = 'owner' or 'stores.all' = any(permissions)
+    sql<string[]>`to_json(case when key = 'owner' or 'stores.all' = any(permissions)
       then array(select id from stores where company_id = users.company_id)
-      else users.store_ids end`.as('reach'),
+      else users.store_ids end)`.as('reach'),
   );
 
 type MemberRow = Awaited<ReturnType<ReturnType<typeof members>['execute']>>[number];
@@ -69,7 +72,7 @@ export function assertWithin(holder: Rights, other: Rights): void {
 export const colleagueCollection: Collection<'colleagues'> = {
   name: 'colleagues',
   async read(work, _storeId, selection) {
-    const query = usersWithRoles(work).select(['users.name', 'pinHash']);
+    const query = usersWithRoles(work).select(['users.name', 'users.storeIds', 'pinHash']);
     const rows = await readSelection(query, 'users.id', selection);
     return rows.map(withLiveRights).map((row): Colleague => ({
       ...row,

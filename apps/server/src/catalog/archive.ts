@@ -27,8 +27,11 @@ export function listUnusedProducts(work: Work, page: ParsedInputOf<Api['listUnus
   const unused = work.db
     .from('products')
     .select(['id', 'name', 'sku', lastMovedAt(work).as('lastMovedAt')])
-    .where(sql<boolean>`active and not service and not ${isHeld(work)}`)
-    .where(sql<boolean>`coalesce(${lastMovedAt(work)} < ${since}, true)`);
+    .where(sql<boolean>`active and not service`)
+    // A `case`, so that the ledger is read only for the few that nobody holds.
+    .where(
+      sql<boolean>`case when ${isHeld(work)} then false else coalesce(${lastMovedAt(work)} < ${since}, true) end`,
+    );
   return readPage(unused, BY_ID, page);
 }
 

@@ -5,10 +5,6 @@ import { found, newestFirst, newId, readPage, type Command, type Work } from '..
 
 const ofCampaign = sql`coupons.company_id = campaigns.company_id and campaign_id = campaigns.id`;
 const redeemed = sql`${ofCampaign} and redeemed_order_id is not null`;
-/** Of an order. The part of a refund that went toward an exchange is still a sale. */
-const paidBack = sql`(
-  select coalesce(sum(greatest(amount - coalesce((replacement ->> 'total')::bigint, 0), 0)), 0) from refunds
-  where refunds.company_id = orders.company_id and order_id = orders.id and granted_at is not null)`;
 
 const withResults = ({ db, actor }: Command) =>
   db
@@ -20,9 +16,8 @@ const withResults = ({ db, actor }: Command) =>
     .select(sql<number>`(select count(*) from coupons where ${redeemed})`.as('redeemedQty'))
     .select(
       sql<number>`(
-        select coalesce(sum(total - ${paidBack}), 0)::bigint from coupons
-        join orders on orders.company_id = coupons.company_id and orders.id = redeemed_order_id
-        where ${redeemed} and store_id = any(${actor.storeIds}))`.as('broughtIn'),
+        select coalesce(sum(brought_in), 0)::bigint from coupons
+        where ${redeemed} and redeemed_store_id = any(${actor.storeIds}))`.as('broughtIn'),
     );
 
 const withExpired = <Row extends Campaign & { redeemedQty: number }>(row: Row, today: string) => ({

@@ -1,5 +1,5 @@
 import type { Api, Coupon, ParsedInputOf } from '@phone-retail/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { companyDay } from '../accounts';
 import type { CustomerBelongings } from '../customers';
 import { anyOf, found, newestFirst, readPage, type Tables, type Work } from '../platform';
@@ -52,6 +52,26 @@ export async function listCoupons(work: Work, input: ParsedInputOf<Api['listCoup
 export function markRedeemed(work: Work, couponId: string, redeemedOrderId: string | null): void {
   work.db.send(work.db.update('coupons').set({ redeemedOrderId }).where('id', '=', couponId));
   work.changed('coupons', couponId);
+}
+
+/** Of an order. The part of a refund that went toward an exchange is still a sale. */
+const paidBack = sql`(
+  select coalesce(sum(greatest(amount - coalesce((replacement ->> 'total')::bigint, 0), 0)), 0) from refunds
+  where refunds.company_id = orders.company_id and order_id = orders.id and granted_at is not null)`;
+
+/** Keeps on a used coupon what its order has brought in, so that a campaign's results read no orders. */
+export function noteBroughtIn({ db }: Work, couponId: string): void {
+  const ofOrder = <Value>(value: RawBuilder<unknown>) => sql<Value>`(
+    select ${value} from orders where company_id = coupons.company_id and id = redeemed_order_id)`;
+  db.send(
+    db
+      .update('coupons')
+      .set({
+        redeemedStoreId: ofOrder<string>(sql`store_id`),
+        broughtIn: ofOrder<number>(sql`total - ${paidBack}`),
+      })
+      .where('id', '=', couponId),
+  );
 }
 
 /** Signing up twice earns nothing: unused coupons past a campaign's limit stay with the duplicate. */

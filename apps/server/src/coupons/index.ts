@@ -5,7 +5,7 @@ import { createCampaign, getCampaign, listCampaigns, updateCampaign } from './ca
 import { listCoupons } from './coupons';
 import { issueCoupon, issueToAudience } from './issuing';
 
-export { couponBelongings, findCoupon, listCoupons, markRedeemed } from './coupons';
+export { couponBelongings, findCoupon, listCoupons, markRedeemed, noteBroughtIn } from './coupons';
 export { findCampaign } from './campaigns';
 export { issueCoupon } from './issuing';
 

@@ -1,4 +1,4 @@
-import type { Campaign, Coupon } from '@phone-retail/core';
+import type { Campaign, Coupon, Fen } from '@phone-retail/core';
 import type { Generated } from 'kysely';
 import type { CompanyRow } from '../platform';
 
@@ -8,6 +8,8 @@ declare module '../platform/database/tables' {
     coupons: CompanyRow &
       Pick<Coupon, 'id' | 'campaignId' | 'customerId' | 'redeemedOrderId' | 'createdAt'> & {
         claimed: Generated<boolean>;
+        redeemedStoreId: string | null;
+        broughtIn: Fen | null;
       };
   }
 }

@@ -18,7 +18,6 @@ import {
 import { hashPhone, opened } from './details';
 import { findCustomer } from './records';
 import { followsRule, hasTag, inAudience, SPENT } from './rules';
-import type { CustomerRow } from './tables';
 
 export const listedCustomers = ({ db }: Work) => db.from('customers').where(sql<boolean>`listed`);
 
@@ -38,21 +37,23 @@ export function matching(work: Work, typed: string) {
   }
 }
 
-/** Adds each one's tags, in one query however many customers and tags there are. */
-async function withTags(work: Work, rows: readonly CustomerRow[]) {
+/** These customers with their tags, newest first, in one query however many of either there are. */
+async function withTags(work: Work, wanted: readonly { id: string }[]) {
   const tags = await work.db.from('tags').selectAll().orderBy('id').execute();
   const held = sql<
     (boolean | null)[]
   >`array[${sql.join(tags.map((tag) => hasTag(work, tag)))}]::boolean[]`;
-  const answers = await work.db
+  const rows = await work.db
     .from('customers')
-    .select(['id', held.as('held')])
-    .where('id', '=', anyOf(rows.map(({ id }) => id)))
+    .selectAll()
+    .select(held.as('held'))
+    .where('id', '=', anyOf(wanted.map(({ id }) => id)))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
     .execute();
-  const heldBy = new Map(answers.map((answer) => [answer.id, answer.held]));
   return rows.map((row) => ({
     ...opened(work, row),
-    tagIds: tags.filter((_, index) => heldBy.get(row.id)?.[index]).map(({ id }) => id),
+    tagIds: tags.filter((_, index) => row.held[index]).map(({ id }) => id),
   }));
 }
 
@@ -63,7 +64,7 @@ export async function listCustomers(work: Work, input: ParsedInputOf<Api['listCu
   }).data;
   if (!audience) throw new Problem('invalid_input', { field: 'tags' });
   const query = matching(work, input.q ?? '')
-    .selectAll()
+    .select(['id', 'createdAt'])
     .where(await inAudience(work, audience));
   const page = await readPage(query, newestFirst('createdAt'), input);
   return { ...page, items: await withTags(work, page.items) };

@@ -39,7 +39,13 @@ export function followsRule({ now }: Work, rule: TagRule): Condition {
   const conditions: Condition[] = [];
 
   if (source) conditions.push(sql`customers.source = ${source}`);
-  if (minSpent) conditions.push(sql`${SPENT} >= ${minSpent}`);
+  // Where a rule has two conditions, the first only spares most customers the costly second.
+  if (minSpent) {
+    conditions.push(
+      sql`(select sum(total) from orders where ${ownSales}) >= ${minSpent}`,
+      sql`${SPENT} >= ${minSpent}`,
+    );
+  }
   if (idleDays) {
     const lastSale = sql`(select max(paid_at) from orders where ${ownSales})`;
     conditions.push(sql`${lastSale} <= ${now}::timestamptz - make_interval(days => ${idleDays})`);
@@ -48,6 +54,7 @@ export function followsRule({ now }: Work, rule: TagRule): Condition {
     // "To 26 months" runs through the end of the 26th.
     const isOfAge = sql`paid_at <= ${monthsAgo(phoneMonthsFrom ?? 0)} and paid_at > ${monthsAgo((phoneMonthsTo ?? 1200) + 1)}`;
     conditions.push(
+      sql`exists (select from orders where ${ownSales} and ${isOfAge})`,
       sql`(select ${isOfAge} and ${ofBrand} from ${keptGoods} and serial_tracked order by paid_at desc limit 1)`,
     );
   } else if (brand) {

@@ -1,5 +1,6 @@
 import { api } from '@phone-retail/core';
-import { cash, eventually, line } from '../testing/fixtures';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { cash, line } from '../testing/fixtures';
 import type { Samples, World } from '../testing/samples';
 
 const buyer = { kind: 'person', name: '陈晓' } as const;
@@ -8,10 +9,14 @@ const setUp = (world: World) =>
   world.owner.call(api.saveInvoiceAccount, account(world)).then(() => ({}));
 
 /** Waits for the jobs, which would otherwise change the books while a test watches them. */
-const settled = ({ server, owner }: World) =>
-  eventually(server, () => owner.call(api.listInvoices, { status: 'pending' })).toMatchObject({
-    items: [],
-  });
+async function settled({ server, owner }: World) {
+  for (let tries = 0; tries < 150; tries++) {
+    await server.hurryJobs();
+    if ((await owner.call(api.listInvoices, { status: 'pending' })).items.length === 0) return;
+    await sleep(100);
+  }
+  throw new Error('An invoice is still pending');
+}
 
 async function request(world: World) {
   await settled(world);

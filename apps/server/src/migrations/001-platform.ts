@@ -73,8 +73,8 @@ create table audit_log (
   at timestamptz not null,
   primary key (company_id, id)
 );
--- The log is written in order of time, so a few pages of ranges find any day.
-create index audit_by_time on audit_log using brin (at);
+create index audit_by_time on audit_log (company_id, at, id);
+create index audit_of_action on audit_log (company_id, action, at, id);
 call protect_ledger('audit_log');
 
 create table feeds (

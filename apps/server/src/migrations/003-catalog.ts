@@ -30,6 +30,8 @@ create table products (
   constraint product_barcode unique (barcode, company_id),
   check (not (service and serial_tracked))
 );
+-- Without it the planner takes every brand for a rare one.
+create statistics product_brands on (lower(brand)) from products;
 call protect('products');
 
 create table price_changes (

@@ -37,7 +37,9 @@ create index orders_of_store on orders (company_id, store_id, created_at, id);
 create index orders_unpaid on orders (company_id, store_id, created_at, id) where paid_at is null;
 create index orders_by_number on orders (number, company_id);
 create index orders_of_customer on orders (customer_id, company_id, created_at, id)
-  where customer_id is not null;
+  include (paid_at, total) where customer_id is not null;
+create index orders_of_channel on orders (company_id, channel, created_at, id) where channel <> 'till';
+create index orders_refunded on orders (company_id, created_at, id) where status = 'refunded';
 create index orders_by_payment on orders (company_id, paid_at) where paid_at is not null;
 call protect('orders');
 
@@ -68,11 +70,13 @@ create table order_lines (
   foreign key (company_id, product_id) references products
 );
 create index order_lines_by_imei on order_lines (imei, company_id) where imei is not null;
+create index order_lines_of_product on order_lines (product_id, company_id);
 call protect('order_lines');
 
 -- What each sale and refund adds to the reports, until the night's fold moves it into figures.
 create table figure_entries (
-  company_id uuid not null,
+  company_id uuid,
+  id bigint generated always as identity,
   kind text not null,
   store_id uuid not null,
   day date not null,
@@ -87,9 +91,9 @@ create table figure_entries (
   discount bigint not null,
   refunded bigint not null,
   units_back bigint not null,
-  cost bigint not null
+  cost bigint not null,
+  primary key (company_id, store_id, day, id)
 );
-create index figure_entries_of_store on figure_entries (company_id, store_id, day);
 call protect('figure_entries', 'select, insert, delete');
 
 create table flags (

@@ -19,6 +19,7 @@ create table refunds (
 );
 create index refunds_of_order on refunds (order_id, company_id);
 create index refunds_by_time on refunds (company_id, created_at, id);
+create index refunds_by_granting on refunds (company_id, granted_at);
 call protect('refunds', 'select, insert, update');
 
 create table refund_lines (

@@ -22,7 +22,9 @@ create table customers (
   created_at timestamptz not null,
   primary key (company_id, id)
 ) with (fillfactor = 90);
-create index customers_by_time on customers (company_id, created_at, id) where listed;
+-- A search by name reads this index alone. Row-level security would bar a trigram index.
+create index customers_by_time on customers (company_id, created_at, id) include (search_text)
+  where listed;
 create index customers_by_phone on customers (phone_hash, company_id);
 create index customers_by_last_digits on customers (last_digits_hash, company_id);
 create index customers_merged on customers (merged_into, company_id) where merged_into is not null;

@@ -28,11 +28,15 @@ create table coupons (
   customer_id uuid not null,
   claimed boolean not null default false,
   redeemed_order_id uuid,
+  -- Of that order: its store, and what it brought in after refunds.
+  redeemed_store_id uuid,
+  brought_in bigint,
   created_at timestamptz not null,
   primary key (company_id, id)
 );
 create index coupons_of_customer on coupons (customer_id, company_id, campaign_id);
-create index coupons_redeemed on coupons (campaign_id, company_id) where redeemed_order_id is not null;
+create index coupons_redeemed on coupons (campaign_id, company_id)
+  include (redeemed_store_id, brought_in) where redeemed_order_id is not null;
 create index coupons_claimed on coupons (campaign_id, company_id) where claimed;
 call protect('coupons', 'select, insert, update');
 `;

@@ -28,7 +28,9 @@ create table targets (
   store_id uuid not null,
   user_id uuid,
   amount bigint not null,
-  unique nulls not distinct (company_id, month, store_id, user_id)
+  -- A key cannot hold a null, so there the store stands for its own target.
+  holder_id uuid generated always as (coalesce(user_id, store_id)) stored,
+  primary key (company_id, month, store_id, holder_id)
 );
 call protect('targets');
 `;

@@ -9,7 +9,7 @@ import {
 } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { companyDay } from '../accounts';
-import { findCoupon, markRedeemed } from '../coupons';
+import { findCoupon, markRedeemed, noteBroughtIn } from '../coupons';
 import {
   getPointsRule,
   lockCustomer,
@@ -131,10 +131,13 @@ export const benefitsEffect: SaleEffect = {
   async post(work, order) {
     if (!order.customerId) return;
     await bringPointsUpToDate(work, order);
-    if (order.couponId) markRedeemed(work, order.couponId, order.id);
+    if (!order.couponId) return;
+    markRedeemed(work, order.couponId, order.id);
+    noteBroughtIn(work, order.couponId);
   },
   async reverse(work, order) {
     if (order.customerId) await bringPointsUpToDate(work, order);
+    if (order.couponId) noteBroughtIn(work, order.couponId);
   },
   async repaid(work, { id, couponId }) {
     if (couponId && !(await returnedOf(work, id)).some(({ replacement }) => replacement))

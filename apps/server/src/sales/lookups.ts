@@ -6,6 +6,7 @@ import {
   type Api,
   type ParsedInputOf,
 } from '@phone-retail/core';
+import { sql } from 'kysely';
 import { matching } from '../customers';
 import { anyOf, found, newestFirst, readPage, type Command, type Work } from '../platform';
 import { findUnit } from '../stock';
@@ -48,9 +49,10 @@ export async function listOrders(command: Command, input: ParsedInputOf<Api['lis
   if (status && status !== 'paid' && status !== 'refunded')
     query = query.where('paidAt', 'is', null);
   if (status === 'open') query = query.where('status', '<>', 'void');
-  else if (status) query = query.where('status', '=', status);
+  // Literals, so that a prepared statement can use the partial indexes.
+  else if (status) query = query.where('status', '=', sql.lit(status));
   if (input.customerId) query = query.where('customerId', '=', input.customerId);
-  if (input.channel) query = query.where('channel', '=', input.channel);
+  if (input.channel) query = query.where('channel', '=', sql.lit(input.channel));
   if (!can(command.actor, 'wholesale.view')) query = query.where('channel', '<>', 'wholesale');
   if (q) query = query.where('id', '=', anyOf(await idsMatching(command, q)));
 
