@@ -85,6 +85,22 @@ describe('an idempotency key', () => {
   });
 });
 
+test('a sent write that fails undoes its transaction, and leaves the connection fit for the next', async () => {
+  const addStores = (...names) =>
+    runWork(server.services, shop.company.id, ({ db }) => {
+      for (const name of names) db.insert('stores', [{ id: crypto.randomUUID(), name }]);
+    });
+  // Once prepared, the writes travel in one batch with the commit.
+  await addStores('C');
+  await expect(addStores('D', 'C', 'E')).rejects.toMatchObject({ constraint: 'store_name' });
+  await addStores('F');
+
+  const { rows } = await asApplication(
+    sql`select name from stores where length(name) = 1 order by 1`,
+  );
+  expect(rows).toEqual([{ name: 'C' }, { name: 'F' }]);
+});
+
 test('a deadlock is retried', async () => {
   let release;
   let holders = 0;

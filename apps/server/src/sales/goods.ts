@@ -42,6 +42,7 @@ export async function lockGoods(
   order: { id: string; storeId: string },
   wanted: readonly WantedLine[],
 ): Promise<Goods> {
+  work.db.reusePlans();
   const [products, shelf] = await Promise.all([
     holdProducts(work, wanted),
     lockShelf(work, order.storeId, wanted),

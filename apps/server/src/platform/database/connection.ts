@@ -1,6 +1,6 @@
 import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
 import pg from 'pg';
-import { toCamelCase } from './naming';
+import { Batch, type Answer, type Statement } from './batch';
 
 // Long statements are bulk inserts, whose text is seldom the same twice.
 const MAX_PREPARED_LENGTH = 4000;
@@ -15,31 +15,33 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-type RawResult = pg.QueryResult<Record<string, unknown>>;
+const { prepareValue } = (pg as unknown as { utils: { prepareValue: PrepareValue } }).utils;
+type PrepareValue = (value: unknown) => Statement['values'][number];
 
-function toRows<Row>({ fields, rows }: RawResult): Row[] {
-  const columns = fields.map(({ name }) => ({ name, key: toCamelCase(name) }));
-  return rows.map((values) => {
-    const row: Record<string, unknown> = {};
-    for (const { name, key } of columns) row[key] = values[name];
-    return row as Row;
-  });
-}
+/** The names that each client is known to have prepared. */
+const preparedOn = new WeakMap<pg.PoolClient, Set<string>>();
 
 /**
- * One transaction's use of a pipelined client. Statements are prepared, go out at once and run in
- * order, so a caller need not wait for an answer that it has no use for.
+ * One transaction's use of a pipelined client. Statements are prepared, go out as soon as the code
+ * waits and run in order, so a caller need not wait for an answer that it has no use for.
  */
 export class PipelinedConnection implements DatabaseConnection {
   /** The first failure. Those after it only say that the transaction is aborted. */
   private failure: Error | undefined;
   private finished = false;
+  private isCorked = false;
+  /** Sent statements that will share a batch with the next one. */
+  private readonly held: Statement[] = [];
+  private readonly prepared: Set<string>;
 
-  constructor(private readonly client: pg.PoolClient) {}
+  constructor(private readonly client: pg.PoolClient) {
+    this.prepared = preparedOn.get(client) ?? new Set();
+    preparedOn.set(client, this.prepared);
+  }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    const result = await this.run(sql, parameters);
-    return { rows: toRows(result), numAffectedRows: BigInt(result.rowCount ?? 0) };
+    const { rows, rowCount } = await this.run(this.statementOf(sql, parameters));
+    return { rows: rows as Row[], numAffectedRows: BigInt(rowCount) };
   }
 
   streamQuery(): never {
@@ -48,50 +50,65 @@ export class PipelinedConnection implements DatabaseConnection {
 
   /** If the statement fails, so does the next one that is awaited, the commit at the latest. */
   send(sql: string, parameters: readonly unknown[] = []): void {
-    this.run(sql, parameters).catch(() => undefined);
+    const statement = this.statementOf(sql, parameters);
+    if (statement.name && this.prepared.has(statement.name)) {
+      this.held.push(statement);
+      this.batchWrites();
+    } else {
+      this.run(statement).catch(() => undefined);
+    }
   }
 
   async commit(): Promise<void> {
-    await this.finish('commit');
+    const statement = this.statementOf('commit', []);
+    this.finished = true;
+    await this.run(statement);
     if (this.failure) throw this.failure;
   }
 
+  /** Also after a commit that failed, which a failure earlier in its batch has kept from running. */
   async rollBack(): Promise<void> {
-    if (!this.finished) await this.finish('rollback');
-  }
-
-  private finish(verb: string) {
-    const answer = this.run(verb, []);
     this.finished = true;
-    return answer;
+    this.sendHeld();
+    await this.run({ text: 'rollback', name: undefined, values: [] });
   }
 
-  private assertOpen(): void {
+  private statementOf(text: string, parameters: readonly unknown[]): Statement {
     if (this.finished) throw new Error('This transaction has ended');
+    return {
+      text,
+      name: statementName(text),
+      values: parameters.map((each) => prepareValue(each)),
+    };
   }
 
-  private run(text: string, parameters: readonly unknown[]): Promise<RawResult> {
-    this.assertOpen();
+  private run(statement: Statement): Promise<Answer> {
     this.batchWrites();
     return new Promise((resolve, reject) => {
-      // Given a settings object, pg would make a slow copy of it for every statement.
-      const query = new pg.Query<Record<string, unknown>>(
-        text,
-        [...parameters],
-        (error, result) => {
-          if (error) reject((this.failure ??= error));
-          else resolve(result);
-        },
-      );
-      this.client.query(Object.assign(query, { name: statementName(text) }));
+      const succeed = (answer: Answer) => {
+        if (statement.name) this.prepared.add(statement.name);
+        resolve(answer);
+      };
+      const fail = (error: Error) => reject((this.failure ??= error));
+      this.client.query(new Batch(this.client, this.held.splice(0), statement, succeed, fail));
     });
+  }
+
+  private sendHeld(): void {
+    const last = this.held.pop();
+    if (last) this.run(last).catch(() => undefined);
   }
 
   /** All that is sent before the code next waits leaves in one system call. */
   private batchWrites(): void {
     const { stream } = this.client.connection;
-    if (stream.writableCorked) return;
+    if (this.isCorked) return;
+    this.isCorked = true;
     stream.cork();
-    process.nextTick(() => stream.uncork());
+    process.nextTick(() => {
+      this.sendHeld();
+      this.isCorked = false;
+      stream.uncork();
+    });
   }
 }
