@@ -18,13 +18,14 @@ import { scopeOf } from './scope';
 const hasLine = (condition: RawBuilder<unknown>) => sql<boolean>`orders.id in (
   select order_id from order_lines where company_id = current_company() and ${condition})`;
 
+/** `offset 0` keeps PostgreSQL from first gathering every payment of that method. */
 const hasPayment = (method: string) => sql<boolean>`(
   exists (
     select from payments
-    where company_id = current_company() and subject_id = orders.id and method = ${method} and status = 'paid')
+    where company_id = current_company() and subject_id = orders.id and method = ${method} and status = 'paid' offset 0)
   or exists (
     select from refunds join payments on subject_id = refunds.id
-    where refunds.company_id = current_company() and order_id = orders.id and method = ${method}))`;
+    where refunds.company_id = current_company() and order_id = orders.id and method = ${method} offset 0))`;
 
 function belongsTo(by: Grouping, row: string): RawBuilder<boolean> {
   const isId = Id.safeParse(row).success;

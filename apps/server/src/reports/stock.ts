@@ -53,15 +53,18 @@ export async function getStockReport(
       from units where company_id = ${companyId} and ${here} and status = 'in_stock' group by 1 order by 1`.execute(
       db,
     ),
-    // One statement, so that every store's pace is worked out once.
+    // One statement, so that every store's pace is worked out once. Sorting first, with `offset 0`,
+    // lets it stop asking the ledger once it has found enough slow goods.
     sql<Rows<'slow'> & Rows<'short'> & { isSlow: boolean }>`
       with ${levels},
       slow as (
-        select * from levels
-        where ${here} and qty > 0 and sold_at_all is not true and exists (
+        select * from (
+          select * from levels where ${here} and qty > 0 and sold_at_all is not true
+          order by value desc, product_id, store_id) levels
+        where exists (
           select from stock_movements moved
           where company_id = ${companyId} and moved.product_id = levels.product_id and moved.store_id = levels.store_id
-            and happened_at < ${now}::timestamptz - make_interval(days => ${PACE_DAYS}))
+            and happened_at < ${now}::timestamptz - make_interval(days => ${PACE_DAYS}) offset 0)
         order by value desc, product_id, store_id limit ${SHOWN}),
       short as (
         select * from levels where ${here} and coming < needed order by sold desc, product_id, store_id limit ${SHOWN}),

@@ -5,7 +5,7 @@ import type { Samples, World } from '../testing/samples';
 /** Store B plays the outsider, so the other end is a third store. */
 async function storeC({ owner }: World) {
   const name = 'Transfer partner';
-  const { items } = await owner.call(api.listStores, {});
+  const { items } = await owner.call(api.listStores, { limit: 200 });
   return (
     items.find((store) => store.name === name) ?? (await owner.call(api.createStore, { name }))
   ).id;

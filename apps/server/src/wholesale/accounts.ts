@@ -67,9 +67,9 @@ export async function listAccounts(
   const today = await companyDay(command);
   // An erased customer is listed again if a return leaves them in credit.
   let query = accountsOn(command, today).where((eb) =>
-    eb('customerId', 'in', matching(command, q).select('id')).or(
-      q === '' ? eb(owed, '<>', 0) : eb.lit(false),
-    ),
+    eb
+      .exists(matching(command, q).select('id').where('id', '=', sql.ref<string>('customerId')))
+      .or(q === '' ? eb(owed, '<>', 0) : eb.lit(false)),
   );
   if (only) query = query.where(only === 'owing' ? owed : overdueOn(today), '>', 0);
   return readPage(query.select('customerId'), { ...BY_ID, by: [['customerId', 'id']] }, page);
