@@ -8,7 +8,7 @@ import {
 } from '@phone-retail/core';
 import { isDeepStrictEqual } from 'node:util';
 import type { Command, Work } from '../platform';
-import { lockOwnOrder, type OpenedOrder } from '../sales';
+import { lockOwnOrder, requireOrderReader, type OpenedOrder } from '../sales';
 import { goodsToInvoice } from './content';
 import { advance, outdate, pursue } from './progress';
 import {
@@ -52,7 +52,7 @@ export async function issueInvoice(command: Command, input: ParsedInputOf<Api['i
 
 async function lockOwnInvoice(command: Command, invoiceId: string) {
   const locked = await lockInvoice(command, invoiceId);
-  command.stores.require(locked.invoice.storeId);
+  requireOrderReader(command, locked.order);
   return locked;
 }
 

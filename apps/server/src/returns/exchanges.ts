@@ -67,6 +67,8 @@ export async function composeReplacement(
     salespersonId,
     customerId: (await buyerOf(work, sale))?.id,
     lines,
+    // It carries over wholesale prices, which not everyone may see.
+    channel: sale.channel === 'wholesale' ? 'wholesale' : 'till',
   });
   refuseViolations(composed.order, composed.goods);
   return composed;

@@ -1,8 +1,7 @@
-import { can, Problem, type Api, type ParsedInputOf, type RefundLine } from '@phone-retail/core';
-import { sql } from 'kysely';
+import { Problem, type Api, type ParsedInputOf, type RefundLine } from '@phone-retail/core';
 import { paymentsFor, type PaymentContext, type PaymentRow } from '../payments';
 import { anyOf, found, newestFirst, readPage, type Command, type Work } from '../platform';
-import { lockOrder } from '../sales';
+import { isOfReadableOrder, lockOrder } from '../sales';
 import type { RefundRow } from './tables';
 
 export interface OpenedRefund extends RefundRow {
@@ -14,10 +13,7 @@ const allRefunds = ({ db }: Work) => db.from('refunds').selectAll();
 
 /** The return of a wholesale order tells its prices, as the order does. */
 const refundsOpenTo = (command: Command) =>
-  can(command.actor, 'wholesale.view')
-    ? allRefunds(command)
-    : allRefunds(command).where(sql<boolean>`not exists (select from orders
-        where company_id = refunds.company_id and id = refunds.order_id and channel = 'wholesale')`);
+  allRefunds(command).where(isOfReadableOrder(command, 'refunds'));
 
 async function withContents(work: Work, rows: readonly RefundRow[]): Promise<OpenedRefund[]> {
   const ids = rows.map(({ id }) => id);

@@ -13,6 +13,7 @@ import {
   type LineRequest,
   type Order,
   type OrderRequest,
+  type PointsRule,
 } from '@phone-retail/core';
 import { found, newId, randomCode, type Work } from '../platform';
 import { lockBenefits } from './benefits';
@@ -35,6 +36,12 @@ export interface Composition extends Omit<OrderRequest, 'lines'>, OwnTerms {
   number?: string | undefined;
   acceptShortStock?: boolean | undefined;
 }
+
+/** Wholesale earns none, and nor does money collected for a carrier. */
+export const pointsFor = (
+  { channel, lines }: Pick<OpenedOrder, 'channel' | 'lines'>,
+  rule: PointsRule,
+): number => (channel === 'wholesale' ? 0 : pointsEarnedOn(sum(lines.map(ownTotal)), rule));
 
 /** Prices a request into a draft, in place of an earlier state of the order, with its goods locked. */
 export async function composeOrder(work: Work, asked: Composition, earlier?: OpenedOrder) {
@@ -73,13 +80,14 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     total: line.total,
     ...line.binding,
   }));
+  const channel = asked.channel ?? earlier?.channel ?? 'till';
   const order: OpenedOrder = {
     id: asked.id,
     // A device's prefix has four characters, so the server's own numbers never meet a till's.
     number: asked.number ?? earlier?.number ?? `W-${randomCode(8)}`,
     storeId: asked.storeId,
     status: 'draft',
-    channel: asked.channel ?? earlier?.channel ?? 'till',
+    channel,
     revision: (earlier?.revision ?? 0) + 1,
     staffId: asked.staffId,
     salespersonId: asked.salespersonId ?? asked.staffId,
@@ -92,7 +100,7 @@ export async function composeOrder(work: Work, asked: Composition, earlier?: Ope
     couponDiscount: price.couponDiscount,
     pointsDiscount: price.pointsDiscount,
     pointsSpent: price.pointsSpent,
-    pointsEarned: benefits ? pointsEarnedOn(sum(lines.map(ownTotal)), benefits.rule) : 0,
+    pointsEarned: benefits ? pointsFor({ channel, lines }, benefits.rule) : 0,
     total: price.total,
     approvalId: earlier?.approvalId ?? null,
     invoiceStatus: 'none',

@@ -1,6 +1,5 @@
 import {
   isInHand,
-  pointsEarnedOn,
   Problem,
   type Api,
   type OrderChange,
@@ -9,6 +8,7 @@ import {
 import { getPointsRule, lockListedCustomer } from '../customers';
 import { restateInHand } from '../payments';
 import { found, newId, type Command } from '../platform';
+import { pointsFor } from './compose';
 import { worksAt } from './editing';
 import { restating, type Checkout } from './effects';
 import { closeFlagsOf } from './flags';
@@ -42,7 +42,7 @@ async function changeCustomer(command: Command, order: OpenedOrder, asked: Chang
   // They were that customer's to spend.
   if (order.couponId ?? order.pointsSpent > 0) throw new Problem('not_correctable');
   const customerId = asked.customerId && (await lockListedCustomer(command, asked.customerId)).id;
-  const pointsEarned = customerId ? pointsEarnedOn(order.total, await getPointsRule(command)) : 0;
+  const pointsEarned = customerId ? pointsFor(order, await getPointsRule(command)) : 0;
   const before = order.customerId ?? '';
   storeOrder(command, Object.assign(order, { customerId, pointsEarned }));
   return { before, after: customerId ?? '' };

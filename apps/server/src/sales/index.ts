@@ -21,8 +21,10 @@ export { holdGoods } from './holds';
 export { closeFlagsOf } from './flags';
 export {
   findOrder,
+  isOfReadableOrder,
   lockOrder,
   lockOwnOrder,
+  requireOrderReader,
   storeOrder,
   withContents,
   type OpenedOrder,

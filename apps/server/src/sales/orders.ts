@@ -1,4 +1,5 @@
 import { can, Problem } from '@phone-retail/core';
+import { sql } from 'kysely';
 import { paymentsFor, type PaymentRow } from '../payments';
 import { anyOf, found, type Command, type Work } from '../platform';
 import type { LineRow, OrderRow } from './tables';
@@ -52,6 +53,14 @@ export function requireOrderReader({ actor, stores }: Command, order: OrderRow):
   if (order.channel === 'wholesale' && !can(actor, 'wholesale.view'))
     throw new Problem('forbidden');
 }
+
+/** The same rule, for a query of a table whose rows have an `orderId`. */
+export const isOfReadableOrder = ({ actor }: Command, table: 'refunds' | 'invoices') =>
+  can(actor, 'wholesale.view')
+    ? sql<boolean>`true`
+    : sql<boolean>`not exists (select from orders
+        where company_id = ${sql.table(table)}.company_id and id = ${sql.table(table)}.order_id
+          and channel = 'wholesale')`;
 
 export async function lockOwnOrder(command: Command, id: string): Promise<OpenedOrder> {
   const order = found(await lockOrder(command, id));

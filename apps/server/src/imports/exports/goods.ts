@@ -28,7 +28,12 @@ const MOVEMENTS = {
   adjustment: '库存调整',
   revaluation: '成本调整',
 };
-const RECEIPT_KINDS = { purchase: '采购入库', opening: '期初库存', return: '退供应商' };
+const RECEIPT_KINDS = {
+  purchase: '采购入库',
+  opening: '期初库存',
+  return: '退供应商',
+  trade_in: '旧机回收',
+};
 const ENTRY_KINDS = {
   payment: '付款',
   repayment: '供应商退款',

@@ -10,18 +10,20 @@ import { deadlineFor } from './deadline';
 export function ApproveByPin({ approvalId, type }: { approvalId: string; type: ApprovalType }) {
   const { t } = useLingui();
   const [isOpen, setOpen] = useState(false);
+  // The usual words name the store's manager, who by default may not approve credit.
+  const label = type === 'credit' ? t`Approve credit here by PIN` : t`Approve here by PIN`;
   return (
     <>
       <Button
         variant="primary"
         size="large"
         icon="key-round"
-        label={t`Approve here by PIN`}
+        label={label}
         onPress={() => setOpen(true)}
       />
       <PinSheet
         open={isOpen}
-        title={t`Approve here by PIN`}
+        title={label}
         onClose={() => setOpen(false)}
         eligible={(person) => person.approves.includes(type)}
         onPin={(approver) =>
