@@ -76,7 +76,7 @@ call protect('order_lines');
 -- What each sale and refund adds to the reports, until the night's fold moves it into figures.
 create table figure_entries (
   company_id uuid,
-  id bigint generated always as identity,
+  seq bigint generated always as identity,
   kind text not null,
   store_id uuid not null,
   day date not null,
@@ -92,7 +92,7 @@ create table figure_entries (
   refunded bigint not null,
   units_back bigint not null,
   cost bigint not null,
-  primary key (company_id, store_id, day, id)
+  primary key (company_id, store_id, day, seq)
 );
 call protect('figure_entries', 'select, insert, delete');
 
