@@ -1,4 +1,4 @@
-import { api } from '@phone-retail/core';
+import { addDays, api, dayOf, DEFAULT_TIME_ZONE } from '@phone-retail/core';
 import { expect, test } from 'vitest';
 import { I1 } from '../testing';
 import { cash, expectRefusal, line, useShop } from '../testing/fixtures';
@@ -78,6 +78,7 @@ test("a contract phone's subsidy is held to its plan, and goes back with the pho
   expect(await owed()).toEqual([72000, 12900]);
   expect(await owner.call(api.getTakings, { storeId })).toMatchObject({ total: 299900 });
 
+  await expectRefusal(giveBack(order, 1), 'contract_phone_kept');
   await giveBack(order, 0);
   expect(await owed()).toEqual([12000, 12900]);
   await giveBack(order, 1);
@@ -168,4 +169,25 @@ test('an assistant is offered what is on sale, without its commission', async ()
   const { items } = await assistant.call(api.listCarrierServices, {});
   expect(items).toMatchObject([{ id: plan.id, carrierName: '中国移动', price: 12900 }]);
   expect(items[0]).not.toHaveProperty('commissionEach');
+});
+
+test('the sales report has the commission, after returns and accepted differences', async () => {
+  const to = dayOf(server.clock.now(), DEFAULT_TIME_ZONE);
+  const period = { from: addDays(to, -1), to: addDays(to, 1) };
+  const reported = async (by, more = {}) =>
+    (await by.call(api.getSalesSummary, { ...period, ...more })).totals.carrierCommission;
+  await sellPlan(MOBILE);
+  await giveBack(await sellPlan(OTHER), 0);
+  await sell([line(shop.phone, { imei: I1 })], 299900);
+  expect(await reported(owner)).toBe(12000);
+
+  await state([`202701,${MOBILE},酬金,100`, '202701,,达量奖励,50']);
+  await accept(await claims());
+  expect(await reported(owner)).toBe(15000);
+  expect(await reported(owner, { storeId })).toBe(10000);
+  expect(await reported(owner, { storeId: shop.storeB })).toBe(0);
+  expect(await reported(assistant)).toBeUndefined();
+  expect(
+    (await owner.call(api.listReportOrders, { ...period, only: 'carrier' })).items,
+  ).toHaveLength(2);
 });

@@ -36,7 +36,12 @@ function openClaims(work: Work, claims: readonly ClaimRow[], recordedBy: string)
   work.db.insert('carrierClaims', claims);
   postToCarriers(
     work,
-    claims.flatMap((claim) => postingsFor(claim, claim, recordedBy)),
+    claims.flatMap((claim) =>
+      postingsFor(claim, claim, recordedBy).map((posting) => ({
+        ...posting,
+        happenedAt: claim.at,
+      })),
+    ),
   );
 }
 
@@ -65,6 +70,15 @@ function takeBack(work: Work, claim: ClaimRow, qty: number, collected: Fen, reco
     postingsFor(claim, { qty, collected: -collected, expected: -expected }, recordedBy),
   );
   Object.assign(claim, left);
+}
+
+/** Else the customer would keep a subsidy that the carrier will never pay. */
+async function assertSubsidiesBack(work: Work, { payments }: OpenedOrder, plan: ClaimRow) {
+  const paidWithPlan = payments.filter(({ refId }) => refId === plan.id).map(({ id }) => id);
+  if (paidWithPlan.length === 0) return;
+  const subsidies = await lockClaims(work, paidWithPlan);
+  if (subsidies.some(({ qty }) => qty > 0))
+    throw new Problem('contract_phone_kept', { subject: plan.name });
 }
 
 /** By product, so that a service sold offline or without its number is owed all the same. */
@@ -96,7 +110,9 @@ export const carrierEffect: SaleEffect = {
     for (const { orderLineId, qty, amount } of returned) {
       const claim = claims.find(({ id }) => id === orderLineId);
       const isCollected = lines.some((line) => line.id === orderLineId && line.passThrough);
-      if (claim) takeBack(work, claim, qty, isCollected ? amount : 0, order.staffId);
+      if (!claim) continue;
+      takeBack(work, claim, qty, isCollected ? amount : 0, order.staffId);
+      if (claim.qty === 0) await assertSubsidiesBack(work, order, claim);
     }
   },
 };

@@ -22,6 +22,8 @@ create table protected_units (
   company_id uuid,
   protection_id uuid,
   unit_id uuid,
+  -- Its cut went to profit, and not off its cost.
+  was_sold boolean not null,
   primary key (company_id, protection_id, unit_id),
   foreign key (company_id, protection_id) references price_protections
 );

@@ -4,7 +4,7 @@ import { postBalances, reversalOf } from '../balances';
 import { assertDealOn } from '../deals';
 import { found, newestFirst, newId, readPage, type Command, type Work } from '../platform';
 import { lockUnitsById } from '../stock';
-import { shiftCosts } from './costs';
+import { shiftCosts, shiftProfit } from './costs';
 import { cutOffOf, describedUnits, findProtectedUnits, goodsOf } from './units';
 
 const protections = ({ db }: Work) =>
@@ -62,7 +62,7 @@ export async function claimPriceProtection(
   );
   db.insert(
     'protectedUnits',
-    units.map((unit) => ({ protectionId: id, unitId: unit.id })),
+    units.map((unit) => ({ protectionId: id, unitId: unit.id, wasSold: unit.status === 'sold' })),
   );
   await shiftCosts(command, id, units, -cut);
   postBalances(command, [
@@ -89,8 +89,24 @@ export async function reversePriceProtection(
   const protection = await readProtection(command, id);
   if (protection.reversedAt) return protection;
 
-  const unitIds = (await unitIdsOf(command, id).execute()).map(({ unitId }) => unitId);
-  await shiftCosts(command, id, await lockUnitsById(command, unitIds), protection.cut);
+  const claimed = await unitIdsOf(command, id).select('wasSold').execute();
+  const units = await lockUnitsById(
+    command,
+    claimed.map(({ unitId }) => unitId),
+  );
+  // One that was sold then may be back by now, at a cost that was never cut.
+  const uncut = new Set(claimed.filter(({ wasSold }) => wasSold).map(({ unitId }) => unitId));
+  await shiftCosts(
+    command,
+    id,
+    units.filter((unit) => !uncut.has(unit.id)),
+    protection.cut,
+  );
+  await shiftProfit(
+    command,
+    units.filter((unit) => uncut.has(unit.id)),
+    protection.cut,
+  );
   const credit = await db
     .from('balanceEntries')
     .selectAll()

@@ -4,7 +4,11 @@ import { entriesFor } from '../sales';
 import { moveStock, type UnitRow } from '../stock';
 
 /** A sale keeps the cost at which it was made, so the change counts toward today's profit. */
-async function shiftProfit({ db, now, actor }: Command, sold: readonly UnitRow[], change: Fen) {
+export async function shiftProfit(
+  { db, now, actor }: Command,
+  sold: readonly UnitRow[],
+  change: Fen,
+) {
   const sales = await db
     .from('orderLines')
     .innerJoin('orders', (join) =>

@@ -1,4 +1,12 @@
-import { addDays, api, dayOf, DEFAULT_TIME_ZONE, formatDateTime, MINUTE } from '@phone-retail/core';
+import {
+  addDays,
+  api,
+  DAY,
+  dayOf,
+  DEFAULT_TIME_ZONE,
+  formatDateTime,
+  MINUTE,
+} from '@phone-retail/core';
 import { expect, test } from 'vitest';
 import { I1, I2, I3, I4 } from '../testing';
 import { cash, expectRefusal, line, useShop } from '../testing/fixtures';
@@ -88,4 +96,34 @@ test('it is refused above the cost, and while it is switched off', async () => {
   await expectRefusal(claim(units, { cut: 265001 }), 'cut_above_cost');
   await shop.owner.call(api.switchDeal, { deal: 'price_protection', on: false });
   await expectRefusal(claim(units), 'deal_off');
+});
+
+test('a corrected cost keeps the cut', async () => {
+  const { owner } = shop;
+  const { id: protectionId } = await claim(await unsold());
+  const [{ id: receiptId }] = (await owner.call(api.listStockReceipts, { code: I3 })).items;
+  const [{ id: lineId }] = (await owner.call(api.listStockReceiptLines, { receiptId, q: I3 }))
+    .items;
+  await owner.call(api.correctReceiptLine, {
+    receiptId,
+    lineId,
+    unitCost: 260000,
+    reason: '录错了',
+  });
+  expect(await books()).toMatchObject({ cost: 240000 });
+  await owner.call(api.reversePriceProtection, { protectionId, reason: '供应商不认' });
+  expect(await books()).toMatchObject({ cost: 260000 });
+});
+
+test('a cut that went to profit is reported on a day without sales, and is undone there', async () => {
+  const { owner } = shop;
+  server.clock.advance(3 * DAY);
+  const { id: protectionId } = await claim(await unsold());
+  expect(await books()).toMatchObject({ profit: 20000 });
+
+  const [{ id: orderId, lines }] = (await owner.call(api.listOrders, { q: I2 })).items;
+  await owner.call(api.createRefund, { orderId, lines: [{ orderLineId: lines[0].id, qty: 1 }] });
+  await owner.call(api.reversePriceProtection, { protectionId, reason: '供应商不认' });
+  expect(await books()).toMatchObject({ profit: -34900 });
+  expect((await owner.call(api.lookUpCode, { code: I2 })).unit.cost).toBe(265000);
 });

@@ -9,6 +9,6 @@ export type ProtectionRow = Omit<PriceProtection, 'supplierName'> & {
 declare module '../platform/database/tables' {
   interface Tables {
     priceProtections: CompanyRow & ProtectionRow;
-    protectedUnits: CompanyRow & { protectionId: string; unitId: string };
+    protectedUnits: CompanyRow & { protectionId: string; unitId: string; wasSold: boolean };
   }
 }

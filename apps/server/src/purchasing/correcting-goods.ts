@@ -7,7 +7,7 @@ import {
   type UnitCodes,
 } from '@phone-retail/core';
 import { sql } from 'kysely';
-import type { Work } from '../platform';
+import { anyOf, type Work } from '../platform';
 import {
   bringIn,
   lockShelf,
@@ -43,6 +43,21 @@ async function recode(work: Work, unit: UnitRow, codes: UnitCodes): Promise<void
   updateUnits(work, [unit], { imei, imei2, sn });
 }
 
+/** By unit, what price protection has taken off its cost since it came in on this receipt. */
+async function cutsSince({ db }: Work, receipt: ReceiptRow, units: readonly UnitRow[]) {
+  const cuts = await db
+    .from('protectedUnits')
+    .innerJoin('priceProtections', 'priceProtections.id', 'protectionId')
+    .select(['unitId', sql<Fen>`sum(cut)::bigint`.as('cut')])
+    .where('unitId', '=', anyOf(units.map(({ id }) => id)))
+    .where('wasSold', '=', false)
+    .where('createdAt', '>=', receipt.createdAt)
+    .where('reversedAt', 'is', null)
+    .groupBy('unitId')
+    .execute();
+  return new Map(cuts.map(({ unitId, cut }) => [unitId, cut]));
+}
+
 /**
  * Takes each unit out of the books as it was and puts it in as it should be, in whichever store it
  * now is. For one that has left, only the cost can change, and then only what is owed for it.
@@ -71,7 +86,17 @@ export async function correctUnits(
     held.push(unit);
   }
 
-  updateUnits(work, held, { productId, cost: unitCost });
+  const cuts = await cutsSince(work, receipt, held);
+  const costOf = ({ id }: UnitRow) => unitCost - (cuts.get(id) ?? 0);
+  const tooCheap = held.find((unit) => costOf(unit) < 0);
+  if (tooCheap) throw new Problem('cut_above_cost', subjectOf(tooCheap));
+  for (const cost of new Set(held.map(costOf))) {
+    updateUnits(
+      work,
+      held.filter((unit) => costOf(unit) === cost),
+      { productId, cost },
+    );
+  }
   moveStock(
     work,
     causeOf(work, receipt),
@@ -79,7 +104,7 @@ export async function correctUnits(
       const place = { storeId: unit.storeId, unitId: unit.id, faulty: unit.status === 'faulty' };
       return [
         { ...place, productId: unit.productId, qty: -1, value: -unit.cost },
-        { ...place, productId, qty: 1, value: unitCost },
+        { ...place, productId, qty: 1, value: costOf(unit) },
       ];
     }),
   );

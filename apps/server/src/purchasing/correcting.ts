@@ -154,7 +154,8 @@ export async function reverseOwnReceipt(
   command: Command,
   input: ParsedInputOf<Api['reverseStockReceipt']>,
 ) {
-  await getReceipt(command, input);
+  const { kind } = await getReceipt(command, input);
+  if (kind === 'trade_in') throw new Problem('invalid_input', { field: 'receiptId' });
   await reverseReceipt(command, input.receiptId, {
     userId: command.actor.userId,
     reason: input.reason,

@@ -33,7 +33,7 @@ export function owe(work: Work, debts: readonly Debt[]): void {
   for (const { supplierId } of debts) work.changed('suppliers', supplierId);
 }
 
-const OWED_PER_FEN = { purchase: 1, return: -1, opening: 0 } as const;
+const OWED_PER_FEN = { purchase: 1, return: -1, opening: 0, trade_in: 0 } as const;
 
 /** What goods worth `cost` on this receipt add to the debt. Opening stock was bought before. */
 export function debtFor(

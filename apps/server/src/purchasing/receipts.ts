@@ -36,7 +36,7 @@ export interface Corrector {
   reason: string;
 }
 
-const NUMBER_PREFIXES = { purchase: 'RK', opening: 'QC', return: 'CT' };
+const NUMBER_PREFIXES = { purchase: 'RK', opening: 'QC', return: 'CT', trade_in: 'RK' };
 
 export const totalsOf = (lines: readonly Pick<LineRow, 'qty' | 'unitCost'>[]) => ({
   qty: sum(lines.map(({ qty }) => qty)),
@@ -71,6 +71,7 @@ export async function openReceipt(
 
 /** Apart from `openReceipt`, since a balance is locked after the goods. */
 export function closeReceipt(work: Work, receipt: ReceiptRow): void {
+  if (receipt.kind === 'trade_in') return;
   const entry = { kind: receipt.kind, recordedBy: receipt.receivedBy, note: receipt.note };
   owe(work, debtFor(receipt, receipt.totalCost, entry));
 }

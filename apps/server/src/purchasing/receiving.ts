@@ -31,7 +31,7 @@ interface ArrivingLine {
 
 export interface ArrivingReceipt extends ReceiptHeading {
   /** Opening stock may name its supplier, but owes them nothing. */
-  kind: 'purchase' | 'opening';
+  kind: 'purchase' | 'opening' | 'trade_in';
   /** Any number of them, with normalized codes. */
   lines: readonly ArrivingLine[];
 }

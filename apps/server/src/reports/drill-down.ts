@@ -1,4 +1,5 @@
 import {
+  can,
   Day,
   dayOf,
   Id,
@@ -84,11 +85,19 @@ export async function listReportOrders(
     .where('paidAt', 'is not', null);
   if (by) query = query.where(belongsTo(by, row));
   if (salespersonId) query = query.where('salespersonId', '=', salespersonId);
+  if (!can(actor, 'wholesale.view')) query = query.where('channel', '<>', 'wholesale');
+  if (only === 'carrier')
+    query = query.where(
+      'id',
+      'in',
+      db.from('carrierClaims').select('orderId').$narrowType<{ orderId: string }>(),
+    );
   if (only === 'discounted') query = query.where('discount', '>', 0);
 
   const days = daysOf(period, by, row);
   if (only === 'refunded') query = query.where(refundedIn(days, actor.timeZone));
-  else if (only) query = query.where(onDays('paidAt', days, actor.timeZone));
+  else if (only === 'paid' || only === 'discounted')
+    query = query.where(onDays('paidAt', days, actor.timeZone));
   else query = query.where(await paidOrRefundedIn(command, days));
 
   const page = await readPage(query, newestFirst('paidAt'), input);

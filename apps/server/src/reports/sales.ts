@@ -11,6 +11,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import { pageByOffset, type Command } from '../platform';
 import type { FigureEntry } from '../sales';
+import { carrierCommissionOf } from './carrier-commission';
 import { figuresFor, SUMS, totalsOf } from './figures';
 import { scopeOf } from './scope';
 
@@ -57,7 +58,7 @@ export async function listSales(command: Command, input: ParsedInputOf<Api['list
     const { rows } = await sql<Measures & { id: string; name: string }>`
       select *, ${name} as name from (
         select * from (${by === 'brand' ? byBrand(grouped) : grouped}) all_sums
-        where (orders, units, gross, refunded, units_back) <> (0, 0, 0, 0, 0)
+        where (orders, units, gross, refunded, units_back, cost) <> (0, 0, 0, 0, 0, 0)
         order by ${order} offset ${offset} limit ${limit}
       ) sums order by ${order}`.execute(command.db);
     return rows;
@@ -72,29 +73,36 @@ export async function listSales(command: Command, input: ParsedInputOf<Api['list
   return { ...page, items };
 }
 
+type Scope = ReturnType<typeof scopeOf>;
+
+const withPeriodBefore = <Read>(scope: Scope, read: (scope: Scope) => Promise<Read>) =>
+  Promise.all([read(scope), read({ ...scope, ...periodBefore(scope) })]);
+
 export async function getSalesSummary(command: Command, input: ReportScope) {
-  const scope = scopeOf(command, input);
-  const [totals, before] = await Promise.all([
-    totalsOf(command, scope),
-    totalsOf(command, { ...scope, ...periodBefore(scope) }),
-  ]);
-  return { totals: toFigures(totals), before: toFigures(before) };
+  const [totals, before] = await withPeriodBefore(scopeOf(command, input), async (scope) => {
+    const [measures, carrierCommission] = await Promise.all([
+      totalsOf(command, scope),
+      carrierCommissionOf(command, scope),
+    ]);
+    return { ...toFigures(measures), carrierCommission };
+  });
+  return { totals, before };
 }
 
 export async function getTakings(
   command: Command,
   { storeId, day = dayOf(command.now, command.actor.timeZone) }: ParsedInputOf<Api['getTakings']>,
 ) {
-  const oneDay = { storeId, from: day, to: day };
-  const { totals, before } = await getSalesSummary(command, oneDay);
-  const takings = ({ orders, gross, discount, refunded }: typeof totals) => ({
+  const oneDay = scopeOf(command, { storeId, from: day, to: day });
+  const [totals, before] = await withPeriodBefore(oneDay, (scope) => totalsOf(command, scope));
+  const takings = ({ orders, gross, discount, refunded }: Measures) => ({
     orders,
     total: gross - discount,
     refunded,
   });
   return {
     day,
-    wholeStore: !scopeOf(command, oneDay).salespersonId,
+    wholeStore: !oneDay.salespersonId,
     ...takings(totals),
     dayBefore: takings(before),
   };

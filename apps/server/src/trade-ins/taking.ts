@@ -57,7 +57,7 @@ async function buyIn(work: Work, tradeIn: TradeInRow): Promise<void> {
   });
   if (former) updateUnits(work, [former], { productId });
   const { id: receiptId } = await bookReceipt(work, {
-    kind: 'purchase',
+    kind: 'trade_in',
     storeId,
     receivedBy: takenBy,
     note: `旧机回收 ${number}`,

@@ -105,3 +105,16 @@ test('a phone that this shop sold keeps its one history, and one in stock is ref
   await refund(firstSale);
   expect(await shop.qty(shop.phone)).toBe(2);
 });
+
+test('its receipt cannot be changed apart from what the seller is owed', async () => {
+  const { owner } = shop;
+  await take();
+  const [{ id: receiptId }] = (await owner.call(api.listStockReceipts, { code: I3 })).items;
+  const [{ id: lineId }] = (await owner.call(api.listStockReceiptLines, { receiptId })).items;
+  const change = { receiptId, reason: '录错了' };
+  await expectRefusal(owner.call(api.reverseStockReceipt, change), 'invalid_input');
+  await expectRefusal(
+    owner.call(api.correctReceiptLine, { ...change, lineId, unitCost: 1 }),
+    'invalid_input',
+  );
+});

@@ -19,7 +19,7 @@ export function postToAccount(work: Work, customerId: string, postings: readonly
 export const entriesOf = ({ db }: Work, customerId: string) =>
   db.from('balanceEntries').where('partyKind', '=', 'customer').where('partyId', '=', customerId);
 
-/** Leaves out mistakes and their reversals, which cancel. */
+/** Leaves out what was reversed or moved away, and the entries that did that. */
 export const standingEntries = ({ db }: Work) =>
   db
     .from('balanceEntries')
@@ -33,19 +33,24 @@ export const standingEntriesOf = (work: Work, customerId: string) =>
 /** Gives an account's entries, or one order's, to another with their dates, so that debts keep their age. */
 export async function moveEntries(work: Work, fromId: string, toId: string, orderId?: string) {
   const standing = standingEntriesOf(work, fromId)
-    .select(['amount', 'refId', 'method', 'note', 'recordedBy', 'happenedAt'])
+    .select(['id', 'amount', 'refId', 'method', 'note', 'recordedBy', 'happenedAt'])
     .select(sql<AccountEntryKind>`kind`.as('kind'))
     .orderBy('id');
   const entries = await (orderId ? standing.where('refId', '=', orderId) : standing).execute();
   postToAccount(
     work,
     fromId,
-    entries.map(({ amount, refId, recordedBy }) => ({
+    entries.map(({ id, amount, refId, recordedBy }) => ({
       kind: 'moved',
+      reverses: id,
       amount: -amount,
       refId,
       recordedBy,
     })),
   );
-  postToAccount(work, toId, entries);
+  postToAccount(
+    work,
+    toId,
+    entries.map(({ id: _id, ...entry }) => entry),
+  );
 }

@@ -14,7 +14,7 @@ export const hasDealings = (work: Work) =>
     .select('id')
     .where('partyId', '=', sql.ref<string>('customers.id'))}`;
 
-/** Books what customers owed on moving in, opening accounts as needed. Gives the entries' ids. */
+/** Books what customers owed on moving in, opening accounts as needed. Gives each one's `refId`, which follows it through a merger. */
 export function postOpeningDebts(
   work: Work,
   debts: readonly { customerId: string; amount: Fen }[],
@@ -28,7 +28,7 @@ export function postOpeningDebts(
       .onConflict((conflict) => conflict.doNothing()),
   );
   const entries = debts.map(({ customerId, amount }) => ({
-    id: newId(),
+    refId: newId(),
     partyKind: 'customer' as const,
     partyId: customerId,
     kind: 'opening',
@@ -37,18 +37,18 @@ export function postOpeningDebts(
   }));
   postBalances(work, entries);
   for (const { customerId } of debts) work.changed('tradeCustomers', customerId);
-  return entries.map(({ id }) => id);
+  return entries.map(({ refId }) => refId);
 }
 
 /** Undoes those that still stand, on the account that has them after any merger. */
 export async function reverseOpeningDebts(
   work: Work,
-  entryIds: readonly string[],
+  refIds: readonly string[],
   by: { recordedBy: string; note: string },
 ): Promise<void> {
-  const entries = standingEntries(work).selectAll().where('id', '=', anyOf(entryIds));
+  const entries = standingEntries(work).selectAll().where('refId', '=', anyOf(refIds));
   for (const entry of await entries.execute()) {
-    const customerId = (await lockCustomer(work, entry.partyId))?.id ?? entry.partyId;
-    postToAccount(work, customerId, [{ ...reversalOf(entry, by), kind: 'reversal' }]);
+    await lockCustomer(work, entry.partyId);
+    postToAccount(work, entry.partyId, [{ ...reversalOf(entry, by), kind: 'reversal' }]);
   }
 }

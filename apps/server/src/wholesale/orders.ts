@@ -27,7 +27,6 @@ export async function createWholesaleOrder(
   }));
 
   const { order } = await submitOrder(command, { ...asked, id, lines, channel: 'wholesale' });
-  order.pointsEarned = 0;
   holdGoods(command, order, HELD_FOR);
   storeOrder(command, order);
   return order;

@@ -119,7 +119,7 @@ export async function reverseEntry(
   );
   if (!isReversibleEntry(entry)) throw new Problem('not_correctable');
 
-  const refId = entry.refId && (await undoMoney(command, id, entry.refId));
+  const refId = entry.method && entry.refId && (await undoMoney(command, id, entry.refId));
   const reversal = reversalOf(entry, { recordedBy: command.actor.userId, note: reason });
   postToAccount(command, id, [{ ...reversal, kind: 'reversal', refId, method: entry.method }]);
   return readAccount(command, id);

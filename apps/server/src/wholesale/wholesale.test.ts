@@ -3,6 +3,7 @@ import { sampleWechatCode } from '@phone-retail/stand-ins';
 import { expect, test } from 'vitest';
 import { I1, I2, I3, imei } from '../testing';
 import { cash, expectRefusal, line, useShop } from '../testing/fixtures';
+import { importFile } from '../testing/imports';
 import { openTradeAccount } from '../testing/trade';
 
 const PRICE = 270000;
@@ -181,7 +182,7 @@ test('debts follow a merger and a corrected customer, and stand in the way of er
       reason: '选错了',
     });
   await expectRefusal(correct(null), 'no_trade_account');
-  await correct(other);
+  expect(await correct(other)).toMatchObject({ pointsEarned: 0 });
   expect([(await account(survivor)).owed, (await account(other)).owed]).toEqual([-70000, PRICE]);
   await giveBack(order);
   await owner.call(api.eraseCustomer, { customerId: other });
@@ -191,7 +192,12 @@ test('debts follow a merger and a corrected customer, and stand in the way of er
 test('an assistant neither sees wholesale orders nor sells on account', async () => {
   const { assistant } = shop;
   const order = await ship(await open([I1]));
-  const { id: refundId } = await giveBack(order);
+  const change = { kind: 'salesperson', salespersonId: assistant.session.user.id };
+  await owner.call(api.correctOrder, { orderId: order.id, change, reason: '选错了' });
+  const { id: refundId } = await giveBack(order, { exchangeFor: [line(shop.phone, { imei: I3 })] });
+  const period = { from: addDays(today(), -1), to: today() };
+  expect((await assistant.call(api.listReportOrders, period)).items).toEqual([]);
+  await expectRefusal(assistant.call(api.getOrderInvoices, { orderId: order.id }), 'forbidden');
   await expectRefusal(assistant.call(api.getOrder, { orderId: order.id }), 'forbidden');
   await expectRefusal(assistant.call(api.getRefund, { refundId }), 'not_found');
   expect((await assistant.call(api.listRefunds, {})).items).toEqual([]);
@@ -204,7 +210,7 @@ test('an assistant neither sees wholesale orders nor sells on account', async ()
     lines: [line(shop.phone, { imei: I2 })],
   });
   await expectRefusal(ship(retail, assistant), 'forbidden');
-  expect(await ship(retail)).toMatchObject({ status: 'paid', total: 299900 });
+  expect(await ship(retail, owner)).toMatchObject({ status: 'paid', total: 299900 });
 });
 
 test('with the account closed or the deal off nothing more is sold, but debts are still paid', async () => {
@@ -215,4 +221,14 @@ test('with the account closed or the deal off nothing more is sold, but debts ar
   await expectRefusal(open([I2]), 'deal_off');
   await pay(cash(70000));
   expect(await account()).toMatchObject({ owed: 200000, overdue: 0 });
+});
+
+test('an imported debt is reversed once, also after a merger', async () => {
+  const { id: importId } = await importFile(shop, 'customers', '客户名称,期初应收\n周记,800');
+  const [{ id: duplicateId }] = (await owner.call(api.listTradeAccounts, { q: '周记' })).items;
+  await owner.call(api.mergeCustomer, { customerId, duplicateId });
+  const [{ id: entryId }] = await entries();
+  await owner.call(api.reverseAccountEntry, { customerId, entryId, reason: '录错了' });
+  await owner.call(api.reverseImport, { importId, reason: '导错了' });
+  expect(await account()).toMatchObject({ owed: 0 });
 });

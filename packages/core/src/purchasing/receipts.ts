@@ -15,8 +15,8 @@ import { route } from '../api/route';
 import { restricted } from '../api/visibility';
 import { Unit, UnitCodes } from '../stock/api';
 
-/** Goods bought, goods that the shop had when it moved in, and goods sent back to their supplier. */
-export const ReceiptKind = z.enum(['purchase', 'opening', 'return']);
+/** Goods bought, had on moving in, or sent back to their supplier, and a phone traded in. */
+export const ReceiptKind = z.enum(['purchase', 'opening', 'return', 'trade_in']);
 export type ReceiptKind = z.output<typeof ReceiptKind>;
 
 /** A receipt as it stands after its corrections. A reversed one keeps the figures that it had. */
@@ -81,9 +81,18 @@ const ArrivingLine = z.object({
     .optional(),
 });
 
-/** A return is put right only by reversing it. */
-export const isCorrectable = ({ kind, reversedAt }: Pick<StockReceipt, 'kind' | 'reversedAt'>) =>
+type Standing = Pick<StockReceipt, 'kind' | 'reversedAt'>;
+
+export const hasBroughtGoods = ({ kind, reversedAt }: Standing) =>
   kind !== 'return' && reversedAt === null;
+
+/** A trade-in's receipt is undone on the trade-in, together with what its seller is owed. */
+export const isReversible = ({ kind, reversedAt }: Standing) =>
+  kind !== 'trade_in' && reversedAt === null;
+
+/** A return is put right only by reversing it. */
+export const isCorrectable = (receipt: Standing) =>
+  hasBroughtGoods(receipt) && isReversible(receipt);
 
 export const WithReason = z.object({ reason: requiredText(200) });
 

@@ -13,7 +13,7 @@ export type ReportScope = z.output<typeof ReportScope>;
 export const DrillDown = ReportScope.extend({
   by: Grouping.optional(),
   row: text(64).optional(),
-  only: z.enum(['paid', 'discounted', 'refunded']).optional(),
+  only: z.enum(['paid', 'discounted', 'refunded', 'carrier']).optional(),
 });
 export type DrillDown = z.output<typeof DrillDown>;
 
@@ -78,7 +78,7 @@ export const reportRoutes = {
     scope: 'own-stores',
     input: ReportScope,
     reply: z.object({ totals: Figures, before: Figures }),
-    topics: ['orders'],
+    topics: ['orders', 'carriers'],
   }),
   listSales: route({
     method: 'GET',

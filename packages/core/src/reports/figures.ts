@@ -44,10 +44,12 @@ export const Figures = z.object({
   net: z.int(),
   /** Net, less the cost of what was sold and has not come back. Absent for a payment method. */
   profit: restricted('cost.view', z.int()),
+  /** What carriers owe for services (酬金). No part of sales or profit, and only in a period's totals. */
+  carrierCommission: restricted('cost.view', z.int()),
 });
 export type Figures = z.output<typeof Figures>;
 
-export function toFigures({ cost, ...measures }: Measures): Required<Figures> {
+export function toFigures({ cost, ...measures }: Measures): Figures & { profit: Fen } {
   const net = measures.gross - measures.discount - measures.refunded;
   return { ...measures, net, profit: net - cost };
 }

@@ -3,6 +3,7 @@ import {
   api,
   formatMoney,
   isCorrectable,
+  isReversible,
   type CorrectedReceipt,
   type ReceiptCorrection,
 } from '@phone-retail/core';
@@ -43,7 +44,7 @@ export function ReceiptFacts({ receipt }: { receipt: CorrectedReceipt }) {
           <KeyValue bold label={t`Amount`} value={<Money bold fen={totalCost} />} />
         )}
       </Section>
-      {manages && (
+      {manages && receipt.kind !== 'trade_in' && (
         <Section>
           {supplierId && (
             <ListRow
@@ -59,7 +60,7 @@ export function ReceiptFacts({ receipt }: { receipt: CorrectedReceipt }) {
               onPress={() => setSheet('supplier')}
             />
           )}
-          {!receipt.reversedAt && (
+          {isReversible(receipt) && (
             <ListRow
               danger
               icon="ban"

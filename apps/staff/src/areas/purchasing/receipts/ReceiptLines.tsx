@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import {
   api,
   codesOf,
+  hasBroughtGoods,
   isCorrectable,
   LIMITS,
   type StockReceipt,
@@ -47,7 +48,7 @@ export function ReceiptLines({ receipt }: { receipt: StockReceipt }) {
     <Pane
       scroll={false}
       header={header}
-      footer={isCorrectable(receipt) && <LabelsForLines lines={pages.items} />}
+      footer={hasBroughtGoods(receipt) && <LabelsForLines lines={pages.items} />}
     >
       <PagedList
         label={t`Goods`}

@@ -15,8 +15,8 @@ import { Totals } from './Totals';
 /** Keeps the page from jumping while another grouping loads. */
 const BREAKDOWN_HEIGHT = 480;
 
-const hasTrade = ({ orders, unitsBack, refunded }: Figures) =>
-  orders > 0 || unitsBack > 0 || refunded > 0;
+const hasTrade = ({ orders, unitsBack, refunded, profit, carrierCommission }: Figures) =>
+  [orders, unitsBack, refunded, profit, carrierCommission].some(Boolean);
 
 export function SalesReport() {
   const { t } = useLingui();

@@ -8,6 +8,7 @@ import {
   type Figures,
   type Grouping,
 } from '@phone-retail/core';
+import { useDealOn } from '@/areas/deals';
 import { useCan } from '@/data';
 
 export interface Measure {
@@ -39,6 +40,7 @@ export function useMeasures(by?: Grouping): { net: Measure; others: Measure[] } 
   const hasGoods = by !== 'method';
   const hasOrders = !by || countsOrders(by);
   const hasProfit = useCan('cost.view') && hasGoods;
+  const hasCarriers = useDealOn('carrier') && hasProfit && !by;
 
   const others = [
     money(t`Gross sales`, ({ gross }) => gross, { only: 'paid' }),
@@ -46,6 +48,10 @@ export function useMeasures(by?: Grouping): { net: Measure; others: Measure[] } 
       money(t`Discounts`, ({ discount }) => discount, { only: 'discounted', isOutgoing: true }),
     money(t`Refunds`, ({ refunded }) => refunded, { only: 'refunded', isOutgoing: true }),
     hasProfit && money(t`Gross profit`, ({ profit = 0 }) => profit),
+    hasCarriers &&
+      money(t`Carrier commission`, ({ carrierCommission = 0 }) => carrierCommission, {
+        only: 'carrier',
+      }),
     hasOrders && count(t`Order count`, ({ orders }) => orders),
     hasGoods && count(t`Units sold`, ({ units }) => units),
     hasOrders && money(t`Average ticket`, averageTicket, { only: 'paid' }),
