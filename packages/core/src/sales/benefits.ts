@@ -19,7 +19,7 @@ export function applyBenefits<Line extends LineTerms & Pick<CouponLine, 'product
   price: OrderPrice<Line>,
   { coupon, points }: Benefits,
 ) {
-  const fromCoupon = coupon ? couponShares(coupon, price.lines as CouponLine[]) : [];
+  const fromCoupon = coupon ? couponShares(coupon, price.lines) : [];
   const left = price.lines.map((line, index) => ownTotal(line) - (fromCoupon[index] ?? 0));
   const { count = 0, pointValue = 1 } = points ?? {};
   const pointsSpent = Math.min(count, Math.floor(sum(left) / pointValue));

@@ -85,7 +85,7 @@ export function TerminalSheet({ onClose }: { onClose: () => void }) {
   const form = useAppForm({
     schema: api.saveTerminalAccount.input,
     defaultValues: {
-      storeId: storeId as string | null,
+      storeId,
       appId: '',
       brandCode: '',
       storeSn: '',
