@@ -242,9 +242,9 @@ export const importRoutes = {
     scope: 'company',
     input: z.object({
       list: ExportedList,
-      /** The list route's own input. */
+      /** The list route's own input. A search may be for a customer's number. */
       filters: z
-        .array(z.object({ name: text(40), value: text(200) }))
+        .array(z.object({ name: text(40), value: secret(text(200)) }))
         .max(20)
         .default([]),
     }),

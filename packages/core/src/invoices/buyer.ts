@@ -9,7 +9,7 @@ import { isTaxNumber } from './tax-number';
 export const Buyer = z
   .object({
     kind: z.enum(['person', 'company']),
-    name: requiredText(100),
+    name: secret(requiredText(100)),
     taxNumber: secret(text(40).overwrite(normalizeCode).optional()),
     /** A special VAT invoice (专票), which the buyer can deduct. */
     special: z.boolean().optional(),
