@@ -1,4 +1,4 @@
-import { api, formatDateTime, HOUR, MINUTE } from '@phone-retail/core';
+import { api } from '@phone-retail/core';
 import { I1, I2 } from '@phone-retail/server/testing';
 import { readFile } from 'node:fs/promises';
 import readWorkbook from 'read-excel-file/node';
@@ -17,12 +17,6 @@ const choose = (till, name) =>
 /** A table's row on a computer, and a list's row on a phone. The chart's bars come before either. */
 const rowOf = (till, name) =>
   till.page.getByRole('row', { name }).filter({ visible: true }).or(till.button(name)).last();
-
-// Midnight in China would move a test's sales out of "today". Going back lapses no session.
-test.beforeEach(({ server }) => {
-  if (formatDateTime(Date.now() + 5 * MINUTE, 'Asia/Shanghai').slice(11) < '00:10')
-    server.clock.advance(-HOUR);
-});
 
 test('@management @tour the owner reads a report, opens the orders behind it, prints and exports it', async ({
   shop,

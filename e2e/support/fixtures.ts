@@ -1,4 +1,11 @@
-import { I1, I2, I3, openShop, startTestServer } from '@phone-retail/server/testing';
+import {
+  I1,
+  I2,
+  I3,
+  keepClearOfMidnight,
+  openShop,
+  startTestServer,
+} from '@phone-retail/server/testing';
 import { test as base, expect } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
 import { Till } from './till';
@@ -9,7 +16,9 @@ export const test = base.extend({
   /** A server in the shop: one company, and free to reach its printers. */
   serverOptions: [{ openSignup: false }, { option: true }],
 
-  async server({ serverOptions }, use) {
+  async server({ serverOptions }, use, testInfo) {
+    const { timeout } = testInfo;
+    await keepClearOfMidnight(timeout, () => testInfo.setTimeout(2 * timeout));
     const server = await startTestServer({ webRoot: WEB_ROOT, ...serverOptions });
     await use(server);
     await server.stop();

@@ -1,5 +1,6 @@
 import { api, type Product } from '@phone-retail/core';
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
+import { keepClearOfMidnight } from './midnight';
 import { startTestServer, type TestServer } from './server';
 import { openShop, type Person, type Shop } from './shop';
 
@@ -12,6 +13,7 @@ export function useShop(ready: (shop: Shop, server: TestServer) => unknown): voi
   });
   afterAll(() => server.stop());
   beforeEach(async () => {
+    await keepClearOfMidnight(30_000);
     server.clock.set(Date.now());
     server.alipay.setMode('SUCCESS');
     server.alipay.clearFaults();

@@ -1,3 +1,4 @@
+export * from './midnight';
 export * from './server';
 export * from './shop';
 export * from './subsidies';
