@@ -60,6 +60,17 @@ test('a reader who may not see costs can neither read one nor search for it', as
   await expectRefusal(auditor.call(api.createDownload, {}), 'forbidden');
 });
 
+test("it keeps neither a customer's name nor a number that an export searched for", async () => {
+  const customer = { name: '陈静', phone: '13712345678' };
+  await shop.assistant.call(api.createCustomer, { storeId: shop.storeA, ...customer });
+  const filters = [{ name: 'q', value: customer.phone }];
+  await shop.owner.call(api.exportList, { list: 'exportCustomers', filters });
+
+  const stored = JSON.stringify(await server.sql('select action, input from audit_log'));
+  expect(stored).toContain('exportList');
+  expect(stored).not.toMatch(/陈静|13712345678/);
+});
+
 test('a device that is signed out can do nothing more', async () => {
   const { owner, assistant } = shop;
   await owner.call(api.revokeDevice, { deviceId: assistant.device.id });
