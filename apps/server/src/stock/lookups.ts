@@ -8,11 +8,20 @@ import {
 } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { findProduct, findProductByCode } from '../catalog';
-import { anyOf, BY_ID, readPage, readSelection, type Collection, type Work } from '../platform';
+import {
+  anyOf,
+  BY_ID,
+  readPage,
+  readSelection,
+  statement,
+  type Collection,
+  type RecordSelection,
+  type Work,
+} from '../platform';
 import type { LevelRow } from './tables';
 import { findUnit } from './units';
 
-const levels = ({ db }: Work) =>
+const levels = ({ db }: Pick<Work, 'db'>) =>
   db
     .from('stockLevels')
     .select(['productId', 'storeId', 'qty', 'reserved', 'faulty', 'incoming', 'value'])
@@ -89,15 +98,26 @@ export const unitCollection: Collection<'units'> = {
     readSelection(unitsInStock(work).where('storeId', '=', storeId), 'id', selection),
 };
 
+const levelsOfProducts = statement((db, { ids }: { ids: string[] }) =>
+  levels({ db }).where('productId', '=', anyOf(ids)).orderBy('productId').orderBy('storeId'),
+);
+
+async function stockedIds({ db }: Work, selection: RecordSelection): Promise<string[]> {
+  if ('ids' in selection) return selection.ids;
+  const stocked = db.from('stockLevels').select('productId').distinct();
+  return (await readSelection(stocked, 'productId', selection)).map((row) => row.productId);
+}
+
 export const stockCollection: Collection<'stock'> = {
   name: 'stock',
   permission: 'stock.view',
   async read(work, _storeId, selection) {
-    const stocked = work.db.from('stockLevels').select('productId').distinct();
-    const ids = (await readSelection(stocked, 'productId', selection)).map((row) => row.productId);
-    const records = new Map(ids.map((id): [string, ProductStock] => [id, { id, levels: [] }]));
-    for (const level of await levels(work).where('productId', '=', anyOf(ids)).execute()) {
-      records.get(level.productId)?.levels.push(withCost(level));
+    const ids = await stockedIds(work, selection);
+    const records = new Map<string, ProductStock>();
+    for (const level of await work.db.all(levelsOfProducts(work.db, { ids }))) {
+      const record = records.get(level.productId) ?? { id: level.productId, levels: [] };
+      record.levels.push(withCost(level));
+      records.set(record.id, record);
     }
     return [...records.values()];
   },
