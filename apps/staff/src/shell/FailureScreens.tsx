@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { LanguageProvider } from '@/i18n';
-import { EmptyState, ErrorState, Screen } from '@/ui';
+import { EmptyState, ErrorState, Screen, SystemColors } from '@/ui';
 
 export function NotFoundScreen() {
   const { t } = useLingui();
@@ -16,11 +16,13 @@ export function NotFoundScreen() {
   );
 }
 
-/** Stands in for the root layout, so it brings its own language. */
+/** Stands in for the root layout, so it brings its own language and colours. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
     <LanguageProvider>
-      <Crash onRetry={() => void retry()} />
+      <SystemColors>
+        <Crash onRetry={() => void retry()} />
+      </SystemColors>
     </LanguageProvider>
   );
 }

@@ -39,23 +39,22 @@ export function MainLayout() {
   );
 }
 
+// Made once, so that a new count in the menu redraws neither these nor the screens.
+const SLOTS = {
+  store: <StoreBlock />,
+  user: <UserBlock />,
+  status: <SyncBadge />,
+  banner: (
+    <>
+      <UpdateBanner />
+      <DemoBanner />
+    </>
+  ),
+  children: <ScreenStack />,
+};
+
 function Frame() {
   // Asked for early, so that a receipt printed offline has its invoice link.
   useInvoicing();
-  return (
-    <NavigationFrame
-      entries={useMenu()}
-      store={<StoreBlock />}
-      user={<UserBlock />}
-      status={<SyncBadge />}
-      banner={
-        <>
-          <UpdateBanner />
-          <DemoBanner />
-        </>
-      }
-    >
-      <ScreenStack />
-    </NavigationFrame>
-  );
+  return <NavigationFrame entries={useMenu()} {...SLOTS} />;
 }

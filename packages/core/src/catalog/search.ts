@@ -10,5 +10,7 @@ export function searchWords(query: string): string[] {
   return folded.match(/[\u3400-\u9fff]+|[^\s\u3400-\u9fff]+/g) ?? [];
 }
 
-export const matchesSearch = (searchText: string, words: readonly string[]): boolean =>
-  words.every((word) => searchText.includes(word));
+export function matchesSearch(searchText: string, words: readonly string[]): boolean {
+  for (const word of words) if (!searchText.includes(word)) return false;
+  return true;
+}

@@ -11,7 +11,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 import type { Edit } from '@/device/storage/contract';
 import type { Host } from '../host';
-import { RecordSet } from './record-set';
+import { RecordSet, type Keys } from './record-set';
 
 export const CACHE_PREFIX = 'cache/';
 const LABEL_KEY = `${CACHE_PREFIX}!label`;
@@ -19,12 +19,14 @@ const LABEL_KEY = `${CACHE_PREFIX}!label`;
 const CACHE_FORMAT = 1;
 const ABANDONED_AFTER = 2 * MINUTE;
 
-const INDEX_KEYS: { [Name in CollectionName]?: (record: RecordOf<Name>) => string[] } = {
-  products: ({ barcode, sku }) => [
-    `sku ${normalizeCode(sku)}`,
-    ...(barcode ? [`barcode ${barcode}`] : []),
-  ],
-  units: (unit) => [`product ${unit.productId}`, ...codesOf(unit)],
+const INDEX_KEYS: { [Name in CollectionName]?: Keys<RecordOf<Name>> } = {
+  products: {
+    codesOf: ({ barcode, sku }) => [
+      `sku ${normalizeCode(sku)}`,
+      ...(barcode ? [`barcode ${barcode}`] : []),
+    ],
+  },
+  units: { codesOf, parentOf: (unit) => unit.productId },
 };
 
 export interface Progress {
@@ -82,10 +84,10 @@ export class Cache {
     }
 
     for (const [key, items] of bundles) {
-      const name = key.split('/')[1] as CollectionName;
-      if (label.complete.includes(name)) this.put({ [name]: items });
+      const [, name, bundle] = key.split('/') as [string, CollectionName, string];
+      if (label.complete.includes(name))
+        this.of(name).restore(bundle, items as RecordOf<CollectionName>[]);
     }
-    for (const set of this.sets.values()) set.takeBundles('unsaved');
     this.onDisk = label;
     const { cursor, complete, syncedAt } = label;
     const toLoad = COLLECTION_NAMES.filter(

@@ -27,7 +27,7 @@ export class StockView {
     for (const { productId, qty, imei } of lines) {
       if (imei) this.soldCodes.add(imei);
       // A unit that has left the cache has been taken off its level too.
-      if (imei && cache.of('units').withKey(imei).length === 0) continue;
+      if (imei && cache.of('units').withCode(imei).length === 0) continue;
       this.soldQty.set(productId, (this.soldQty.get(productId) ?? 0) + qty);
     }
   }
@@ -48,19 +48,26 @@ export class StockView {
   unitsOf(productId: string): Unit[] {
     return this.cache
       .of('units')
-      .withKey(`product ${productId}`)
+      .childrenOf(productId)
       .filter((unit) => !this.isSold(unit))
       .sort((a, b) => (a.id < b.id ? -1 : 1));
+  }
+
+  /** In this store, oldest first. */
+  unitsEndingIn(ending: string): Unit[] {
+    return this.cache
+      .of('units')
+      .where((unit) => codesOf(unit).some((code) => code.endsWith(ending)));
   }
 
   match(scanned: string): Match | null {
     const products = this.cache.of('products');
     const codes = codeSpellings(scanned);
-    const [unit] = codes.flatMap((code) => this.cache.of('units').withKey(code));
+    const [unit] = codes.flatMap((code) => this.cache.of('units').withCode(code));
     const [product] = unit
       ? [products.get(unit.productId)]
       : ['barcode', 'sku'].flatMap((kind) =>
-          codes.flatMap((code) => products.withKey(`${kind} ${code}`)),
+          codes.flatMap((code) => products.withCode(`${kind} ${code}`)),
         );
     return product ? this.withOwnSales({ product, unit: unit ?? null }) : null;
   }

@@ -1,15 +1,23 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { CountBadge, Icon, makeStyles, sizes, space, Text, Touchable } from '@/ui';
 import type { NavigationEntry } from './entries';
 
-interface MenuItemProps {
-  entry: NavigationEntry;
+interface MenuItemProps extends NavigationEntry {
   shape: 'tab' | 'rail' | 'bar';
   isCurrent: boolean;
-  onPress: () => void;
+  onOpen: (href: string) => void;
 }
 
-export function MenuItem({ entry, shape, isCurrent, onPress }: MenuItemProps) {
+export const MenuItem = memo(function MenuItem({
+  label,
+  icon,
+  href,
+  badge = 0,
+  shape,
+  isCurrent,
+  onOpen,
+}: MenuItemProps) {
   const styles = useStyles();
   const isBar = shape === 'bar';
   const restingInk = isBar ? 'text' : 'textMuted';
@@ -19,7 +27,7 @@ export function MenuItem({ entry, shape, isCurrent, onPress }: MenuItemProps) {
       role="link"
       aria-current={isCurrent ? 'page' : undefined}
       accessibilityState={{ selected: isCurrent }}
-      onPress={onPress}
+      onPress={() => onOpen(href)}
       style={[
         styles.item,
         styles[shape],
@@ -27,7 +35,7 @@ export function MenuItem({ entry, shape, isCurrent, onPress }: MenuItemProps) {
         isCurrent && shape !== 'tab' && styles.raised,
       ]}
     >
-      <Icon name={entry.icon} size={isBar ? 20 : 22} color={isCurrent ? 'accent' : 'textMuted'} />
+      <Icon name={icon} size={isBar ? 20 : 22} color={isCurrent ? 'accent' : 'textMuted'} />
       <Text
         variant={isBar ? 'body' : 'label'}
         color={ink}
@@ -35,14 +43,14 @@ export function MenuItem({ entry, shape, isCurrent, onPress }: MenuItemProps) {
         numberOfLines={1}
         style={isBar && styles.barLabel}
       >
-        {entry.label}
+        {label}
       </Text>
       <View style={!isBar && styles.cornerBadge}>
-        <CountBadge count={entry.badge ?? 0} />
+        <CountBadge count={badge} />
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   item: { alignItems: 'center', justifyContent: 'center', borderColor: 'transparent' },

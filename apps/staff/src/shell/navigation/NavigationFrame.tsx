@@ -1,6 +1,7 @@
 import { router, usePathname, useSegments } from 'expo-router';
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLatest } from '@/device/scanner';
 import { FrameContext, Row, Stack, useLayout } from '@/ui';
 import { entryAt, type NavigationEntry } from './entries';
 import { SideBar } from './SideBar';
@@ -41,12 +42,16 @@ export function NavigationFrame({
   const showsBack = !isOnTab && current?.href !== path;
   const frame = useMemo(() => ({ showsBack, status }), [showsBack, status]);
 
-  function open({ href }: NavigationEntry) {
-    if (href === path) return;
-    // Leaving pushed screens closes them, so the stack does not grow all day.
-    if (isOnTab) router.navigate(href);
-    else router.dismissTo(href);
-  }
+  const place = useLatest({ path, isOnTab });
+  const open = useCallback(
+    (href: string) => {
+      if (href === place.current.path) return;
+      // Leaving pushed screens closes them, so the stack does not grow all day.
+      if (place.current.isOnTab) router.navigate(href);
+      else router.dismissTo(href);
+    },
+    [place],
+  );
   const menu = { entries: shown, current, onOpen: open };
 
   return (

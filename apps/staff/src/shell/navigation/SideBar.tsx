@@ -35,9 +35,9 @@ export function SideBar({ entries, current, onOpen, shape, store, user }: SideBa
                 <MenuItem
                   key={entry.href}
                   shape={shape}
-                  entry={entry}
+                  {...entry}
                   isCurrent={entry === current}
-                  onPress={() => onOpen(entry)}
+                  onOpen={onOpen}
                 />
               ))}
           </View>

@@ -20,9 +20,9 @@ export function TabBar({ entries, current, onOpen }: MenuProps) {
         <MenuItem
           key={entry.href}
           shape="tab"
-          entry={entry}
+          {...entry}
           isCurrent={entry === current}
-          onPress={() => onOpen(entry)}
+          onOpen={onOpen}
         />
       ))}
     </Chrome>

@@ -17,7 +17,7 @@ export interface NavigationEntry {
 export interface MenuProps {
   entries: readonly NavigationEntry[];
   current: NavigationEntry | undefined;
-  onOpen: (entry: NavigationEntry) => void;
+  onOpen: (href: string) => void;
 }
 
 /** The entry that a path belongs to: `/orders/42` belongs to `/orders`. */

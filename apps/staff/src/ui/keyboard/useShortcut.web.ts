@@ -1,5 +1,5 @@
+import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useEffect, useEffectEvent } from 'react';
-import { useIsScreenFocused } from '../layout/useIsScreenFocused';
 import { isTopLayer, LayerContext } from './layers';
 import type { UseShortcut } from './useShortcut';
 
@@ -13,9 +13,12 @@ function belongsToFocusedControl({ key, target }: KeyboardEvent): boolean {
 
 export const useShortcut: UseShortcut = (keys, handler, enabled = true) => {
   const layer = use(LayerContext);
-  const isActive = useIsScreenFocused() && enabled && keys !== undefined;
+  const screen = use(NavigationContext);
+  const isActive = enabled && keys !== undefined;
 
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    // Asked here, so that a change of screen does not redraw every button.
+    if (screen && !screen.isFocused()) return;
     if (![keys].flat().includes(event.key) || !isTopLayer(layer)) return;
     if (event.ctrlKey || event.metaKey || event.altKey || event.isComposing) return;
     if (event.defaultPrevented || belongsToFocusedControl(event)) return;

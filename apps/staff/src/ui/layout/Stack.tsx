@@ -1,5 +1,5 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { useColors } from '../theme/styles';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { makeStyles, stylesFor, useColors } from '../theme/styles';
 import { space, type ColorName, type Space } from '../theme/theme';
 
 export interface StackProps extends ViewProps {
@@ -27,9 +27,11 @@ export function Stack({
     <View
       {...props}
       style={[
-        { gap: space[gap], alignItems: align, justifyContent: justify },
+        gaps[gap],
+        align && alignments[align],
+        justify && { justifyContent: justify },
         padding && { padding: space[padding] },
-        grow && { flex: 1 },
+        grow && styles.grow,
         background && { backgroundColor: colors[background] },
         style,
       ]}
@@ -39,18 +41,28 @@ export function Stack({
 
 export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }) {
   return (
-    <Stack
-      gap="sm"
-      align="center"
-      {...props}
-      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
-    />
+    <Stack gap="sm" align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />
   );
 }
 
 export function Divider({ vertical }: { vertical?: boolean }) {
-  const backgroundColor = useColors().line;
-  return (
-    <View style={{ backgroundColor, alignSelf: 'stretch', [vertical ? 'width' : 'height']: 1 }} />
-  );
+  return <View style={useLines()[vertical ? 'vertical' : 'horizontal']} />;
 }
+
+const gaps = stylesFor(space, (gap) => ({ gap }));
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});
+const useLines = makeStyles(({ line }) => ({
+  horizontal: { backgroundColor: line, alignSelf: 'stretch', height: 1 },
+  vertical: { backgroundColor: line, alignSelf: 'stretch', width: 1 },
+}));

@@ -1,12 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { LoadingState } from '../feedback/States';
 import { Scroller } from '../layout/Scroller';
 import { Divider } from '../layout/Stack';
+import { WhileInSight } from '../layout/WhileInSight';
 import { useLayout } from '../theme/useLayout';
 import { ListRow, type ListRowProps } from './ListRow';
 import { TableHead, TableRow, type Column } from './Table';
+
+/** Pixels drawn beyond each edge. A search redraws them all at every key. */
+const DRAW_DISTANCE = 120;
+
+/** FlashList lays out every item that it is given, so a catalogue is handed over a part at a time. */
+const PART = 200;
 
 export interface DataListProps<Item> {
   /** What a screen reader calls the table. */
@@ -40,6 +47,9 @@ export function DataList<Item>({
   empty,
 }: DataListProps<Item>) {
   const table = useLayout() === 'desktop' ? columns : undefined;
+  const [most, setMost] = useState(PART);
+  const given = useMemo(() => items.slice(0, most), [items, most]);
+  const loadMore = loading ? undefined : onEndReached;
 
   if (items.length === 0) {
     return (
@@ -72,18 +82,21 @@ export function DataList<Item>({
       {...(table && { role: 'table', 'aria-label': label, 'aria-busy': loading })}
     >
       {table && <TableHead columns={table} />}
-      <FlashList
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        onEndReached={loading ? undefined : onEndReached}
-        onEndReachedThreshold={1}
-        // Left on, a new first row would arrive out of sight, above the one that was first.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={Platform.OS === 'web' && !table && !onPress ? 0 : undefined}
-        ListFooterComponent={loading && !table ? <LoadingState /> : null}
-      />
+      <WhileInSight>
+        <FlashList
+          data={given}
+          keyExtractor={keyOf}
+          renderItem={renderItem}
+          drawDistance={DRAW_DISTANCE}
+          onEndReached={given.length < items.length ? () => setMost(most + PART) : loadMore}
+          onEndReachedThreshold={1}
+          // Left on, a new first row would arrive out of sight, above the one that was first.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={Platform.OS === 'web' && !table && !onPress ? 0 : undefined}
+          ListFooterComponent={loading && !table ? <LoadingState /> : null}
+        />
+      </WhileInSight>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 // One import for each icon: Metro would bundle the whole of Lucide from its index.
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -194,7 +195,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps) {
   const Drawing = ICONS[name];
   return <Drawing aria-hidden size={size} color={useColors()[color]} style={{ flexShrink: 0 }} />;
-}
+});

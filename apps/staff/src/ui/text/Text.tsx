@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useColors } from '../theme/styles';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { makeStyles, stylesFor } from '../theme/styles';
 import { fontFamily, typography, type ColorName, type TextVariant } from '../theme/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -22,18 +22,26 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
-      style={[
-        typography[variant],
-        { fontFamily, fontVariant: ['tabular-nums'], color: colors[color], textAlign: align },
-        bold && { fontWeight: '600' },
-        style,
-      ]}
+      style={[variants[variant], inks[color], align && styles[align], bold && styles.bold, style]}
     />
   );
 }
+
+const variants = stylesFor(typography, (type) => ({
+  ...type,
+  fontFamily,
+  fontVariant: ['tabular-nums'],
+}));
+const useInks = makeStyles((colors) => stylesFor(colors, (color) => ({ color })));
+const styles = StyleSheet.create({
+  bold: { fontWeight: '600' },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

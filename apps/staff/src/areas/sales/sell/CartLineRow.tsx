@@ -1,18 +1,24 @@
 import { useLingui } from '@lingui/react/macro';
 import { formatMoney, lacksUnit, type CartLine, type LinePrice } from '@phone-retail/core';
+import { memo } from 'react';
 import { Badge, IconButton, ListRow, Money, Row, Text } from '@/ui';
-import { useTicket } from '../ticket';
 
-export function CartLineRow({
+interface CartLineRowProps extends Pick<LinePrice, 'unitPrice' | 'lineDiscount'> {
+  line: CartLine;
+  onPress: (line: CartLine) => void;
+  onRemove: (line: CartLine) => void;
+}
+
+/** A scan draws the new line and leaves the others alone. */
+export const CartLineRow = memo(function CartLineRow({
   line,
+  unitPrice,
+  lineDiscount,
   onPress,
-}: {
-  line: CartLine & LinePrice;
-  onPress: () => void;
-}) {
+  onRemove,
+}: CartLineRowProps) {
   const { t } = useLingui();
-  const { dispatch } = useTicket();
-  const { key, qty, imei, gift, unitPrice, lineDiscount } = line;
+  const { qty, imei, gift } = line;
   const { name } = line.product;
   const off = formatMoney(lineDiscount);
 
@@ -33,14 +39,8 @@ export function CartLineRow({
         </Row>
       }
       trailing={<Money bold fen={unitPrice * qty - lineDiscount} />}
-      action={
-        <IconButton
-          icon="x"
-          label={t`Remove ${name}`}
-          onPress={() => void dispatch({ type: 'remove_line', key })}
-        />
-      }
-      onPress={onPress}
+      action={<IconButton icon="x" label={t`Remove ${name}`} onPress={() => onRemove(line)} />}
+      onPress={() => onPress(line)}
     />
   );
-}
+});

@@ -9,7 +9,7 @@ import {
   priceCart,
   type CartLine,
 } from '@phone-retail/core';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { describeProblem, useCan, useIsLoaded, useNames, useStock, useWorkplace } from '@/data';
 import {
   Banner,
@@ -38,16 +38,31 @@ import { CustomerRows } from './CustomerRows';
 import { LineSheet } from './LineSheet';
 import { DetailsSheet, TotalSheet } from './OrderSheets';
 
-export function CartPane({ onAskUnit }: { onAskUnit: (key: number) => void }) {
+export const CartPane = memo(function CartPane({
+  onAskUnit,
+}: {
+  onAskUnit: (key: number) => void;
+}) {
   const { t } = useLingui();
   const { userId } = useWorkplace();
-  const { cart } = useTicket().ticket;
+  const {
+    ticket: { cart },
+    dispatch,
+  } = useTicket();
   const seesCustomers = useCan('customers.view');
   const nameOf = useNames('colleagues');
   const [sheet, setSheet] = useState<'total' | 'details' | CartLine['key'] | null>(null);
   const close = () => setSheet(null);
   const editedLine = cart.lines.find(({ key }) => key === sheet);
   const salesperson = nameOf(cart.salespersonId ?? userId);
+  const openLine = useCallback(
+    (line: CartLine) => (lacksUnit(line) ? onAskUnit(line.key) : setSheet(line.key)),
+    [onAskUnit],
+  );
+  const removeLine = useCallback(
+    ({ key }: CartLine) => void dispatch({ type: 'remove_line', key }),
+    [dispatch],
+  );
 
   return (
     <Pane footer={<ChargeBar onAskUnit={onAskUnit} onEditTotal={() => setSheet('total')} />}>
@@ -56,11 +71,14 @@ export function CartPane({ onAskUnit }: { onAskUnit: (key: number) => void }) {
       ) : (
         <>
           <Section>
-            {priceCart(cart).lines.map((line) => (
+            {priceCart(cart).lines.map(({ key, unitPrice, lineDiscount }, index) => (
               <CartLineRow
-                key={line.key}
-                line={line}
-                onPress={() => (lacksUnit(line) ? onAskUnit(line.key) : setSheet(line.key))}
+                key={key}
+                line={cart.lines[index] as CartLine}
+                unitPrice={unitPrice}
+                lineDiscount={lineDiscount}
+                onPress={openLine}
+                onRemove={removeLine}
               />
             ))}
           </Section>
@@ -80,7 +98,7 @@ export function CartPane({ onAskUnit }: { onAskUnit: (key: number) => void }) {
       {sheet === 'details' && <DetailsSheet onClose={close} />}
     </Pane>
   );
-}
+});
 
 function ChargeBar({
   onAskUnit,

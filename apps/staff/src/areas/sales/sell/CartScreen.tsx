@@ -66,6 +66,11 @@ export function CartScreen({ entry }: { entry: GoodsEntry }) {
     },
     [latest],
   );
+  const { setQuestion } = entry;
+  const askUnit = useCallback(
+    (key: number) => setQuestion({ about: 'which_unit', key }),
+    [setQuestion],
+  );
   /** Enter takes an exact code first, then the only match. Part of a number is never guessed at. */
   function submit(text: string) {
     const [only] = products;
@@ -120,11 +125,7 @@ export function CartScreen({ entry }: { entry: GoodsEntry }) {
             <Catalogue products={products} onPick={pick} />
           </Pane>
         }
-        detail={
-          !(isPhone && isBrowsing) && (
-            <CartPane onAskUnit={(key) => entry.setQuestion({ about: 'which_unit', key })} />
-          )
-        }
+        detail={!(isPhone && isBrowsing) && <CartPane onAskUnit={askUnit} />}
       />
       <GoodsQuestions entry={entry} />
       {business && (
