@@ -18,7 +18,7 @@ import { recoveryKeyOf } from '../apps/server/src/backups';
 import { addDestination } from '../apps/server/src/backups/destinations';
 import { lendBackups } from '../apps/server/src/backups/testing/lend';
 import { openStorage } from '../apps/server/src/cli/storage';
-import { Vault } from '../apps/server/src/platform';
+import { APP_ROLE, Vault } from '../apps/server/src/platform';
 import { withConnection } from '../apps/server/src/postgres';
 import { collectJob } from '../apps/server/src/reconciliation/collecting';
 import { cash, line } from '../apps/server/src/testing/fixtures';
@@ -196,8 +196,13 @@ test('Alipay still works, under a new number, and its bill shows the payment tha
 test("a copy goes into an operator's own database, as a user who is no superuser", async () => {
   const url = new URL(await createScratchDatabase());
   const name = url.pathname.slice(1);
+  // From PostgreSQL 16 on, only an administrator can grant a role that someone else has made.
   await withConnection(url.href, (client) =>
-    client.query(`create role ${name} login createrole; alter database ${name} owner to ${name}`),
+    client.query(`
+      do $$ begin create role ${APP_ROLE} nologin;
+      exception when duplicate_object or unique_violation then null; end $$;
+      create role ${name} login createrole in role ${APP_ROLE};
+      alter database ${name} owner to ${name}`),
   );
   url.username = name;
   const dataDir = at('outside');

@@ -11,6 +11,8 @@ import { findProgram, freePort } from '../../apps/server/src/host';
 
 const PREFIX = join(homedir(), '.cache', 'phone-retail', 'seaweedfs');
 const INSTALL = ['create', '-y', '-q', '-p', PREFIX, '--override-channels', '-c', 'conda-forge'];
+/** Its flags differ from version to version. */
+const PACKAGE = 'seaweedfs=4.18';
 const KEYS = { accessKey: 'drill', secretKey: 'a/secret+key' };
 
 export const SEAWEED_MISSING =
@@ -21,7 +23,7 @@ export async function findSeaweed(): Promise<string | undefined> {
   const own = join(PREFIX, 'bin', 'weed');
   const found = () => findProgram('weed') ?? (existsSync(own) ? own : undefined);
   if (!found() && findProgram('micromamba')) {
-    await promisify(execFile)('micromamba', [...INSTALL, 'seaweedfs']).catch(console.error);
+    await promisify(execFile)('micromamba', [...INSTALL, PACKAGE]).catch(console.error);
   }
   return found();
 }

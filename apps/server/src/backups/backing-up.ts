@@ -56,13 +56,14 @@ export interface Delivery {
   failure: BackupFailure | null;
 }
 
-/** History gives way before trade does: the oldest copies go while the disk is short. */
+/** History gives way before trade does: the oldest copies go, if that can make enough room. */
 async function makeRoom(place: Place, series: string, bytes: number): Promise<void> {
   await place.prepare();
   const spare = copiesAmong(await place.list(), series).slice(FEWEST_COPIES);
-  while ((await place.room()) < bytes) {
+  for (let room = await place.room(); room < bytes; room = await place.room()) {
+    const canHelp = room + spare.length * bytes >= bytes;
     const oldest = spare.pop();
-    if (!oldest) throw new BackupError('disk_full', 'The disk is nearly full.');
+    if (!oldest || !canHelp) throw new BackupError('disk_full', 'The disk is nearly full.');
     await place.remove(oldest.name);
   }
 }

@@ -1,4 +1,4 @@
-import { api, backupConcerns, MINUTE } from '@phone-retail/core';
+import { api, backupConcerns, DAY, MINUTE } from '@phone-retail/core';
 import { once } from 'node:events';
 import { readdir, statfs, truncate, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
@@ -22,7 +22,9 @@ import { alone } from './context';
 import { copiesAmong, nameOfCopy } from './copies';
 import { runDrill, runDrillIfDue } from './drill';
 import { failureOf } from './failures';
+import { readStatus } from './outcomes';
 import { visit } from './places';
+import { openBucket } from './places/bucket';
 import { lendBackups } from './testing/lend';
 
 vi.mock('node:fs/promises', async (original) => {
@@ -99,6 +101,14 @@ test('while one server backs up, another leaves it to that one', async () => {
   await eventually(() => backUpIfDue(other.backups)).toHaveLength(3);
 });
 
+test('backups that have stopped without a word count as failing', async () => {
+  await backUp(backups);
+  server.clock.advance(DAY);
+  expect(backupConcerns(await readStatus(backups))).not.toContain('failing');
+  server.clock.advance(DAY);
+  expect(backupConcerns(await readStatus(backups))).toContain('failing');
+});
+
 test('a failing destination stops no other', async () => {
   await backUp(backups);
   const [, before] = (await status()).destinations;
@@ -129,6 +139,11 @@ test('a full disk costs the oldest copies, then fails the backup but keeps the l
   const days = (await copiesIn(builtIn(1))).map(({ at }) => at.slice(0, 10));
   expect(days.slice(2)).toEqual(['2020-01-04', '2020-01-03']);
 
+  // Something else has filled it, beyond what all the copies could give back.
+  vi.mocked(statfs).mockResolvedValue({ ...disk(true), bavail: 0 });
+  await backUp(backups);
+  expect(await copiesIn(builtIn(1))).toHaveLength(4);
+
   vi.mocked(statfs).mockImplementation(fullAbove(0));
   await backUp(backups);
   expect(await copiesIn(builtIn(1))).toHaveLength(2);
@@ -147,6 +162,10 @@ test('a bucket that takes the connection and says nothing is given up', async ()
   const port = await listen((socket) => socket.resume().on('error', () => {}));
   const listing = visit(bucketAt(port), { patienceMs: 300 }, (place) => place.list());
   expect(await listing.catch(failureOf)).toMatchObject({ reason: 'unreachable' });
+
+  const place = await openBucket(bucketAt(port), new AbortController().signal, 300);
+  const upload = place.write('copy', import.meta.filename);
+  expect(await upload.catch(failureOf)).toMatchObject({ reason: 'unreachable' });
 });
 
 test("the owner's destination is kept only if it works, and replaces a built-in folder", async () => {

@@ -3,6 +3,7 @@ import { statSync } from 'node:fs';
 import { OperatorError } from '../host';
 import { openArchive, type Archive } from './archive';
 import { withWorkFile } from './context';
+import type { Copy } from './copies';
 import { builtInFolder } from './destinations';
 import { BackupError, failureOf } from './failures';
 import { locationOf, parseAddress } from './places';
@@ -27,8 +28,10 @@ function placesToSearch({ source, dataDir, destinations }: Choice): DestinationA
   throw new OperatorError('Give a bucket as https://KEY:SECRET@endpoint/bucket.');
 }
 
+type Found = Copy & { address: DestinationAddress };
+
 /** Newest first. */
-async function findCopies(choice: Choice) {
+async function findCopies(choice: Choice): Promise<Found[]> {
   const lists = placesToSearch(choice).map(async (address) => {
     const copies = await listCopies(address).catch((error: unknown) => {
       const isMissingFolder = (error as NodeJS.ErrnoException).code === 'ENOENT';
@@ -43,31 +46,49 @@ async function findCopies(choice: Choice) {
   return (await Promise.all(lists)).flat().sort((a, b) => b.at.localeCompare(a.at));
 }
 
+const newestOfEachSeries = <Each extends Copy>(copies: Each[]): Each[] =>
+  copies.filter((copy) => copy === copies.find(({ series }) => series === copy.series));
+
+function refusal(reason: string, copies: Copy[], chosen?: Copy): OperatorError {
+  const namesOf = (some: Copy[]) =>
+    [...new Set(some.map(({ name }) => name))].filter((name) => name !== chosen?.name);
+  const { series } = chosen ?? copies[0] ?? {};
+  const sameSeries = namesOf(copies.filter((copy) => copy.series === series));
+  const others = new Set([
+    ...sameSeries.slice(0, OTHERS_SHOWN),
+    ...namesOf(newestOfEachSeries(copies)),
+  ]);
+  const hint = others.size > 0 ? ['Others can be named with --copy:', ...others].join('\n  ') : '';
+  return new OperatorError(`${reason}\n${hint}`.trim());
+}
+
+/** Among several installations' copies, the key says which one is meant. */
+async function openChosen({ copy, recoveryKey }: Choice, copies: Found[], file: string) {
+  const candidates = newestOfEachSeries(copies.filter(({ name }) => !copy || name === copy));
+  for (const chosen of candidates) {
+    console.error(`Reading ${chosen.name} from ${locationOf(chosen.address)}…`);
+    await fetchCopy(chosen.address, chosen.name, file).catch((error: unknown) => {
+      throw refusal(`The copy could not be fetched: ${failureOf(error).detail}`, copies, chosen);
+    });
+    try {
+      return await openArchive(file, recoveryKey);
+    } catch (error) {
+      if (!(error instanceof BackupError)) throw error;
+      const mayBeAnothers = error.reason === 'wrong_key' && chosen !== candidates.at(-1);
+      if (!mayBeAnothers) throw refusal(error.message, copies, chosen);
+    }
+  }
+  throw refusal('No such backup was found. Name its file, folder or bucket.', copies);
+}
+
 /** Lends a copy that has been proved whole. It never falls back on an older one unasked. */
 export async function withChosenCopy(choice: Choice, task: (archive: Archive) => Promise<void>) {
   const { source, recoveryKey, dataDir } = choice;
   if (source && statSync(source, { throwIfNoEntry: false })?.isFile()) {
     return task(await openArchive(source, recoveryKey));
   }
-
   const copies = await findCopies(choice);
-  const chosen = copies.find(({ name }) => !choice.copy || name === choice.copy);
-  const others = [...new Set(copies.map(({ name }) => name))]
-    .filter((name) => name !== chosen?.name)
-    .slice(0, OTHERS_SHOWN);
-  const hint =
-    others.length > 0 ? ['Others can be named with --copy:', ...others].join('\n  ') : '';
-  const refusal = (reason: string) => new OperatorError(`${reason}\n${hint}`.trim());
-  if (!chosen) throw refusal('No such backup was found. Name its file, folder or bucket.');
-
-  console.error(`Reading ${chosen.name} from ${locationOf(chosen.address)}…`);
-  await withWorkFile(dataDir, 'restore', async (file) => {
-    await fetchCopy(chosen.address, chosen.name, file).catch((error: unknown) => {
-      throw refusal(`The copy could not be fetched: ${failureOf(error).detail}`);
-    });
-    const archive = await openArchive(file, recoveryKey).catch((error: unknown) => {
-      throw error instanceof BackupError ? refusal(error.message) : error;
-    });
-    await task(archive);
-  });
+  await withWorkFile(dataDir, 'restore', async (file) =>
+    task(await openChosen(choice, copies, file)),
+  );
 }

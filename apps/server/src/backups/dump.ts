@@ -1,3 +1,4 @@
+import { HOUR } from '@phone-retail/core';
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
@@ -9,6 +10,9 @@ import { candidateDirs, withConnection } from '../postgres';
 import { BackupError } from './failures';
 
 const FAILURES = { pg_dump: 'dump_failed', pg_restore: 'restore_failed' } as const;
+
+/** A dump that hangs would hold up every later backup. */
+const DUMP_PATIENCE = HOUR;
 
 interface Tool {
   name: keyof typeof FAILURES;
@@ -76,10 +80,12 @@ export async function prepareDump(databaseUrl: string, signal?: AbortSignal) {
   ];
   async function* bytes(): AsyncIterable<Uint8Array> {
     const { child, succeeded } = run(tool, databaseUrl, args, signal);
+    const timer = setTimeout(() => child.kill('SIGKILL'), DUMP_PATIENCE);
     try {
       yield* child.stdout;
       await succeeded;
     } finally {
+      clearTimeout(timer);
       child.kill();
     }
   }

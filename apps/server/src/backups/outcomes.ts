@@ -1,4 +1,4 @@
-import type { BackupStatus } from '@phone-retail/core';
+import { DAY, HOUR, type BackupFailure, type BackupStatus } from '@phone-retail/core';
 import type { Insertable } from 'kysely';
 import type { Tables } from '../platform';
 import type { Backups } from './context';
@@ -31,6 +31,12 @@ export async function recordOutcome(
 export const ageOf = ({ clock }: Backups, instant: string | null | undefined): number =>
   instant ? Math.abs(clock.now().getTime() - Date.parse(instant)) : Infinity;
 
+/** Even an idle shop copies daily, so a longer silence is a fault that nothing has recorded. */
+function silenceSince(backups: Backups, triedAt: string | undefined): BackupFailure | null {
+  if (!triedAt || ageOf(backups, triedAt) < DAY + HOUR) return null;
+  return { reason: 'other', detail: `No backup has been made since ${triedAt}.` };
+}
+
 export async function readStatus(backups: Backups): Promise<Omit<BackupStatus, 'running'>> {
   const outcomes = await readOutcomes(backups);
   function outcomeOf(subject: string) {
@@ -39,9 +45,11 @@ export async function readStatus(backups: Backups): Promise<Omit<BackupStatus, '
   }
   return {
     destinations: (await listDestinations(backups)).map(({ address, ...destination }) => {
-      const { bytes = null, offMachine = false } = outcomes.get(destination.id) ?? {};
+      const { bytes = null, offMachine = false, triedAt } = outcomes.get(destination.id) ?? {};
+      const outcome = outcomeOf(destination.id);
+      outcome.failure ??= silenceSince(backups, triedAt);
       const { kind } = address;
-      return { ...destination, ...outcomeOf(destination.id), kind, bytes, offMachine };
+      return { ...destination, ...outcome, kind, bytes, offMachine };
     }),
     drill: outcomeOf(DRILL),
     recoveryKeySaved: await isRecoveryKeySaved(backups),

@@ -14,6 +14,7 @@ import {
   startPrivateCluster,
 } from '../postgres';
 import { keyFile, writeMasterKey } from './master-key';
+import { refuseRootIfAnothers } from './ownership';
 import type { Settings } from './settings';
 import { lockDataFolder, type Data } from './storage';
 
@@ -29,6 +30,8 @@ type Inspect = (data: Data, at: string) => Promise<void>;
 /** Checks all that it can before it changes anything. `inspect` is lent the restored data. */
 export async function restore(settings: Settings, order: Order, inspect: Inspect): Promise<void> {
   const { dataDir, destinations } = settings;
+  // With no key to show whose data this will be, the folder does.
+  if (!existsSync(keyFile(dataDir))) refuseRootIfAnothers(dataDir);
   const unlock = lockDataFolder(dataDir);
   try {
     if (await runningClusterUrl(dataDir)) {

@@ -7,7 +7,8 @@ import {
   runningClusterUrl,
   startPrivateCluster,
 } from '../postgres';
-import { createMasterKeyIfNew, readKeyOf, readMasterKey } from './master-key';
+import { createMasterKeyIfNew, keyFile, readKeyOf, readMasterKey } from './master-key';
+import { refuseRootIfAnothers } from './ownership';
 import type { Settings } from './settings';
 
 /** The database and the key to its private fields. */
@@ -24,6 +25,7 @@ export interface Storage extends Data {
 
 /** Keeps other copies off the data folder. Returns the way to let go. */
 export function lockDataFolder(dataDir: string): () => void {
+  refuseRootIfAnothers(keyFile(dataDir));
   let unlock;
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -65,6 +67,7 @@ export async function withStorage<T>(
   work: (data: Data) => Promise<T>,
 ): Promise<T> {
   const { dataDir } = settings;
+  refuseRootIfAnothers(keyFile(dataDir));
   if (!settings.databaseUrl && !hasPrivateCluster(dataDir)) {
     throw new OperatorError(`There is no data in ${dataDir}. Set DATA_DIR to the server's folder.`);
   }

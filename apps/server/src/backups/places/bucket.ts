@@ -1,12 +1,16 @@
-import type { BucketAddress } from '@phone-retail/core';
+import { MINUTE, type BucketAddress } from '@phone-retail/core';
 import http from 'node:http';
 import https from 'node:https';
 import { isIP } from 'node:net';
 import { networkInterfaces } from 'node:os';
+import { BackupError } from '../failures';
 import type { Place } from './place';
 
 /** Each part is held in memory while it is sent. */
 const PART_BYTES = 16 * 1024 * 1024;
+
+/** A stalled upload would otherwise hold up the next backup for as long as a slow one may take. */
+const LONGEST_SILENCE = MINUTE;
 
 function isThisMachine(host: string): boolean {
   const own = Object.values(networkInterfaces()).flatMap((addresses) => addresses ?? []);
@@ -21,14 +25,22 @@ export const folderOf = ({ prefix }: BucketAddress): string =>
     .map((step) => `${step}/`)
     .join('');
 
-export async function openBucket(address: BucketAddress, signal: AbortSignal): Promise<Place> {
+export async function openBucket(
+  address: BucketAddress,
+  signal: AbortSignal,
+  silenceMs = LONGEST_SILENCE,
+): Promise<Place> {
   const { Client } = await import('minio');
   const { bucket, region, accessKey, secretKey } = address;
   const { hostname, port, protocol } = new URL(address.endpoint);
   const useSSL = protocol === 'https:';
   // The client has no time limit of its own, nor a way to be stopped.
-  const request = (options: http.RequestOptions, onReply: (reply: http.IncomingMessage) => void) =>
-    (useSSL ? https : http).request({ ...options, signal }, onReply);
+  function request(options: http.RequestOptions, onReply: (reply: http.IncomingMessage) => void) {
+    const sent = (useSSL ? https : http).request({ ...options, signal }, onReply);
+    return sent.setTimeout(silenceMs, () =>
+      sent.destroy(new BackupError('unreachable', `${hostname} stopped answering.`)),
+    );
+  }
 
   const client = new Client({
     endPoint: hostname,
