@@ -6,6 +6,8 @@ const KEY = 'tokens';
 
 interface Pair {
   userId: string;
+  /** Lasts through renewals, and tells two sessions of one user apart. */
+  signInId: string;
   accessToken: string;
   refreshToken: string;
 }
@@ -32,8 +34,11 @@ export class Tokens {
     return this.pair?.userId;
   }
 
-  async keep({ user, accessToken, refreshToken }: Session): Promise<Pair> {
-    const pair = { userId: user.id, accessToken, refreshToken };
+  async keep(
+    { user, accessToken, refreshToken }: Session,
+    signInId = this.host.newId(),
+  ): Promise<Pair> {
+    const pair = { userId: user.id, signInId, accessToken, refreshToken };
     this.pair = pair;
     await this.host.secrets.set(KEY, pair);
     return pair;
@@ -62,21 +67,24 @@ export class Tokens {
       });
     } catch (error) {
       const refused = isProblem(error, 'unauthenticated', 'account_disabled');
-      // A late refusal of an earlier user's token says nothing about the present one.
-      const isCurrent = this.pair?.userId === pair.userId && !this.isHandingOver;
-      if (refused && isCurrent) this.onRefused(error);
+      // A late refusal of an earlier session's token says nothing about the present one.
+      if (refused && this.isCurrent(pair) && !this.isHandingOver) this.onRefused(error);
       throw error;
     }
+  }
+
+  private isCurrent({ userId, signInId }: Pair): boolean {
+    return this.pair?.userId === userId && this.pair.signInId === signInId;
   }
 
   private async renew(expired: Pair): Promise<Pair> {
     // Another tab may have rotated the refresh token since this one read it.
     const stored = (await this.host.secrets.get<Pair>(KEY)) ?? expired;
-    if (stored.userId !== expired.userId) throw new Problem('token_expired');
+    if (stored.signInId !== expired.signInId) throw new Problem('token_expired');
 
     const request = toRequest(api.refreshSession, { refreshToken: stored.refreshToken });
     const session = (await this.connection.send(request)) as Session;
-    if (this.pair?.userId !== session.user.id) throw new Problem('token_expired');
-    return this.keep(session);
+    if (!this.isCurrent(expired)) throw new Problem('token_expired');
+    return this.keep(session, expired.signInId);
   }
 }
