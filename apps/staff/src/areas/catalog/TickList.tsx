@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
-import { CheckboxRow, Divider, Stack } from '@/ui';
+import { CheckboxRow, Divider, Stack, WhileInSight } from '@/ui';
 import type { Ticks } from './useTicks';
 
 interface TickListProps<Item> {
@@ -27,23 +27,25 @@ export function TickList<Item extends { id: string }>({
           onChange={ticks.setAll}
         />
       </Stack>
-      <FlashList
-        data={items}
-        extraData={ticks}
-        keyExtractor={({ id }) => id}
-        onEndReached={onEndReached}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <Stack gap="none" background="surface">
-            <CheckboxRow
-              {...row(item)}
-              value={ticks.has(item.id)}
-              onChange={() => ticks.toggle(item.id)}
-            />
-            <Divider />
-          </Stack>
-        )}
-      />
+      <WhileInSight>
+        <FlashList
+          data={items}
+          extraData={ticks}
+          keyExtractor={({ id }) => id}
+          onEndReached={onEndReached}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <Stack gap="none" background="surface">
+              <CheckboxRow
+                {...row(item)}
+                value={ticks.has(item.id)}
+                onChange={() => ticks.toggle(item.id)}
+              />
+              <Divider />
+            </Stack>
+          )}
+        />
+      </WhileInSight>
     </Stack>
   );
 }

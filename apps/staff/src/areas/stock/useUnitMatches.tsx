@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api, codeEndingIn, codesOf, MAX_UNIT_MATCHES } from '@phone-retail/core';
 import { router } from 'expo-router';
 import type { OtherMatch } from '@/areas/catalog';
-import { useApi, useCollection, useNames, useOnline, useWorkplace } from '@/data';
+import { useApi, useNames, useOnline, useStock, useWorkplace } from '@/data';
 import { useSettled } from '@/ui';
 import { UnitBadge } from './UnitBadge';
 
@@ -15,16 +15,14 @@ export function useUnitMatches(typed: string): { matches?: OtherMatch[]; searchi
   const { cache } = useWorkplace();
   const online = useOnline();
   const storeName = useNames('stores');
-  const unitsHere = useCollection('units');
+  const stock = useStock();
   const ending = codeEndingIn(typed);
   const hasPaused = useSettled(ending, PAUSE_MS) === ending;
   const { data: found, error } = useApi(api.findUnits, ending && hasPaused ? { ending } : null);
   if (!ending) return { searching: false };
 
   const endsSo = (code: string) => code.endsWith(ending);
-  const units =
-    found?.items ??
-    unitsHere.filter((unit) => codesOf(unit).some(endsSo)).slice(0, MAX_UNIT_MATCHES);
+  const units = found?.items ?? stock.unitsEndingIn(ending).slice(0, MAX_UNIT_MATCHES);
   const matches: OtherMatch[] = units.map((unit) => ({
     id: unit.id,
     title: codesOf(unit).find(endsSo) ?? ending,
