@@ -59,6 +59,8 @@ test('sales from two tabs outlive a sign-out, and arrive under their seller', as
   await second.open('/sell');
   await till.goOffline();
   await till.sellForCash(I1, '¥2,999.00');
+  // The tabs share one ticket, and the second may be a step behind.
+  await second.sees('收款成功');
   await second.sellForCash(shop.film.barcode, '¥49.00');
 
   await till.open('/account');
