@@ -25,6 +25,11 @@ const RESTRICTED = Object.values(api).reduce(
   new Set(),
 );
 
+/** A stock's `value` is a cost. A coupon's is printed on it. */
+function withoutFaceValues(name, field) {
+  return name === 'value' && 'minSpend' in this ? undefined : field;
+}
+
 let server, shop, outsiders, boss, probe, probeAtB, probeRoleId, tables;
 let counter = 10_000_000;
 
@@ -149,7 +154,7 @@ describe.each(guardedRoutes)('%s', (name, route) => {
 
   test('sends no restricted field to a role without the right', async () => {
     await allowAllBut('cost.view', 'wholesale.view', 'sales.takings');
-    const text = JSON.stringify(await attempt(probe, await sampleFor(probe)));
+    const text = JSON.stringify(await attempt(probe, await sampleFor(probe)), withoutFaceValues);
     expect([...RESTRICTED].filter((field) => text.includes(`"${field}":`))).toEqual([]);
     expect(text).not.toMatch(TELLTALES);
   });

@@ -107,18 +107,19 @@ export async function loadDevice(work: Work, pass: Pass): Promise<DeviceActor> {
   return { ...device, deviceId: pass.id, registeredBy: found(device.userIds[0]) };
 }
 
-/** The devices that speak for any of the caller's stores. */
+/** The devices that speak for none but the caller's stores. */
 const ownDevices = (command: Command) =>
-  devicesInUse(command).where(sql<boolean>`store_ids && ${command.stores.covering()}::uuid[]`);
+  devicesInUse(command).where(sql<boolean>`store_ids <@ ${command.stores.covering()}::uuid[]`);
 
 export const listDevices = (command: Command, input: ParsedInputOf<Api['listDevices']>) =>
   readPage(ownDevices(command).selectAll(), newestFirst('registeredAt'), input);
 
 export async function revokeDevice(command: Command, { deviceId }: { deviceId: string }) {
   const { db, now } = command;
-  const { userIds } = found(
-    await ownDevices(command).select('userIds').where('id', '=', deviceId).executeTakeFirst(),
+  const { userIds, storeIds } = found(
+    await devicesInUse(command).selectAll().where('id', '=', deviceId).executeTakeFirst(),
   );
+  for (const storeId of storeIds) command.stores.require(storeId);
   db.send(db.update('devices').set({ revokedAt: now }).where('id', '=', deviceId));
   db.send(db.remove('sessions').where('deviceId', '=', deviceId));
   command.changed('devices', deviceId);

@@ -9,6 +9,7 @@ const greeting = async (world: World) => ({
 });
 const greeted = async (world: World) => ({
   customerId: (await world.assistant.call(api.sendMessage, await greeting(world))).customerId,
+  storeId: world.storeA,
 });
 const withMini = ({ owner, server }: World) =>
   owner.call(api.saveMiniProgram, server.wechatOpen.mini);

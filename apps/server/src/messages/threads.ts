@@ -41,7 +41,7 @@ export async function listMessages(command: Command, input: ParsedInputOf<Api['l
   const query = messagesOf(command, input.customerId).where(
     'storeId',
     '=',
-    anyOf(command.stores.covering()),
+    anyOf(command.stores.covering(input.storeId)),
   );
   const page = await readPage(query, newestFirst('at'), input);
   return { ...page, items: page.items.map((row) => withText(command, row)) };
@@ -73,16 +73,19 @@ export async function listThreads(command: Command, input: ParsedInputOf<Api['li
   return { ...page, items };
 }
 
-export async function markThreadRead(command: Command, { customerId }: { customerId: string }) {
+export async function markThreadRead(
+  command: Command,
+  { customerId, storeId }: ParsedInputOf<Api['markThreadRead']>,
+) {
   const read = await command.db
     .update('messages')
     .set({ unread: false })
     .where('customerId', '=', customerId)
-    .where('storeId', '=', anyOf(command.stores.covering()))
+    .where('storeId', '=', anyOf(command.stores.covering(storeId)))
     .where('unread', '=', true)
     .returning('storeId')
     .execute();
-  for (const { storeId } of read) command.changed('messages', customerId, storeId);
+  for (const message of read) command.changed('messages', customerId, message.storeId);
   return DONE;
 }
 

@@ -9,7 +9,14 @@ async function priceCut({ owner, storeA, phone, unique }: World) {
     supplierId,
     lines: [{ productId: phone.id, qty: 1, units: [{ sn: `PROTECTED${unique()}` }] }],
   });
-  return { supplierId, productId: phone.id, wholeModel: true, day: '2099-01-01', time: '00:00' };
+  return {
+    storeId: storeA,
+    supplierId,
+    productId: phone.id,
+    wholeModel: true,
+    day: '2099-01-01',
+    time: '00:00',
+  };
 }
 
 async function claim(world: World) {

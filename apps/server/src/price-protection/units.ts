@@ -46,7 +46,7 @@ export async function findProtectedUnits(command: Command, cut: PriceCut) {
 
   const units = await describedUnits(command)
     .where('productId', '=', anyOf(productIds))
-    .where('storeId', '=', anyOf(command.stores.covering()))
+    .where('storeId', '=', anyOf(command.stores.covering(cut.storeId)))
     .where('status', '<>', 'gone')
     .where(wasUnsold)
     .where(lastSupplier, '=', cut.supplierId)

@@ -1,5 +1,6 @@
 import { can, Problem } from '@phone-retail/core';
 import { sql } from 'kysely';
+import { lockCustomer } from '../customers';
 import { paymentsFor, type PaymentRow } from '../payments';
 import { anyOf, found, type Command, type Work } from '../platform';
 import type { LineRow, OrderRow } from './tables';
@@ -41,10 +42,15 @@ export async function findOrder(work: Work, id: string): Promise<OpenedOrder | u
   return row && { ...row, lines, payments, stored: true };
 }
 
-/** Locks the id rather than the row, since a till and its queue may both be about to create it. */
-export function lockOrder(work: Work, id: string): Promise<OpenedOrder | undefined> {
+/**
+ * Locks the id rather than the row, since a till and its queue may both be about to create it. Its
+ * customer is locked with it, as pricing locks them before the goods.
+ */
+export async function lockOrder(work: Work, id: string): Promise<OpenedOrder | undefined> {
   work.db.lockName(id);
-  return findOrder(work, id);
+  const order = await findOrder(work, id);
+  if (order?.customerId) await lockCustomer(work, order.customerId);
+  return order;
 }
 
 /** Every line of a wholesale order tells a wholesale price. */

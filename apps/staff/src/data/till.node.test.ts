@@ -87,7 +87,7 @@ test('an item that the server turns down stays, with its reason, and holds up no
   await till.outbox.takeCash(shop.company.code, broken);
   reconnect();
   await eventually(totals).toEqual([4900]);
-  expect(unsent()).toMatchObject([{ refusal: 'payment_mismatch' }]);
+  await eventually(unsent).toMatchObject([{ refusal: 'payment_mismatch' }]);
 });
 
 test('cash that the server refuses online is not queued', async () => {

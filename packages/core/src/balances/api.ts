@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { Id, PageQuery, pageOf } from '../api/fields';
 import { route } from '../api/route';
+import { restricted } from '../api/visibility';
 
 /** A deposit and a trade-in are parties of their own, so that each stands until it is used or paid back. */
 export const PartyKind = z.enum([
@@ -40,7 +41,7 @@ export const balanceRoutes = {
     summary: 'The same, added up by kind of party',
     access: 'balances.manage',
     scope: 'company',
-    reply: z.object({ receivable: z.array(Aged), payable: z.array(Aged) }),
+    reply: z.object({ receivable: z.array(Aged), payable: restricted('cost.view', z.array(Aged)) }),
     topics: ['balances'],
   }),
 };

@@ -67,7 +67,7 @@ export const messageRoutes = {
     summary: "A customer's messages with the caller's stores, newest first",
     access: 'messages.reply',
     scope: 'own-stores',
-    input: PageQuery,
+    input: PageQuery.extend({ storeId: Id.optional() }),
     reply: pageOf(Message),
     topics: ['messages'],
   }),
@@ -100,6 +100,7 @@ export const messageRoutes = {
     summary: "Mark a customer's messages to the caller's stores as read",
     access: 'messages.reply',
     scope: 'own-stores',
+    input: z.object({ storeId: Id.optional() }),
     reply: Done,
   }),
   getQuickReplies: route({

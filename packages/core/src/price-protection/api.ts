@@ -12,6 +12,8 @@ export const PriceCut = z.object({
   productId: Id,
   /** The product's other colours and storage sizes too. */
   wholeModel: z.boolean(),
+  /** Left out, all the caller's stores count. */
+  storeId: Id.optional(),
   day: Day,
   time: z.iso.time({ precision: -1 }),
 });
