@@ -178,6 +178,7 @@ const TITLES: Record<Write | 'issueInvoiceByBuyer', string | null> = {
   takeDeposit: '收订金',
   changeDeposit: '修改订金单',
   refundDeposit: '退订金',
+  payDepositBackByHand: '手动退订金',
   retryDepositRefund: '重试退订金',
 
   setTradeInLimit: '修改旧机回收限额',

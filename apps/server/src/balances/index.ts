@@ -3,7 +3,7 @@ import { handle, type Area } from '../platform';
 import { balanceChecks } from './checks';
 import { getDebtTotals, listDebts } from './debts';
 
-export { isReversed, postBalances, reversalOf, type Posting } from './ledger';
+export { assertNewParty, isReversed, postBalances, reversalOf, type Posting } from './ledger';
 export type { BalanceEntry, Party } from './tables';
 
 export const balancesArea: Area = {

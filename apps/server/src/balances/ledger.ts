@@ -1,3 +1,4 @@
+import { Problem } from '@phone-retail/core';
 import { sql } from 'kysely';
 import { newId, statement, type Work } from '../platform';
 import type { BalanceEntry, Party } from './tables';
@@ -40,6 +41,12 @@ export function postBalances(work: Work, postings: readonly Posting[]): void {
   work.db.insert('balanceEntries', entries);
   work.db.send(addToBalances(work.db, { json: JSON.stringify(entries) }));
   work.changed('balances', work.companyId);
+}
+
+/** For an id that comes from a till, which must not open someone else's account. */
+export async function assertNewParty({ db }: Work, id: string): Promise<void> {
+  if (await db.from('balances').select('partyId').where('partyId', '=', id).executeTakeFirst())
+    throw new Problem('already_exists');
 }
 
 /** The posting that undoes an entry. The ledger refuses a second one. */

@@ -27,5 +27,6 @@ export default {
   getDeposit: deposit,
   changeDeposit: async (world) => ({ ...(await deposit(world)), told: true }),
   refundDeposit: async (world) => ({ ...(await deposit(world)), reason: '不要了' }),
+  payDepositBackByHand: async (world) => ({ ...(await deposit(world)), method: 'cash' }),
   retryDepositRefund: deposit,
 } satisfies Samples;

@@ -187,3 +187,22 @@ test('verify finds a deposit that was closed past the ledger', async () => {
   expect(await shop.verify()).toEqual([expect.stringContaining('does not fit')]);
   await mark('open');
 });
+
+test('a refund that the provider refuses is paid in cash, once', async () => {
+  const deposit = await take({
+    method: 'wechat',
+    amount: 50000,
+    authCode: sampleWechatCode('success'),
+  });
+  server.wechat.setBalance(0);
+  await refund(deposit);
+  await eventually(server, () => read(deposit)).toMatchObject({ payouts: [{ status: 'failed' }] });
+
+  for (let tap = 0; tap < 2; tap++)
+    await shop.manager.call(api.payDepositBackByHand, { ...deposit, method: 'cash' });
+  expect(await read(deposit)).toMatchObject({
+    status: 'refunded',
+    held: 0,
+    payouts: [{ method: 'cash', amount: 50000, status: 'paid' }],
+  });
+});

@@ -4,7 +4,7 @@ import type { CustomerBelongings } from '../customers';
 import { handle, noRows, type Area } from '../platform';
 import type { Checkout } from '../sales';
 import { getDeposit, listDeposits } from './reading';
-import { refundDeposit, retryRefund } from './refunding';
+import { payBackByHand, refundDeposit, retryRefund } from './refunding';
 import { changeDeposit, takeDeposit } from './taking';
 
 export { depositPayments } from './records';
@@ -61,6 +61,7 @@ export const depositsArea = ({ attempts, payouts }: Checkout): Area => ({
     handle(api.getDeposit, getDeposit),
     handle(api.changeDeposit, changeDeposit),
     handle(api.refundDeposit, (command, input) => refundDeposit(command, payouts, input)),
+    handle(api.payDepositBackByHand, payBackByHand),
     handle(api.retryDepositRefund, (command, input) => retryRefund(command, payouts, input)),
   ],
   checks: [balancesMatchPayments, statusesMatchBalances],

@@ -1,6 +1,6 @@
 import { can, Problem, type Api, type ParsedInputOf } from '@phone-retail/core';
 import { requestApproval, withdrawApproval, type ApprovalKind } from '../approvals';
-import { paymentsFor, type Payouts } from '../payments';
+import { paymentsFor, payOutInHand, type Payouts } from '../payments';
 import { found, type Command, type Work } from '../platform';
 import { getDeposit } from './reading';
 import {
@@ -61,6 +61,20 @@ export async function retryRefund(
   }
   command.changed('deposits', deposit.id, deposit.storeId);
   return getDeposit(command, input);
+}
+
+/** Only a payout that the provider has refused: one that is on its way may still arrive. */
+export async function payBackByHand(
+  command: Command,
+  { depositId, ...stated }: ParsedInputOf<Api['payDepositBackByHand']>,
+) {
+  const deposit = await lockOwnDeposit(command, depositId);
+  const refused = (await paymentsFor(command, [depositId])).filter(
+    ({ direction, status }) => direction === 'out' && status === 'failed',
+  );
+  for (const payout of refused) payOutInHand(command, payout, stated);
+  if (refused.length > 0) await bringUpToDate(command, deposit);
+  return getDeposit(command, { depositId });
 }
 
 export const depositRefundApproval = (payouts: Payouts): ApprovalKind<'deposit_refund'> => ({

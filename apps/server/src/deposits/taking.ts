@@ -1,4 +1,5 @@
 import { Problem, type Api, type ParsedInputOf } from '@phone-retail/core';
+import { assertNewParty } from '../balances';
 import { findProduct } from '../catalog';
 import { lockListedCustomer, noteVisit } from '../customers';
 import { assertDealOn } from '../deals';
@@ -28,11 +29,8 @@ export async function takeDeposit(
     if (repeated) return repeated;
     if (earlier.status === 'collecting') throw new Problem('payment_pending');
     if (earlier.status !== 'unpaid') throw new Problem('deposit_paid');
-  } else if (
-    await command.db.from('balances').select('partyId').where('partyId', '=', id).executeTakeFirst()
-  ) {
-    // The id comes from the till, and must not open someone else's account.
-    throw new Problem('already_exists');
+  } else {
+    await assertNewParty(command, id);
   }
 
   await assertDealOn(command, 'deposit');

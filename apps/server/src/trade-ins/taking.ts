@@ -9,6 +9,7 @@ import {
   type ParsedInputOf,
 } from '@phone-retail/core';
 import { requestApproval, withdrawApproval, type ApprovalKind } from '../approvals';
+import { assertNewParty } from '../balances';
 import { createProduct } from '../catalog';
 import { lockListedCustomer } from '../customers';
 import { assertDealOn } from '../deals';
@@ -81,6 +82,7 @@ export async function takeTradeIn(command: Command, input: ParsedInputOf<Api['ta
   const { id = newId(), idNumber, note = '', ...terms } = input;
   await assertDealOn(command, 'trade_in');
   if (await lockTradeIn(command, id)) return getTradeIn(command, { tradeInId: id });
+  await assertNewParty(command, id);
   const fault = unitCodeFault(terms.imei);
   if (fault) throw new Problem(fault, { field: 'imei', subject: terms.imei });
 

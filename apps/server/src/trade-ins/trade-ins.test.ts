@@ -118,3 +118,14 @@ test('its receipt cannot be changed apart from what the seller is owed', async (
     'invalid_input',
   );
 });
+
+test("its id cannot name someone else's account", async () => {
+  const { owner, storeA: storeId, film } = shop;
+  const { id: supplierId } = await owner.call(api.createSupplier, { name: '恒远通信' });
+  await owner.call(api.receiveStock, {
+    storeId,
+    supplierId,
+    lines: [line(film, { unitCost: 900 })],
+  });
+  await expectRefusal(take({ id: supplierId }), 'already_exists');
+});

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { Id, Instant, PageQuery, pageOf, text } from '../api/fields';
 import { route } from '../api/route';
-import { NewMoney, Payment } from '../payments/api';
+import { InHandMethod, NewMoney, Payment, Reference } from '../payments/api';
 import { WithReason } from '../purchasing/receipts';
 
 /** `collecting` and `refunding` wait for a provider. An `unpaid` one, whose attempts failed, is in no list. */
@@ -113,6 +113,15 @@ export const depositRoutes = {
     access: 'sales.sell',
     scope: 'own-stores',
     input: WithReason,
+    reply: DepositDetail,
+  }),
+  payDepositBackByHand: route({
+    method: 'POST',
+    path: '/api/deposits/{depositId}/payment-by-hand',
+    summary: 'Pay in cash, or outside the system, a refund that the provider refused',
+    access: 'refunds.approve',
+    scope: 'own-stores',
+    input: z.object({ method: InHandMethod, reference: Reference.optional() }),
     reply: DepositDetail,
   }),
   retryDepositRefund: route({

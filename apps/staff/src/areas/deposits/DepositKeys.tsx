@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, pendingPayment, type Approval, type DepositDetail } from '@phone-retail/core';
+import { api, pendingPayment, sum, type Approval, type DepositDetail } from '@phone-retail/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ApproveByPin } from '@/areas/approvals';
 import { CancelAttempt } from '@/areas/payments';
+import { PayByHand } from '@/areas/returns';
 import { command, useCan, useWorkplace } from '@/data';
 import { Button, FormSheet, KeyValue, Money, Row, useAction, useAppForm } from '@/ui';
 
@@ -31,14 +32,23 @@ export function DepositKeys({ deposit, request }: DepositKeysProps) {
   const attempt = pendingPayment(deposit.payments);
   if (attempt) return <CancelAttempt attempt={attempt} />;
   if (status === 'refunding') {
+    const refused = deposit.payouts.filter((payout) => payout.status === 'failed');
     return (
-      <Button
-        variant="primary"
-        label={t`Retry the refund`}
-        loading={busy}
-        disabled={!deposit.payouts.some((payout) => payout.status === 'failed')}
-        onPress={() => run(() => command(api.retryDepositRefund, { depositId }))}
-      />
+      <>
+        {refused.length > 0 && (
+          <PayByHand
+            amount={sum(refused.map(({ amount }) => amount))}
+            onSubmit={(how) => command(api.payDepositBackByHand, { ...how, depositId })}
+          />
+        )}
+        <Button
+          variant="primary"
+          label={t`Retry the refund`}
+          loading={busy}
+          disabled={refused.length === 0}
+          onPress={() => run(() => command(api.retryDepositRefund, { depositId }))}
+        />
+      </>
     );
   }
   if (request?.status === 'pending' && !approves)

@@ -1,12 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
-import { api, formatMoney, type Fen } from '@phone-retail/core';
-import { useState } from 'react';
+import { formatMoney, type Fen } from '@phone-retail/core';
+import { useState, type ComponentProps } from 'react';
 import { PayOutSheet } from '@/areas/payments';
-import { command, useCan } from '@/data';
+import { useCan } from '@/data';
 import { Button } from '@/ui';
 
+interface PayByHandProps extends Pick<ComponentProps<typeof PayOutSheet>, 'onSubmit'> {
+  amount: Fen;
+}
+
 /** For money that a provider will never pay back, such as a trade that is too old. */
-export function PayByHand({ refundId, amount }: { refundId: string; amount: Fen }) {
+export function PayByHand({ amount, onSubmit }: PayByHandProps) {
   const { t } = useLingui();
   const [isOpen, setOpen] = useState(false);
   if (!useCan('refunds.approve')) return null;
@@ -18,7 +22,7 @@ export function PayByHand({ refundId, amount }: { refundId: string; amount: Fen 
         <PayOutSheet
           title={t`Pay it back another way`}
           submitLabel={t`Refund ${owed} by hand`}
-          onSubmit={(how) => command(api.payRefundByHand, { ...how, refundId })}
+          onSubmit={onSubmit}
           onClose={() => setOpen(false)}
         />
       )}

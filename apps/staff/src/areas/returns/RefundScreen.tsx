@@ -35,7 +35,10 @@ export function RefundScreen() {
     if (refused.length > 0) {
       return (
         <>
-          <PayByHand refundId={refundId} amount={sum(refused.map(({ amount }) => amount))} />{' '}
+          <PayByHand
+            onSubmit={(how) => command(api.payRefundByHand, { ...how, refundId })}
+            amount={sum(refused.map(({ amount }) => amount))}
+          />
           <Button
             variant="primary"
             size="large"

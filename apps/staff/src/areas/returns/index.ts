@@ -4,6 +4,7 @@ import { RefundScreen } from './RefundScreen';
 import { RefundsScreen } from './RefundsScreen';
 import { ReturnScreen } from './ReturnScreen';
 
+export { PayByHand } from './PayByHand';
 export { RefundBadge } from './RefundBadge';
 export { PayoutNotice } from './RefundScreen';
 
