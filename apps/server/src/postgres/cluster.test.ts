@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { chownSync, mkdirSync, mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -8,6 +8,7 @@ import { createMasterKeyIfNew } from '../cli/master-key';
 import { readSettings } from '../cli/settings';
 import { isRoot } from '../host';
 import { checkDatabase, runningClusterUrl, startPrivateCluster } from '.';
+import { databaseAccount } from './account';
 import { withConnection } from './connection';
 
 vi.setConfig({ testTimeout: 120_000 });
@@ -56,6 +57,20 @@ test('stops a server that an earlier run left behind', async () => {
   await orphan.ended;
   expect(await firstRow(url, 'TABLE witness')).toEqual({ sale: 1 });
 });
+
+test.runIf(process.platform === 'linux')(
+  'starts when another program has its old pid',
+  async () => {
+    const dataDir = scratchFolder();
+    await (await start(dataDir)).stop();
+    const other = spawn('cat', { ...databaseAccount(), cwd: '/' });
+    onTestFinished(() => void other.kill());
+    writeFileSync(join(dataDir, 'postgres', 'postmaster.pid'), `${other.pid}\n`);
+
+    const { url } = await start(dataDir);
+    expect(await runningClusterUrl(dataDir)).toBe(url);
+  },
+);
 
 test('a short command shares a running database, and otherwise runs it meanwhile', async () => {
   const dataDir = scratchFolder();

@@ -10,7 +10,7 @@ import { postgresBinaries } from './binaries';
 import { maintenanceUrl, withConnection } from './connection';
 import { createCluster } from './create';
 import { clusterPaths } from './layout';
-import { clusterName, findRunningCluster } from './running';
+import { clusterName, findRunningCluster, removePidFileIfReused } from './running';
 
 type Settings = Record<string, string | number>;
 
@@ -102,7 +102,7 @@ async function prepareCluster(dataDir: string, account: Account): Promise<string
 
 async function stopOrphan(dataDir: string, binDir: string): Promise<void> {
   const orphan = await findRunningCluster(dataDir);
-  if (!orphan) return;
+  if (!orphan) return removePidFileIfReused(dataDir);
   requestShutdown(orphan.pid, binDir);
   await releaseAddress(orphan.address);
 }
