@@ -1,7 +1,7 @@
 import { api, CHANGES_CHANNEL, LIMITS } from '@phone-retail/core';
 import fc from 'fast-check';
 import { once } from 'node:events';
-import { request as httpRequest } from 'node:http';
+import { request as httpRequest, maxHeaderSize } from 'node:http';
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -49,18 +49,23 @@ function tokenFor({ operationId }) {
   return api[operationId].access === 'device' ? device.credential : session.accessToken;
 }
 
+const bodyLimitOf = ({ operationId }) => api[operationId].bodyBytes ?? LIMITS.bodyBytes;
+
 /** Gives the status. With `length`, the body is announced and never sent. */
 function send(operation, { method, url, body, length = body && Buffer.byteLength(body) }) {
   const headers = {
     authorization: `Bearer ${tokenFor(operation)}`,
     ...(length && { 'content-type': 'application/json', 'content-length': length }),
   };
+  const isOversized =
+    length > bodyLimitOf(operation) || (url + JSON.stringify(headers)).length > maxHeaderSize;
+  // The server may hang up on an oversized request at any point, so no other shares its connection.
+  const agent = isOversized ? false : undefined;
   return new Promise((resolve) => {
-    const sent = httpRequest(server.url + url, { method, headers, timeout: HANG_AFTER });
+    const sent = httpRequest(server.url + url, { method, headers, agent, timeout: HANG_AFTER });
     sent.on('response', (reply) => reply.resume().on('close', () => resolve(reply.statusCode)));
     sent.on('timeout', () => resolve('no answer'));
-    // The server may hang up on an oversized request while it is still being written.
-    sent.on('error', () => resolve(413));
+    sent.on('error', ({ code }) => resolve(isOversized ? 413 : code));
     sent.end(body);
   });
 }
@@ -134,7 +139,7 @@ test('bodies that are no input, or too large, are refused and leave nothing behi
       for (const body of NOT_AN_INPUT)
         expect([400, 413], operationId).toContain(await send(operation, { ...request, body }));
 
-      const length = (api[operationId].bodyBytes ?? LIMITS.bodyBytes) + 1;
+      const length = bodyLimitOf(operation) + 1;
       for (const body of [Buffer.alloc(length, ' '), undefined])
         expect(await send(operation, { ...request, body, length }), operationId).toBe(413);
     }
