@@ -90,6 +90,35 @@ test('an item that the server turns down stays, with its reason, and holds up no
   await eventually(unsent).toMatchObject([{ refusal: 'payment_mismatch' }]);
 });
 
+test('a sale waits for its new customer, whose upload was lost', async () => {
+  device.connected = false;
+  const { format, storeId, authorId, ...sale } = await sellForCash(till, [{ product: shop.film }]);
+  const envelope = { format, storeId, authorId };
+  const customer = { ...envelope, id: randomUUID(), name: '陈静', deviceTime: sale.deviceTime };
+  await till.outbox.queue(shop.company.code, { kind: 'customer', payload: customer });
+  await till.outbox.takeCash(shop.company.code, {
+    ...envelope,
+    ...sale,
+    id: randomUUID(),
+    customerId: customer.id,
+    deviceTime: new Date(Date.parse(sale.deviceTime) + 1000).toISOString(),
+    payments: [{ id: randomUUID(), method: 'cash', amount: 4900 }],
+  });
+
+  let hasLostOne = false;
+  device.network = (url, request) => {
+    if (hasLostOne || !url.endsWith(api.uploadCustomer.path)) return fetch(url, request);
+    hasLostOne = true;
+    return Promise.reject(new TypeError('No network'));
+  };
+  reconnect();
+  await eventually(() => till.outbox.send().then(totals)).toEqual([4900, 4900]);
+  expect(hasLostOne).toBe(true);
+  expect((await shop.manager.call(api.listOrders, { customerId: customer.id })).items).toHaveLength(
+    1,
+  );
+});
+
 test('cash that the server refuses online is not queued', async () => {
   device.network = async (url, request) => {
     if (url.endsWith('/payments')) {
@@ -220,7 +249,7 @@ test('a second tab cannot take cash again for a ticket that the first has sold',
   const tab = await device.launch();
   onTestFinished(tab.kill);
   const sale = await sellForCash(till, [{ product: shop.film }]);
-  const again = { ...sale, payments: [{ ...sale.payments[0], id: crypto.randomUUID() }] };
+  const again = { ...sale, payments: [{ ...sale.payments[0], id: randomUUID() }] };
   await expect(tab.outbox.takeCash(shop.company.code, again)).rejects.toThrow('order_closed');
 });
 

@@ -9,7 +9,7 @@ const MAX_UNSENT_BYTES = 64 * 1024;
 const MAX_FRAMES_PER_BEAT = 60;
 /** What a sale changes for every store of its chain. */
 const SALE_NEWS: Topic[] = ['stock', 'customers', 'orders', 'coupons'];
-const SALE_NEWS_WITHIN = 6 * SECOND;
+const SALE_NEWS_WITHIN = 4 * SECOND;
 
 const Frame = z.object({ command: z.enum(['subscribe', 'unsubscribe']), identifier: z.string() });
 const Channel = z.object({ channel: z.literal(CHANGES_CHANNEL), storeId: Id.optional() });

@@ -246,12 +246,17 @@ export class Outbox {
     const now = this.host.now();
     const isHeld = ({ heldUntil = 0 }: Entry) => now < heldUntil && heldUntil - now <= HOLD_FOR;
     const due = this.entries.filter((each) => isUnsent(each) && !isHeld(each));
-    for (const entry of due.sort((a, b) => turnOf(a) - turnOf(b))) await this.upload(entry);
+    const unanswered = new Set<string>();
+    for (const entry of due.sort((a, b) => turnOf(a) - turnOf(b))) {
+      // A sale that overtook its new customer would be booked without them.
+      if ('customerId' in entry.payload && unanswered.has(entry.payload.customerId ?? '')) continue;
+      if (!(await this.upload(entry))) unanswered.add(entry.payload.id);
+    }
     return this.entries.some(isUnsent) ? RETRY_EVERY : null;
   }
 
-  /** Never throws for the entry's own sake, so that one bad item holds up no other. */
-  private async upload(entry: Entry): Promise<void> {
+  /** Says whether the server answered. It never throws for the entry's own sake, so that one bad item holds up no other. */
+  private async upload(entry: Entry): Promise<boolean> {
     try {
       const device = await readRegistration(this.host, entry.companyCode);
       if (!device) throw new Problem('device_revoked');
@@ -263,15 +268,16 @@ export class Outbox {
         { serverUrl: device.serverUrl },
       );
     } catch (error) {
-      if (!isProblem(error)) return;
+      if (!isProblem(error)) return false;
       // A restore has taken its stocktake, and no retry can bring that back.
       const isOrphan = entry.kind === 'count' && error.code === 'not_found';
       await this.change(entry, (stored) =>
         isOrphan ? this.delivered(stored) : { ...stored, refusal: error.code },
       );
-      return;
+      return true;
     }
     await this.change(entry, () => this.delivered(entry));
     this.onDelivered();
+    return true;
   }
 }
