@@ -38,13 +38,14 @@ test('a full disk loses no sale, and the till says what is wrong', async ({ skip
   const everyTill = (state) => trade.states().map(() => state);
   await trade.sellOnline(20);
 
+  // Read now, since PostgreSQL may go down by itself once the disk is full.
+  const postgres = postgresPid(dataDir);
   const filler = join(dataDir, 'filler');
   await fill(filler);
   await eventually(trade.states).toEqual(everyTill('disk_full'));
   await trade.sellMore(8);
 
   // The worst that follows: PostgreSQL needs a new log file, crashes, and stays down.
-  const postgres = postgresPid(dataDir);
   const needLog = `select pg_logical_emit_message(true, 'drill', repeat('x', 100000000))`;
   await expect(withConnection(databaseUrl, (db) => db.query(needLog))).rejects.toThrow();
   killAll([postgres]);
