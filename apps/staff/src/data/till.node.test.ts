@@ -232,8 +232,11 @@ test("a Wi-Fi sign-in page counts as offline, and the server's return is noticed
 });
 
 test('a restore that is noticed during a pull keeps the sales of that pull queued', async () => {
-  device.network = (url, request) =>
-    url.includes('/changes') ? Promise.reject(new Error('lost')) : fetch(url, request);
+  // Refused rather than lost, since a lost pull would put the till offline before the sale is sent.
+  const refusal = () =>
+    Response.json({ code: 'internal', status: 500, title: 'internal' }, { status: 500 });
+  device.network = async (url, request) =>
+    url.includes('/changes') ? refusal() : fetch(url, request);
   await sellForCash(till, [{ product: shop.film }]);
   await eventually(() => till.outbox.entries.length - unsent().length).toBe(1);
 
