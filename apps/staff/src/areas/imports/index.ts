@@ -1,5 +1,9 @@
+import { guarded } from '@/areas/accounts';
+import { ImportsScreen } from './ImportsScreen';
+
 export { ExportButton } from './ExportButton';
 export { ExportsScreen } from './ExportsScreen';
 export { PATIENTLY, saveDownload, saveList, saveTemplate, uploadChosenFile } from './files';
 export { ImportScreen } from './ImportScreen';
-export { ImportsScreen } from './ImportsScreen';
+
+export const Imports = guarded('data.import', ImportsScreen);

@@ -1,1 +1,1 @@
-export { CarriersScreen as default } from '@/areas/carriers';
+export { Carriers as default } from '@/areas/carriers';

@@ -1,1 +1,1 @@
-export { ImportsScreen as default } from '@/areas/imports';
+export { Imports as default } from '@/areas/imports';
