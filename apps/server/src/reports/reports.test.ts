@@ -6,6 +6,11 @@ import { I1, I2, I3, imei } from '../testing';
 import { cash, line, useShop } from '../testing/fixtures';
 import { foldFigures } from '.';
 
+/** A random step may meet a returned line, or name another store's person. Any other failure is a fault. */
+function allowRefusal(error) {
+  if (error.status !== 409 && error.code !== 'salesperson_unknown') throw error;
+}
+
 vi.stubEnv('TZ', 'America/Los_Angeles');
 afterAll(() => vi.unstubAllEnvs());
 
@@ -186,12 +191,11 @@ test.each([2027, 6])(
         { kind: 'salesperson', salespersonId: dice.pick(people).id },
         { kind: 'payment', paymentId: earlier.payments[0].id, method: 'cash' },
       ]);
-      // A refusal changes nothing, and is as good a step as any.
-      if (dice.chance(0.5)) await giveBack(dice.pick(sold), dice.pick([0, 1])).catch(() => {});
+      if (dice.chance(0.5)) await giveBack(dice.pick(sold), dice.pick([0, 1])).catch(allowRefusal);
       if (dice.chance(0.4))
         await shop.owner
           .call(api.correctOrder, { orderId: earlier.id, change, reason: '录错' })
-          .catch(() => {});
+          .catch(allowRefusal);
       if (dice.chance(0.2)) await fold();
     }
 
